@@ -1,0 +1,38 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.cuspid.study';
+
+const config: ExpoConfig = {
+  name: 'Cuspid',
+  slug: 'cuspid',
+  description: 'Dental technician exam study',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      backgroundColor: '#6C5CE7',
+    },
+  },
+  plugins: [
+    ['expo-screen-orientation', { initialOrientation: 'DEFAULT' }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash.png',
+        imageWidth: 200,
+        backgroundColor: '#A8D8E6',
+        dark: { backgroundColor: '#14172B' },
+      },
+    ],
+  ],
+};
+
+export default config;
