@@ -1,0 +1,43 @@
+import { format } from 'date-fns/format';
+import { calculateAccuracy } from '../domain/accuracy';
+import { countDaysBetween, parseLocalDate, type LocalDate } from '../domain/localDate';
+import type { AttemptTotals } from '../domain/studyModels';
+import { t } from './translate';
+
+export function formatAccuracy(totals: AttemptTotals): string {
+  const accuracy = calculateAccuracy(totals);
+  return accuracy === null ? t('common.noValue') : `${accuracy.toFixed(1)}%`;
+}
+
+/** Returns m:ss, or h:mm:ss from one hour. */
+export function formatDuration(durationMs: number): string {
+  const totalSeconds = Math.round(durationMs / 1000);
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return hours > 0
+    ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`
+    : `${minutes}:${seconds}`;
+}
+
+const DATE_PATTERNS = {
+  day: 'd',
+  month: 'MMM',
+  weekday: 'EEEE',
+  dayAndMonth: 'd MMM',
+  medium: 'd MMM yyyy',
+  long: 'd MMMM yyyy',
+} as const;
+
+export function formatDate(date: LocalDate, style: keyof typeof DATE_PATTERNS): string {
+  return format(parseLocalDate(date), DATE_PATTERNS[style]);
+}
+
+/** Returns "Today", "Yesterday" or "Tomorrow", a weekday within six days, and otherwise the date. */
+export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
+  const dayOffset = countDaysBetween(today, date);
+  if (dayOffset === 0) return t('common.today');
+  if (dayOffset === -1) return t('common.yesterday');
+  if (dayOffset === 1) return t('common.tomorrow');
+  return formatDate(date, Math.abs(dayOffset) < 7 ? 'weekday' : 'medium');
+}

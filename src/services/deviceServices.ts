@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import noop from 'lodash/noop';
+import { Dimensions } from 'react-native';
+import { readBundledContentFiles } from '../content/bundledContentFiles';
+import { classifyDevice } from '../domain/deviceClass';
+import { deviceThumbnailStorage } from './deviceThumbnailStorage';
+import type { Services } from './services';
+
+const DATABASE_NAME = 'cuspid.db';
+
+export function createDeviceServices(): Services {
+  return {
+    appVersion: Constants.expoConfig?.version ?? '',
+    databaseFile: {
+      open: () => openDatabaseAsync(DATABASE_NAME),
+      delete: () => deleteDatabaseAsync(DATABASE_NAME),
+    },
+    preferenceStorage: AsyncStorage,
+    thumbnailStorage: deviceThumbnailStorage,
+    readContentFiles: readBundledContentFiles,
+    getDeviceClass: () => classifyDevice(Dimensions.get('screen')),
+    getTime: () => Date.now(),
+    random: Math.random,
+    createId: randomUUID,
+    playAnswerHaptic(isCorrect) {
+      const { Success, Error } = NotificationFeedbackType;
+      // The answer is also shown on screen, so a device without a vibrator needs no error.
+      notificationAsync(isCorrect ? Success : Error).catch(noop);
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import type { ContentFiles } from '../content/loadContent';
+import type { DeviceClass } from '../domain/deviceClass';
+import type { RandomSource } from '../domain/sampling';
+
+export type SqlValue = string | number | null;
+
+/** The subset of expo-sqlite's SQLiteDatabase that the app uses. */
+export interface SqlConnection {
+  execAsync(sql: string): Promise<void>;
+  runAsync(sql: string, parameters: SqlValue[]): Promise<{ changes: number }>;
+  getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
+  closeAsync(): Promise<void>;
+}
+
+export interface DatabaseFile {
+  open(): Promise<SqlConnection>;
+  /** Requires every connection to be closed. */
+  delete(): Promise<void>;
+}
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface ThumbnailStorage {
+  /** Moves the captured image at `temporaryUri` to permanent storage and returns its path. */
+  save(fileName: string, temporaryUri: string): Promise<string>;
+  getUri(thumbnailPath: string): string;
+  delete(thumbnailPath: string): Promise<void>;
+  deleteAll(): Promise<void>;
+}
+
+/** Everything that the app needs from its platform. Each entry point supplies one instance. */
+export interface Services {
+  appVersion: string;
+  databaseFile: DatabaseFile;
+  preferenceStorage: KeyValueStorage;
+  thumbnailStorage: ThumbnailStorage;
+  readContentFiles(): ContentFiles;
+  getDeviceClass(): DeviceClass;
+  /** Returns the current Unix timestamp in milliseconds. */
+  getTime(): number;
+  random: RandomSource;
+  createId(): string;
+  playAnswerHaptic(isCorrect: boolean): void;
+}

@@ -1,0 +1,41 @@
+import type { ContentIndex } from '../content/contentIndex';
+import { listBookmarkedQuestionIds } from '../database/bookmarkRepository';
+import type { Database } from '../database/connection';
+import type { Services } from '../services/services';
+import { createBookmarkStore } from './bookmarkStore';
+import { createCalendarStore } from './calendarStore';
+import { createNoticeStore } from './noticeStore';
+import { createPreferenceStore, readPreferences } from './preferenceStore';
+import { createProgressStore } from './progressStore';
+import { createSessionStore } from './sessionStore';
+import type { StoreContext } from './storeContext';
+import { createWriteStore } from './writeStore';
+import { createWrongNoteStore } from './wrongNoteStore';
+
+export async function createStores(services: Services, content: ContentIndex, database: Database) {
+  const [preferences, bookmarkedIds] = await Promise.all([
+    readPreferences(services.preferenceStorage),
+    database.read(listBookmarkedQuestionIds),
+  ]);
+  const write = createWriteStore();
+  const context: StoreContext = {
+    services,
+    content,
+    read: database.read,
+    save: (task) => write.getState().enqueueWrite(() => database.runInTransaction(task)),
+  };
+  const session = createSessionStore(context);
+
+  return {
+    write,
+    session,
+    bookmark: createBookmarkStore(context, bookmarkedIds),
+    calendar: createCalendarStore(context),
+    notice: createNoticeStore(),
+    preference: createPreferenceStore(services.preferenceStorage, write, preferences),
+    progress: createProgressStore(context),
+    wrongNote: createWrongNoteStore(context),
+  };
+}
+
+export type Stores = Awaited<ReturnType<typeof createStores>>;

@@ -1,0 +1,84 @@
+import { createStore } from 'zustand/vanilla';
+import type { ContentIndex } from '../content/contentIndex';
+import { ContentError, loadContent } from '../content/loadContent';
+import { openDatabase, type Database } from '../database/connection';
+import { NewerSchemaError } from '../database/migrations';
+import { t } from '../localization/translate';
+import type { Services } from '../services/services';
+import { createStores, type Stores } from './createStores';
+import { deletePreferences } from './preferenceStore';
+
+export interface Runtime {
+  services: Services;
+  content: ContentIndex;
+  stores: Stores;
+  /** Discards all in-memory state and starts again from storage, then shows `notice`. */
+  restart(notice?: string): Promise<void>;
+}
+
+export type StartupFailure = 'content' | 'newerSchema' | 'database';
+
+type Startup =
+  | { status: 'loading' }
+  | { status: 'ready'; runtime: Runtime }
+  | { status: 'failed'; failure: StartupFailure; detail: string };
+
+interface StartupState {
+  startup: Startup;
+  start(notice?: string): Promise<void>;
+  /** Deletes a database file that cannot be opened, with all other user data, and starts again. */
+  deleteUnreadableData(): Promise<void>;
+}
+
+function classifyFailure(error: unknown): StartupFailure {
+  if (error instanceof ContentError) return 'content';
+  return error instanceof NewerSchemaError ? 'newerSchema' : 'database';
+}
+
+function announceContentUpdate({ preference, notice }: Stores, version: string) {
+  const { preferences, setPreference } = preference.getState();
+  if (preferences.lastSeenContentVersion === version) return;
+  if (preferences.lastSeenContentVersion !== null) {
+    notice.getState().showNotice(t('startup.contentUpdated', { version }));
+  }
+  setPreference('lastSeenContentVersion', version);
+}
+
+export function createStartupStore(services: Services) {
+  let content: ContentIndex | undefined;
+  let database: Database | undefined;
+
+  return createStore<StartupState>()((set, get) => ({
+    startup: { status: 'loading' },
+
+    async start(notice) {
+      set({ startup: { status: 'loading' } });
+      try {
+        database ??= await openDatabase(services.databaseFile);
+        content ??= loadContent(services.readContentFiles());
+        const stores = await createStores(services, content, database);
+        announceContentUpdate(stores, content.meta.version);
+        if (notice) stores.notice.getState().showNotice(notice);
+
+        const restart = (nextNotice?: string) => {
+          stores.write.getState().closeQueue();
+          return get().start(nextNotice);
+        };
+        set({ startup: { status: 'ready', runtime: { services, content, stores, restart } } });
+      } catch (error) {
+        set({
+          startup: { status: 'failed', failure: classifyFailure(error), detail: String(error) },
+        });
+      }
+    },
+
+    async deleteUnreadableData() {
+      await database?.close();
+      database = undefined;
+      await services.thumbnailStorage.deleteAll();
+      await deletePreferences(services.preferenceStorage);
+      await services.databaseFile.delete();
+      await get().start(t('reset.done'));
+    },
+  }));
+}
