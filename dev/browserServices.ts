@@ -1,0 +1,27 @@
+import type { DatabaseFile, Services, SqlConnection } from '../src/services/services';
+import { browserThumbnailStorage } from './browserThumbnailStorage';
+
+declare global {
+  /** The app's connection, for the browser console, the end-to-end tests and the benchmarks. */
+  var cuspidDatabase: SqlConnection | undefined;
+}
+
+function exposeConnection(file: DatabaseFile): DatabaseFile {
+  return {
+    ...file,
+    async open() {
+      globalThis.cuspidDatabase = await file.open();
+      return globalThis.cuspidDatabase;
+    },
+  };
+}
+
+/** Replaces the services that need a device. SQLite and AsyncStorage run in the browser as they are. */
+export function applyBrowserStandIns(deviceServices: Services): Services {
+  return {
+    ...deviceServices,
+    databaseFile: exposeConnection(deviceServices.databaseFile),
+    thumbnailStorage: browserThumbnailStorage,
+    playAnswerHaptic() {},
+  };
+}

@@ -1,0 +1,36 @@
+import { expect } from '@playwright/test';
+
+export async function openApp(page, query = '') {
+  await page.goto(`/${query}`);
+  await expect(page.getByRole('button', { name: 'Random all' })).toBeVisible({ timeout: 60_000 });
+}
+
+/** Restricts `locator` to the screens on display. Covered screens stay in the DOM. */
+export function excludeCovered(locator) {
+  return locator.and(locator.page().locator(':not([aria-hidden="true"] *)'));
+}
+
+export function getText(page, text) {
+  return excludeCovered(page.getByText(text, { exact: true }));
+}
+
+/** A string `name` must match exactly. */
+export function press(page, name, role = 'button') {
+  return page.getByRole(role, { name, exact: true }).click();
+}
+
+export function openTab(page, name) {
+  return press(page, name, 'tab');
+}
+
+/** Opens Settings from Practice home: the gear button of a narrow window, or the sidebar's item. */
+export function openSettings(page) {
+  return excludeCovered(page.getByLabel('Settings', { exact: true })).click();
+}
+
+export function queryRows(page, sql, parameters = []) {
+  return page.evaluate(
+    ([text, values]) => globalThis.cuspidDatabase.getAllAsync(text, values),
+    [sql, parameters],
+  );
+}

@@ -1,0 +1,47 @@
+import { expect } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+import { SUBJECT_IDS } from '../../src/domain/contentModels';
+import { excludeCovered, press } from './app';
+
+export const QUESTIONS = SUBJECT_IDS.flatMap((subjectId) =>
+  JSON.parse(readFileSync(`assets/content/${subjectId}/questions.json`, 'utf8')),
+);
+
+/** `source` is a subject's name or "Random all"; `length` is a label of the length dialog. */
+export async function startSession(page, source = 'Dental Materials', length = '10') {
+  await press(page, new RegExp(`^${source}`));
+  await press(page, length, 'radio');
+  await press(page, /^Start/);
+}
+
+export function getStem(page) {
+  return excludeCovered(page.getByTestId('question-stem'));
+}
+
+export async function getCurrentQuestion(page) {
+  const stem = await getStem(page).textContent();
+  return QUESTIONS.find((question) => question.stem === stem);
+}
+
+/** Selects the key or a distractor of the question on screen, and returns the question. */
+export async function answerQuestion(page, isCorrect) {
+  const question = await getCurrentQuestion(page);
+  const wrongIndex = question.answer === 0 ? 1 : 0;
+  await page
+    .getByRole('radio')
+    .nth(isCorrect ? question.answer : wrongIndex)
+    .click();
+  return question;
+}
+
+/** Answers one question per element of `results`, advancing after each, and returns the questions. */
+export async function answerQuestions(page, results) {
+  const questions = [];
+  for (const isCorrect of results) {
+    const question = await answerQuestion(page, isCorrect);
+    await press(page, /^(Next|See results)$/);
+    await expect(getStem(page).filter({ hasText: question.stem })).toHaveCount(0);
+    questions.push(question);
+  }
+  return questions;
+}

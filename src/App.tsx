@@ -1,0 +1,65 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { NoticeSnackbar } from './components/NoticeSnackbar';
+import { RenderErrorBoundary } from './components/RenderErrorBoundary';
+import { SaveFailureBoundary } from './components/SaveFailureBoundary';
+import { ThemeProvider } from './components/ui/ThemeProvider';
+import { FONT_ASSETS } from './constants/fonts';
+import { RuntimeContext } from './hooks/useRuntime';
+import { useTodayRefresh } from './hooks/useTodayRefresh';
+import { AppNavigator } from './navigation/AppNavigator';
+import { LaunchScreen } from './screens/startup/LaunchScreen';
+import { StartupErrorScreen } from './screens/startup/StartupErrorScreen';
+import type { Services } from './services/services';
+import { createStartupStore } from './stores/startupStore';
+
+void SplashScreen.preventAutoHideAsync();
+
+function RunningApp() {
+  useTodayRefresh();
+  return (
+    <SaveFailureBoundary>
+      <RenderErrorBoundary>
+        <AppNavigator />
+      </RenderErrorBoundary>
+      <NoticeSnackbar />
+    </SaveFailureBoundary>
+  );
+}
+
+export function App({ services }: { services: Services }) {
+  const [startupStore] = useState(() => createStartupStore(services));
+  const { startup, start, deleteUnreadableData } = useStore(startupStore);
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isLoading = startup.status === 'loading' || (!areFontsLoaded && !fontError);
+
+  useEffect(() => {
+    void start();
+  }, [start]);
+
+  useEffect(() => {
+    if (!isLoading) SplashScreen.hide();
+  }, [isLoading]);
+
+  function renderContent() {
+    if (isLoading) return <LaunchScreen />;
+    if (startup.status === 'ready') return <RunningApp />;
+    return (
+      <StartupErrorScreen {...startup} onRetry={() => start()} onReset={deleteUnreadableData} />
+    );
+  }
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <RuntimeContext value={startup.status === 'ready' ? startup.runtime : null}>
+          <ThemeProvider key={startup.status}>{renderContent()}</ThemeProvider>
+        </RuntimeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { t } from '../localization/translate';
+import { AppText } from './ui/AppText';
+import { Button } from './ui/Button';
+import { Dialog } from './ui/Dialog';
+import { TextField } from './ui/TextField';
+
+interface ResetFormProps {
+  /** Unmounts the dialog on success. A rejection shows the save error with Retry. */
+  onReset(): Promise<void>;
+}
+
+function ResetForm({ onReset }: ResetFormProps) {
+  const [typedText, setTypedText] = useState('');
+  const [status, setStatus] = useState<'idle' | 'running' | 'failed'>('idle');
+  const word = t('reset.confirmationWord');
+  const isConfirmed = typedText.trim().toUpperCase() === word;
+
+  function runReset() {
+    setStatus('running');
+    onReset().catch(() => setStatus('failed'));
+  }
+
+  return (
+    <>
+      <AppText color="textSecondary">{t('reset.message')}</AppText>
+      <TextField
+        label={t('reset.inputLabel', { word })}
+        value={typedText}
+        onChangeText={setTypedText}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        errorMessage={status === 'failed' ? t('errors.save') : undefined}
+      />
+      <Button
+        variant="danger"
+        label={t(status === 'failed' ? 'common.retry' : 'reset.confirm')}
+        isDisabled={!isConfirmed || status === 'running'}
+        onPress={runReset}
+      />
+    </>
+  );
+}
+
+export function ResetDialog({ onReset, onClose }: ResetFormProps & { onClose(): void }) {
+  return (
+    <Dialog title={t('reset.title')} onClose={onClose}>
+      <ResetForm onReset={onReset} />
+    </Dialog>
+  );
+}

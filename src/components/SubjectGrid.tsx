@@ -1,0 +1,72 @@
+import { StyleSheet } from 'react-native';
+import { SUBJECT_STYLES } from '../constants/subjectStyles';
+import type { Subject } from '../domain/contentModels';
+import { useContent } from '../hooks/useRuntime';
+import { AppText } from './ui/AppText';
+import { PressableCard } from './ui/Card';
+import { Grid } from './ui/Grid';
+import { IconCircle } from './ui/IconCircle';
+import { ProgressBar } from './ui/ProgressBar';
+import { Row } from './ui/Stack';
+
+const TRANSLUCENT_WHITE = 'rgba(255, 255, 255, 0.3)';
+
+export interface SubjectTileContent {
+  /** The accessibility label. */
+  label: string;
+  caption: string;
+  /** Shown at the top right, with a bar at the bottom. */
+  score?: { text: string; fraction: number };
+}
+
+interface SubjectGridProps {
+  describeSubject(subject: Subject): SubjectTileContent;
+  onSelect(subject: Subject): void;
+}
+
+export function SubjectGrid({ describeSubject, onSelect }: SubjectGridProps) {
+  const { subjects } = useContent();
+  return (
+    <Grid minCellWidth={136} columnCounts={[2, 3, 4, 5]}>
+      {subjects.map((subject) => {
+        const { label, caption, score } = describeSubject(subject);
+        const { color, onColor, icon } = SUBJECT_STYLES[subject.id];
+        return (
+          <PressableCard
+            key={subject.id}
+            label={label}
+            onPress={() => onSelect(subject)}
+            style={[styles.tile, { backgroundColor: color }]}
+          >
+            <Row shouldSpread>
+              <IconCircle icon={icon} color={TRANSLUCENT_WHITE} onColor={onColor} />
+              {score && (
+                <AppText variant="heading" style={{ color: onColor }}>
+                  {score.text}
+                </AppText>
+              )}
+            </Row>
+            <AppText variant="heading" style={[styles.name, { color: onColor }]}>
+              {subject.name}
+            </AppText>
+            <AppText variant="caption" style={{ color: onColor }}>
+              {caption}
+            </AppText>
+            {score && (
+              <ProgressBar
+                fraction={score.fraction}
+                color={onColor}
+                trackColor={TRANSLUCENT_WHITE}
+              />
+            )}
+          </PressableCard>
+        );
+      })}
+    </Grid>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, padding: 14, gap: 6 },
+  name: { flexGrow: 1 },
+});

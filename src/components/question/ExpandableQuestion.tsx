@@ -1,0 +1,113 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING, TOUCH_TARGET } from '../../constants/layout';
+import { SUBJECT_STYLES } from '../../constants/subjectStyles';
+import type { Question } from '../../domain/contentModels';
+import { useColors } from '../../hooks/useTheme';
+import { t } from '../../localization/translate';
+import { SendToNoteButton } from '../SendToNoteButton';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { IconCircle } from '../ui/IconCircle';
+import { SpringPressable } from '../ui/SpringPressable';
+import { Column, Row } from '../ui/Stack';
+import { ChoiceList } from './ChoiceList';
+import { Explanation } from './Explanation';
+import { QuestionImage } from './QuestionImage';
+
+interface ExpandableQuestionProps {
+  /** Undefined when a content update has removed the question. */
+  question: Question | undefined;
+  chosen?: number | null;
+  /** Shown below the stem. */
+  caption?: string;
+  /** A control that is always visible at the right edge. */
+  accessory?: ReactNode;
+  /** Buttons below the explanation. */
+  children?: ReactNode;
+}
+
+/** A list row that opens to the full question, its answer and its explanation. */
+export function ExpandableQuestion({
+  question,
+  chosen = null,
+  caption,
+  accessory,
+  children,
+}: ExpandableQuestionProps) {
+  const colors = useColors();
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  if (!question) {
+    return (
+      <Card style={styles.card}>
+        <Row gap="md">
+          <IconCircle icon="ban" color={colors.surfaceMuted} onColor={colors.textSecondary} />
+          <Column shouldFill>
+            <AppText variant="smallBold">{t('question.unavailable')}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {t('question.unavailableHint')}
+            </AppText>
+          </Column>
+          {accessory}
+        </Row>
+      </Card>
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <SpringPressable
+          label={caption ? `${question.stem} ${caption}` : question.stem}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.summary}
+        >
+          <IconCircle {...SUBJECT_STYLES[question.subjectId]} />
+          <Column shouldFill>
+            <AppText
+              variant={isExpanded ? 'smallBold' : 'small'}
+              numberOfLines={isExpanded ? undefined : 2}
+            >
+              {question.stem}
+            </AppText>
+            {caption && (
+              <AppText variant="caption" color="textSecondary">
+                {caption}
+              </AppText>
+            )}
+          </Column>
+          <Icon
+            name={isExpanded ? 'chevron-up' : 'chevron-down'}
+            color={colors.textSecondary}
+            size={13}
+          />
+        </SpringPressable>
+        {accessory}
+      </Row>
+      {isExpanded && (
+        <Column gap="md" style={styles.details}>
+          <QuestionImage question={question} />
+          <ChoiceList question={question} chosen={chosen} isCompact />
+          <Explanation question={question} chosen={chosen} />
+          <SendToNoteButton reference={{ kind: 'question', refId: question.id }} />
+          {children}
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.md },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: TOUCH_TARGET,
+  },
+  details: { padding: SPACING.xs },
+});

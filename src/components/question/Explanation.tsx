@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING, TOUCH_TARGET } from '../../constants/layout';
+import type { Question } from '../../domain/contentModels';
+import { useContent } from '../../hooks/useRuntime';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useColors } from '../../hooks/useTheme';
+import { formatChoiceMarker } from '../../localization/choices';
+import { t } from '../../localization/translate';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { SpringPressable } from '../ui/SpringPressable';
+
+interface ExplanationProps {
+  question: Question;
+  /** Null when the question is shown without an answer of the user's. */
+  chosen: number | null;
+}
+
+function describeVerdict({ question, chosen }: ExplanationProps) {
+  const marker = formatChoiceMarker(question, question.answer);
+  if (chosen === null) return { text: t('question.answerIs', { marker }), color: 'text' } as const;
+  if (chosen === question.answer)
+    return { text: t('question.correct'), color: 'onCorrectContainer' } as const;
+  return { text: t('question.wrong', { marker }), color: 'onWrongContainer' } as const;
+}
+
+export function Explanation({ question, chosen }: ExplanationProps) {
+  const colors = useColors();
+  const navigation = useStackNavigation();
+  const card = useContent().findCard(question.conceptId);
+  const verdict = describeVerdict({ question, chosen });
+  const linkLabel = card && t('question.readConcept', { title: card.title });
+
+  return (
+    <View style={styles.explanation}>
+      <AppText role="alert" aria-live="polite" variant="heading" color={verdict.color}>
+        {verdict.text}
+      </AppText>
+      <AppText>{question.explanation}</AppText>
+      {linkLabel && (
+        <SpringPressable
+          label={linkLabel}
+          onPress={() => navigation.push('ConceptDetail', { conceptId: question.conceptId })}
+          style={styles.link}
+        >
+          <Icon name="book-open" color={colors.accent} size={14} />
+          <AppText variant="smallBold" color="accent">
+            {linkLabel}
+          </AppText>
+        </SpringPressable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: { gap: SPACING.xs },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: TOUCH_TARGET,
+    marginBottom: -SPACING.sm,
+  },
+});

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Button as PaperButton, Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { RADIUS, SPACING, TOUCH_TARGET } from '../../constants/layout';
+import { TEXT_STYLES } from '../../constants/typography';
+import { createThemedStyles, useColors } from '../../hooks/useTheme';
+import { t } from '../../localization/translate';
+import { AppText } from './AppText';
+
+interface DialogProps {
+  title: string;
+  onClose(): void;
+  /** The label of the button that calls `onClose`. */
+  closeLabel?: string;
+  /** False disables closing by the backdrop and by Android back, which would discard typed text. */
+  isDismissable?: boolean;
+  /** False lets `children` scroll by themselves, as a virtualized list must. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * Mount it to show it. `children` render in a Portal, where the navigation context is unavailable.
+ * A text input must keep its state in a component among `children`: state from outside the Portal
+ * arrives one render late and splits Hangul syllables.
+ */
+export function Dialog({
+  title,
+  onClose,
+  closeLabel = t('common.cancel'),
+  isDismissable = true,
+  isScrollable = true,
+  children,
+}: DialogProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const body = (
+    <>
+      <AppText role="heading" variant="title" style={styles.title}>
+        {title}
+      </AppText>
+      {children}
+      <PaperButton
+        onPress={onClose}
+        textColor={colors.accent}
+        style={styles.closeButton}
+        contentStyle={styles.closeButtonContent}
+        labelStyle={TEXT_STYLES.heading}
+      >
+        {closeLabel}
+      </PaperButton>
+    </>
+  );
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+        <View role="dialog" aria-modal aria-label={title} style={styles.viewport}>
+          <PaperDialog
+            visible
+            onDismiss={onClose}
+            dismissable={isDismissable}
+            style={styles.dialog}
+          >
+            {isScrollable ? (
+              <ScrollView
+                style={styles.frame}
+                contentContainerStyle={styles.body}
+                keyboardShouldPersistTaps="handled"
+              >
+                {body}
+              </ScrollView>
+            ) : (
+              <View style={[styles.frame, styles.body]}>{body}</View>
+            )}
+          </PaperDialog>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  viewport: { flex: 1 },
+  dialog: {
+    alignSelf: 'center',
+    width: '92%',
+    maxWidth: 460,
+    maxHeight: '92%',
+    marginHorizontal: 0,
+    marginVertical: 0,
+    borderRadius: RADIUS.questionCard,
+    backgroundColor: colors.surface,
+  },
+  // Paper gives a dialog's first child a top margin, which would not scroll with the content.
+  frame: { marginTop: 0, flexShrink: 1 },
+  body: { padding: SPACING.xl, paddingBottom: SPACING.md, gap: SPACING.md },
+  title: { flexShrink: 0 },
+  closeButton: { borderRadius: RADIUS.control },
+  closeButtonContent: { minHeight: TOUCH_TARGET },
+}));

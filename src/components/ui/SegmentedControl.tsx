@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+import { RADIUS, SPACING, TOUCH_TARGET } from '../../constants/layout';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { SpringPressable } from './SpringPressable';
+
+interface SegmentedControlProps<Value> {
+  /** The accessibility label of the group. */
+  label: string;
+  values: readonly Value[];
+  selectedValue: Value;
+  getLabel(value: Value): string;
+  onSelect(value: Value): void;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  values,
+  selectedValue,
+  getLabel,
+  onSelect,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {values.map((value) => {
+        const isSelected = value === selectedValue;
+        return (
+          <SpringPressable
+            key={value}
+            role="radio"
+            aria-checked={isSelected}
+            label={getLabel(value)}
+            onPress={() => onSelect(value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <AppText
+              variant={isSelected ? 'smallBold' : 'small'}
+              color={isSelected ? 'onCoral' : 'text'}
+            >
+              {getLabel(value)}
+            </AppText>
+          </SpringPressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  segment: {
+    flexGrow: 1,
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+  selected: { backgroundColor: colors.activeFilter },
+}));

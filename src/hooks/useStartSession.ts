@@ -1,0 +1,16 @@
+import { sampleWithoutRepetition } from '../domain/sampling';
+import type { SessionLength } from '../domain/studyModels';
+import type { SessionRequest } from '../stores/sessionStore';
+import { useActions, useRuntime } from './useRuntime';
+import { useStackNavigation } from './useStackNavigation';
+
+/** Returns a function that draws `length` of `request.questions` at random and opens the session. */
+export function useStartSession() {
+  const navigation = useStackNavigation();
+  const { random } = useRuntime().services;
+  const { startSession } = useActions('session');
+  return (request: SessionRequest, length: SessionLength = 'all') => {
+    const questions = sampleWithoutRepetition(request.questions, length, random);
+    navigation.push('Question', { sessionId: startSession({ ...request, questions }) });
+  };
+}

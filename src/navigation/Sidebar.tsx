@@ -1,0 +1,82 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { ScrollView, View } from 'react-native';
+import { AppText } from '../components/ui/AppText';
+import { Icon } from '../components/ui/Icon';
+import { Mascot } from '../components/ui/Mascot';
+import { SpringPressable } from '../components/ui/SpringPressable';
+import { Row } from '../components/ui/Stack';
+import { RADIUS, SIDEBAR_WIDTH, SPACING } from '../constants/layout';
+import { createThemedStyles, useColors } from '../hooks/useTheme';
+import { t } from '../localization/translate';
+import { listTabItems } from './tabs';
+
+// The sidebar's width is fixed, and the longest word of a label must fit.
+const MAX_FONT_SCALE = 1.5;
+
+export function Sidebar(props: BottomTabBarProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const { top, bottom, left } = props.insets;
+  const frame = {
+    width: SIDEBAR_WIDTH + left,
+    paddingTop: top,
+    paddingBottom: bottom,
+    paddingLeft: left,
+  };
+  return (
+    <View testID="sidebar" style={[styles.sidebar, frame]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Row style={styles.brand}>
+          <Mascot size={44} />
+          <AppText variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {t('app.name')}
+          </AppText>
+        </Row>
+        <View role="tablist" aria-label={t('tabs.label')} style={styles.items}>
+          {listTabItems(props).map(({ name, label, icon, isSelected, select }) => {
+            const color = isSelected ? 'onPrimaryContainer' : 'textSecondary';
+            return (
+              <SpringPressable
+                key={name}
+                role="tab"
+                label={label}
+                aria-selected={isSelected}
+                onPress={select}
+                style={[
+                  styles.item,
+                  isSelected && styles.selectedItem,
+                  name === 'SettingsTab' && styles.lastItem,
+                ]}
+              >
+                <View style={styles.icon}>
+                  <Icon name={icon} color={colors[color]} />
+                </View>
+                <AppText variant="bodyBold" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                  {label}
+                </AppText>
+              </SpringPressable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  sidebar: { backgroundColor: colors.surface },
+  content: { flexGrow: 1, padding: SPACING.md, gap: SPACING.md },
+  brand: { padding: SPACING.sm },
+  items: { flexGrow: 1, gap: SPACING.xs },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 48,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.control,
+  },
+  selectedItem: { backgroundColor: colors.primaryContainer },
+  lastItem: { marginTop: 'auto' },
+  icon: { width: 22, alignItems: 'center' },
+}));

@@ -1,0 +1,72 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { View } from 'react-native';
+import { AppText } from '../components/ui/AppText';
+import { Icon } from '../components/ui/Icon';
+import { SpringPressable } from '../components/ui/SpringPressable';
+import { RADIUS, SPACING } from '../constants/layout';
+import { createThemedStyles, useColors } from '../hooks/useTheme';
+import { t } from '../localization/translate';
+import { getRouteLayout } from './routeLayouts';
+import { listTabItems } from './tabs';
+
+export function TabBar(props: BottomTabBarProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const { state, insets } = props;
+  const selectedRoute = state.routes[state.index];
+  if (selectedRoute && getRouteLayout(getFocusedRouteNameFromRoute(selectedRoute)).isImmersive)
+    return null;
+
+  // Practice home has the Settings button on a narrow window.
+  const items = listTabItems(props).filter((item) => item.name !== 'SettingsTab');
+  const padding = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <View
+      role="tablist"
+      aria-label={t('tabs.label')}
+      testID="tab-bar"
+      style={[styles.bar, padding]}
+    >
+      {items.map(({ name, label, icon, isSelected, select }) => {
+        const color = isSelected ? 'onPrimaryContainer' : 'textSecondary';
+        return (
+          <SpringPressable
+            key={name}
+            role="tab"
+            label={label}
+            aria-selected={isSelected}
+            onPress={select}
+            style={styles.tab}
+          >
+            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+              <Icon name={icon} color={colors[color]} size={18} />
+            </View>
+            {/* Like the platforms' own tab bars, the labels keep their size. */}
+            <AppText variant="captionBold" color={color} numberOfLines={1} allowFontScaling={false}>
+              {label}
+            </AppText>
+          </SpringPressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: { flexDirection: 'row', backgroundColor: colors.surface },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
+  indicator: {
+    width: 56,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.surface,
+  },
+  selectedIndicator: { backgroundColor: colors.primaryContainer },
+}));

@@ -1,0 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
+import { ScreenVisibilityContext } from '../hooks/useScreenPlacement';
+import { PracticeHomeScreen } from '../screens/practice/PracticeHomeScreen';
+import { QuestionScreen } from '../screens/practice/QuestionScreen';
+import { SessionResultScreen } from '../screens/practice/SessionResultScreen';
+import { FolderDetailScreen } from '../screens/wrong-notes/FolderDetailScreen';
+import { WrongNotesHomeScreen } from '../screens/wrong-notes/WrongNotesHomeScreen';
+import type { TabName } from './routes';
+import { SplitStack } from './SplitStack';
+import { TABS } from './tabs';
+
+export function TabStack({ route }: { route: { name: TabName } }) {
+  return (
+    <ScreenVisibilityContext value={useIsFocused()}>
+      <SplitStack.Navigator initialRouteName={TABS[route.name].rootRouteName}>
+        <SplitStack.Screen name="PracticeHome" component={PracticeHomeScreen} />
+        <SplitStack.Screen name="Question" component={QuestionScreen} />
+        <SplitStack.Screen name="SessionResult" component={SessionResultScreen} />
+
+        <SplitStack.Screen name="ConceptsHome" component={WrongNotesHomeScreen} />
+
+        <SplitStack.Screen name="WrongNotesHome" component={WrongNotesHomeScreen} />
+        <SplitStack.Screen name="FolderDetail" component={FolderDetailScreen} />
+
+        <SplitStack.Screen name="StatsHome" component={WrongNotesHomeScreen} />
+
+        <SplitStack.Screen name="NotesHome" component={WrongNotesHomeScreen} />
+
+        <SplitStack.Screen name="SettingsHome" component={WrongNotesHomeScreen} />
+      </SplitStack.Navigator>
+    </ScreenVisibilityContext>
+  );
+}

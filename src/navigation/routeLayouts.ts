@@ -1,0 +1,42 @@
+import type { TranslationKey } from '../localization/translate';
+import type { StackParamList } from './routes';
+
+interface RouteLayout {
+  /** Hides the tab bar. The sidebar of a wide window stays. */
+  isImmersive?: boolean;
+  /** For a screen whose own horizontal gestures start at the left edge. */
+  isEdgeSwipeDisabled?: boolean;
+  /** Makes the route a list: a wide window shows `routeName`, or the placeholder, beside it. */
+  detail?: { routeName: keyof StackParamList; placeholder: TranslationKey };
+}
+
+const ROUTE_LAYOUTS: Partial<Record<keyof StackParamList, RouteLayout>> = {
+  Question: { isImmersive: true },
+  SessionResult: { isImmersive: true },
+  Exam: { isImmersive: true },
+  ExamResult: { isImmersive: true },
+
+  ConceptList: { detail: { routeName: 'ConceptDetail', placeholder: 'concepts.selectCard' } },
+  TableViewer: { isImmersive: true, isEdgeSwipeDisabled: true },
+
+  WrongNotesHome: { detail: { routeName: 'FolderDetail', placeholder: 'wrongNotes.selectFolder' } },
+
+  NoteEditor: { isImmersive: true, isEdgeSwipeDisabled: true },
+};
+
+export function getRouteLayout(routeName: string | undefined): RouteLayout {
+  return ROUTE_LAYOUTS[routeName as keyof StackParamList] ?? {};
+}
+
+export type Pane = 'full' | 'list' | 'detail';
+
+/** Returns the pane of each route of a stack, from the bottom up. */
+export function assignPanes(routeNames: readonly string[], isWide: boolean): Pane[] {
+  return routeNames.map((routeName, index) => {
+    if (!isWide) return 'full';
+    if (getRouteLayout(routeName).detail) return 'list';
+    return getRouteLayout(routeNames[index - 1]).detail?.routeName === routeName
+      ? 'detail'
+      : 'full';
+  });
+}

@@ -1,0 +1,57 @@
+import type {
+  NavigationProp,
+  NavigatorScreenParams,
+  RouteProp,
+  StackActionHelpers,
+  StackNavigationState,
+} from '@react-navigation/native';
+import type { SubjectId } from '../domain/contentModels';
+import type { LocalDate } from '../domain/localDate';
+
+/** Every tab has its own stack, and every stack can show any of these routes. */
+export type StackParamList = {
+  PracticeHome: undefined;
+  Question: { sessionId: string };
+  SessionResult: { sessionId: string };
+  Review: undefined;
+  Bookmarks: undefined;
+  ExamHome: undefined;
+  Exam: { sessionId: string };
+  ExamResult: { sessionId: string };
+
+  ConceptsHome: undefined;
+  ConceptList: { subjectId: SubjectId; topic?: string };
+  /** `siblingIds` are the cards for previous and next; without it the card stands alone. */
+  ConceptDetail: { conceptId: string; siblingIds?: readonly string[] };
+  TableViewer: { conceptId: string; tableIndex: number };
+
+  WrongNotesHome: undefined;
+  FolderDetail: { folderId: string; date: LocalDate };
+
+  StatsHome: undefined;
+
+  NotesHome: undefined;
+  NoteEditor: { noteId: string };
+
+  SettingsHome: undefined;
+  Licences: undefined;
+};
+
+export type TabName =
+  'PracticeTab' | 'ConceptsTab' | 'WrongNotesTab' | 'StatsTab' | 'NotesTab' | 'SettingsTab';
+
+export type TabParamList = Record<TabName, NavigatorScreenParams<StackParamList> | undefined>;
+
+/** `navigate` also accepts a tab name, because a stack passes unknown routes on to its parent. */
+export type StackNavigation = NavigationProp<
+  StackParamList & TabParamList,
+  keyof StackParamList,
+  undefined,
+  StackNavigationState<StackParamList & TabParamList>
+> &
+  StackActionHelpers<StackParamList>;
+
+export interface ScreenProps<Name extends keyof StackParamList> {
+  route: RouteProp<StackParamList, Name>;
+  navigation: StackNavigation;
+}

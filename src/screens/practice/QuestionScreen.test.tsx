@@ -1,0 +1,99 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { answerQuestion, startSubjectSession } from '../../../test/practiceSteps';
+import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { buildQuestion } from '../../../test/testContent';
+
+async function openQuestion(fields = {}) {
+  const questions = [buildQuestion(1, fields), buildQuestion(2), buildQuestion(3)];
+  const services = await renderApp({ content: { questions } });
+  await startSubjectSession();
+  return services;
+}
+
+test('shows the stem and the progress, but no explanation, before an answer', async () => {
+  await openQuestion();
+  expect(screen.getByText('Stem 1?')).toBeOnTheScreen();
+  expect(screen.getByText('1/3')).toBeOnTheScreen();
+  expect(screen.queryByText('Explanation 1.')).toBeNull();
+});
+
+test('marks the chosen and the correct choice after a wrong answer', async () => {
+  await openQuestion();
+  await answerQuestion(false);
+  expect(screen.getByRole('radio', { name: '1. Wrong, your answer, wrong' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: '2. Right, correct answer' })).toBeOnTheScreen();
+});
+
+test('locks every choice after an answer', async () => {
+  await openQuestion();
+  await answerQuestion(true);
+  expect(screen.getAllByRole('radio', { disabled: true })).toHaveLength(5);
+});
+
+test.each([true, false])('plays the haptic for isCorrect = %s', async (isCorrect) => {
+  const services = await openQuestion();
+  await answerQuestion(isCorrect);
+  expect(services.playAnswerHaptic.mock.calls).toEqual([[isCorrect]]);
+});
+
+test('acceptance 4: tapping O when the answer is X highlights X and shows the explanation', async () => {
+  await openQuestion({ type: 'ox', choices: [], answer: 1 });
+  await press('O. True', 'radio');
+  expect(screen.getByRole('radio', { name: 'X. False, correct answer' })).toBeOnTheScreen();
+  expect(screen.getByText('Explanation 1.')).toBeOnTheScreen();
+});
+
+test('scenario 4: taps on choices 1, 1 and 2 during a slow write store one attempt', async () => {
+  const { databaseFile } = await openQuestion();
+  databaseFile.beforeStatement = () => new Promise((resolve) => setTimeout(resolve, 100));
+  const [firstChoice, secondChoice] = screen.getAllByRole('radio');
+  [firstChoice, firstChoice, secondChoice].forEach((choice) => fireEvent.press(choice));
+  await advanceTime(5000);
+  expect(databaseFile.queryRows('SELECT chosen FROM attempts')).toEqual([{ chosen: 0 }]);
+  expect(databaseFile.queryRows('SELECT wrongCount FROM wrongItems')).toEqual([{ wrongCount: 1 }]);
+});
+
+test('shows a placeholder with the alternative text when the image asset is missing', async () => {
+  await openQuestion({ imageAsset: 'missing-asset', imageAlt: 'A curve' });
+  expect(screen.getByText('Image not available')).toBeOnTheScreen();
+  expect(screen.getByText('A curve')).toBeOnTheScreen();
+});
+
+test('shows a bundled image with its alternative text', async () => {
+  await openQuestion({ imageAsset: 'pd-arch-1', imageAlt: 'An arch' });
+  expect(screen.getByLabelText('An arch')).toBeOnTheScreen();
+});
+
+test('stores a bookmark', async () => {
+  const { databaseFile } = await openQuestion();
+  await press('Bookmark this question');
+  expect(databaseFile.queryRows('SELECT questionId FROM bookmarks')).toEqual([
+    { questionId: 'q-dm-0001' },
+  ]);
+});
+
+describe('scenario 19: the disk is full during an answer', () => {
+  async function answerOnFullDisk() {
+    const { databaseFile } = await openQuestion();
+    databaseFile.fillDisk();
+    await answerQuestion(false);
+    return databaseFile;
+  }
+
+  test('shows the save error and keeps the answer on screen', async () => {
+    await answerOnFullDisk();
+    expect(screen.getByText("Couldn't save – free up space")).toBeOnTheScreen();
+    expect(screen.getByText('Explanation 1.')).toBeOnTheScreen();
+  });
+
+  test('Retry stores the answer once and hides the error', async () => {
+    const databaseFile = await answerOnFullDisk();
+    await press('Retry');
+    databaseFile.freeDisk();
+    await press('Retry');
+    expect(databaseFile.queryRows('SELECT wrongCount FROM wrongItems')).toEqual([
+      { wrongCount: 1 },
+    ]);
+    expect(screen.queryByText("Couldn't save – free up space")).toBeNull();
+  });
+});

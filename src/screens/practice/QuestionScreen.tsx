@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+import { BookmarkButton } from '../../components/question/BookmarkButton';
+import { SendToNoteButton } from '../../components/SendToNoteButton';
+import { AppText } from '../../components/ui/AppText';
+import { Button, BUTTON_HEIGHT } from '../../components/ui/Button';
+import { ScreenFooter } from '../../components/ui/Screen';
+import type { OpenSession } from '../../domain/openSession';
+import { useActions } from '../../hooks/useRuntime';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { t } from '../../localization/translate';
+import type { ScreenProps } from '../../navigation/routes';
+import { QuestionBody } from './QuestionBody';
+import { SessionHeader } from './SessionHeader';
+import { SessionScreen } from './SessionScreen';
+import { useSessionTimer } from './useSessionTimer';
+
+function CurrentQuestion({ open }: { open: OpenSession }) {
+  const { session, questions, questionIndex, answers } = open;
+  const navigation = useStackNavigation();
+  const { answerQuestion, showQuestion } = useActions('session');
+  useSessionTimer(session.id);
+
+  const question = questions[questionIndex];
+  if (!question) return null;
+  const answer = answers[question.id];
+  const isLastQuestion = questionIndex === questions.length - 1;
+
+  function advance() {
+    if (isLastQuestion) navigation.replace('SessionResult', { sessionId: session.id });
+    else showQuestion(session.id, questionIndex + 1);
+  }
+
+  return (
+    <>
+      <SessionHeader open={open}>
+        <SendToNoteButton
+          reference={{ kind: 'question', refId: question.id }}
+          iconVariant="question"
+        />
+        <BookmarkButton questionId={question.id} variant="question" />
+      </SessionHeader>
+      <QuestionBody
+        key={question.id}
+        question={question}
+        chosen={answer?.chosen ?? null}
+        onChoose={answer ? undefined : (chosen) => answerQuestion(session.id, chosen)}
+      />
+      {/* The prompt holds the button's space, so a double tap on Next cannot reach a choice. */}
+      <ScreenFooter>
+        {answer ? (
+          <Button
+            variant="action"
+            trailingIcon="arrow-right"
+            label={t(isLastQuestion ? 'question.seeResults' : 'question.next')}
+            onPress={advance}
+          />
+        ) : (
+          <View style={styles.prompt}>
+            <AppText variant="heading" color="onQuestion" isCentered>
+              {t(question.type === 'ox' ? 'question.promptTrueFalse' : 'question.promptChoice')}
+            </AppText>
+          </View>
+        )}
+      </ScreenFooter>
+    </>
+  );
+}
+
+export function QuestionScreen({ route }: ScreenProps<'Question'>) {
+  return <SessionScreen sessionId={route.params.sessionId} content={CurrentQuestion} />;
+}
+
+const styles = StyleSheet.create({
+  prompt: { minHeight: BUTTON_HEIGHT, justifyContent: 'center' },
+});

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { ExpandableQuestion } from '../../components/question/ExpandableQuestion';
+import { Button } from '../../components/ui/Button';
+import { ScreenFooter, screenStyles } from '../../components/ui/Screen';
+import { Column } from '../../components/ui/Stack';
+import { GUTTER } from '../../constants/layout';
+import type { Question } from '../../domain/contentModels';
+import { listMissedQuestions, type OpenSession } from '../../domain/openSession';
+import { useActions } from '../../hooks/useRuntime';
+import { useCloseScreen, useStackNavigation } from '../../hooks/useStackNavigation';
+import { t } from '../../localization/translate';
+
+interface ResultListProps {
+  open: OpenSession;
+  questions: readonly Question[];
+  getCaption?(question: Question): string;
+  closeLabel: string;
+  /** Shown above the questions. */
+  children: ReactNode;
+}
+
+/** The body of a result screen: a summary, questions with their explanations, and the actions. */
+export function ResultList({ open, questions, getCaption, closeLabel, children }: ResultListProps) {
+  const navigation = useStackNavigation();
+  const closeScreen = useCloseScreen();
+  const { startSession } = useActions('session');
+  const missedQuestions = listMissedQuestions(open);
+  const hasMisses = missedQuestions.length > 0;
+
+  function retryMissed() {
+    navigation.replace('Question', {
+      sessionId: startSession({ mode: 'retry', questions: missedQuestions }),
+    });
+  }
+
+  return (
+    <>
+      <FlatList
+        data={questions}
+        contentContainerStyle={[screenStyles.content, styles.content]}
+        ListHeaderComponent={<Column gap="md">{children}</Column>}
+        renderItem={({ item }) => (
+          <ExpandableQuestion
+            question={item}
+            chosen={open.answers[item.id]?.chosen}
+            caption={getCaption?.(item)}
+          />
+        )}
+      />
+      <ScreenFooter>
+        {hasMisses && (
+          <Button variant="action" label={t('result.retryMissed')} onPress={retryMissed} />
+        )}
+        <Button
+          variant={hasMisses ? 'subtle' : 'action'}
+          isCompact={hasMisses}
+          label={closeLabel}
+          onPress={closeScreen}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingTop: GUTTER } });

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { Mascot, type MascotMood } from '../../components/ui/Mascot';
+import { Row } from '../../components/ui/Stack';
+import { StatTiles } from '../../components/ui/StatTiles';
+import { RADIUS, SPACING } from '../../constants/layout';
+import { formatAccuracy, formatDuration } from '../../localization/format';
+import { formatInteger, t } from '../../localization/translate';
+import { ScoreRing } from './ScoreRing';
+
+interface ScoreCardProps {
+  headline: string;
+  mood: MascotMood;
+  correctCount: number;
+  questionCount: number;
+  activeMs: number;
+  /** Shown below the headline. */
+  children?: ReactNode;
+}
+
+export function ScoreCard({
+  headline,
+  mood,
+  correctCount,
+  questionCount,
+  activeMs,
+  children,
+}: ScoreCardProps) {
+  const stats = [
+    {
+      label: t('result.score'),
+      value: formatAccuracy({ correctCount, attemptCount: questionCount }),
+    },
+    { label: t('result.time'), value: formatDuration(activeMs) },
+    { label: t('result.missed'), value: formatInteger(questionCount - correctCount) },
+  ];
+  return (
+    <Card style={styles.card}>
+      <Row gap="md">
+        <ScoreRing correctCount={correctCount} questionCount={questionCount} />
+        <Mascot size={92} mood={mood} />
+      </Row>
+      <AppText role="heading" variant="display" isCentered>
+        {headline}
+      </AppText>
+      {children}
+      <StatTiles variant="tinted" stats={stats} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingTop: SPACING.xl,
+    borderRadius: RADIUS.questionCard,
+  },
+});

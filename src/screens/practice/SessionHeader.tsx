@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/ui/AppText';
+import { IconButton } from '../../components/ui/IconButton';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { Column, Row } from '../../components/ui/Stack';
+import { GUTTER, SPACING } from '../../constants/layout';
+import type { OpenSession } from '../../domain/openSession';
+import { useCloseScreen } from '../../hooks/useStackNavigation';
+import { useColors } from '../../hooks/useTheme';
+import { t } from '../../localization/translate';
+
+// The counter shares one row with up to three buttons.
+const MAX_FONT_SCALE = 1.3;
+
+interface SessionHeaderProps {
+  open: OpenSession;
+  /** Controls at the right edge. */
+  children: ReactNode;
+}
+
+export function SessionHeader({
+  open: { questionIndex, questions },
+  children,
+}: SessionHeaderProps) {
+  const colors = useColors();
+  const closeScreen = useCloseScreen();
+  const number = questionIndex + 1;
+  const total = questions.length;
+  return (
+    <Row style={styles.header}>
+      <IconButton
+        icon="xmark"
+        variant="question"
+        label={t('question.leave')}
+        onPress={closeScreen}
+      />
+      <Column shouldFill>
+        <ProgressBar
+          fraction={number / total}
+          color={colors.progress}
+          trackColor={colors.questionControl}
+        />
+      </Column>
+      <AppText
+        variant="heading"
+        color="onQuestion"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        accessibilityLabel={t('question.progress', { number, total })}
+      >
+        {`${number}/${total}`}
+      </AppText>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: GUTTER, paddingVertical: SPACING.md },
+});

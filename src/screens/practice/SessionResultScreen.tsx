@@ -1,0 +1,39 @@
+import { AppText } from '../../components/ui/AppText';
+import { listMissedQuestions, type OpenSession } from '../../domain/openSession';
+import { t } from '../../localization/translate';
+import type { ScreenProps } from '../../navigation/routes';
+import { ResultList } from './ResultList';
+import { ScoreCard } from './ScoreCard';
+import { SessionScreen } from './SessionScreen';
+
+function describeScore(fraction: number) {
+  if (fraction === 1) return { headline: t('result.headlines.perfect'), mood: 'cheering' } as const;
+  if (fraction >= 0.8) return { headline: t('result.headlines.strong'), mood: 'cheering' } as const;
+  if (fraction >= 0.6) return { headline: t('result.headlines.fair'), mood: 'happy' } as const;
+  return { headline: t('result.headlines.weak'), mood: 'thinking' } as const;
+}
+
+function SessionResult({ open }: { open: OpenSession }) {
+  const missedQuestions = listMissedQuestions(open);
+  const questionCount = open.questions.length;
+  const correctCount = questionCount - missedQuestions.length;
+  return (
+    <ResultList open={open} questions={missedQuestions} closeLabel={t('result.backToHome')}>
+      <ScoreCard
+        {...describeScore(correctCount / questionCount)}
+        correctCount={correctCount}
+        questionCount={questionCount}
+        activeMs={open.session.activeMs}
+      />
+      {missedQuestions.length > 0 && (
+        <AppText role="heading" variant="heading" color="onQuestion">
+          {t('result.missedQuestions')}
+        </AppText>
+      )}
+    </ResultList>
+  );
+}
+
+export function SessionResultScreen({ route }: ScreenProps<'SessionResult'>) {
+  return <SessionScreen sessionId={route.params.sessionId} content={SessionResult} />;
+}

@@ -1,0 +1,64 @@
+import { buildContentFiles } from './testContent';
+import { createTestDatabaseFile } from './testDatabase';
+
+/** Noon on Monday 11 January 2027, in the local time zone. */
+export const START_TIME = new Date(2027, 0, 11, 12);
+
+/** A Lehmer generator, so that a test draws the same sequence on every run. */
+export function createSeededRandom(seed) {
+  let state = seed;
+  return () => {
+    state = (state * 48271) % 2147483647;
+    return state / 2147483647;
+  };
+}
+
+function createMemoryStorage() {
+  const items = new Map();
+  return {
+    items,
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
+
+function createMemoryThumbnailStorage() {
+  const paths = new Set();
+  return {
+    paths,
+    async save(fileName) {
+      paths.add(`thumbnails/${fileName}`);
+      return `thumbnails/${fileName}`;
+    },
+    getUri: (path) => `file:///documents/${path}`,
+    delete: async (path) => void paths.delete(path),
+    deleteAll: async () => paths.clear(),
+  };
+}
+
+/**
+ * Returns fake services and sets Jest's clock to START_TIME. `content` takes the options of
+ * `buildContentFiles`. By default `random` returns 0, which keeps questions in their order.
+ */
+export async function createTestServices({
+  content = {},
+  deviceClass = 'phone',
+  ...overrides
+} = {}) {
+  jest.setSystemTime(START_TIME);
+  let idCount = 0;
+  return {
+    appVersion: '1.2.3',
+    databaseFile: await createTestDatabaseFile(),
+    preferenceStorage: createMemoryStorage(),
+    thumbnailStorage: createMemoryThumbnailStorage(),
+    readContentFiles: () => buildContentFiles(content),
+    getDeviceClass: () => deviceClass,
+    getTime: () => Date.now(),
+    random: () => 0,
+    createId: () => `id-${(idCount += 1)}`,
+    playAnswerHaptic: jest.fn(),
+    ...overrides,
+  };
+}
