@@ -22,3 +22,35 @@ export interface BlockReference {
   kind: 'concept' | 'question';
   refId: string;
 }
+
+export const PAGE_WIDTH = 840;
+/** 840 × 1188 is A4's 210 × 297 mm at four units per millimetre. */
+export const PAGE_HEIGHT = 1188;
+
+export const MAX_STROKE_COUNT = 5000;
+export const WARNING_STROKE_COUNT = 4500;
+
+export type StrokeTool = 'pen' | 'highlighter';
+
+export interface Stroke {
+  id: string;
+  tool: StrokeTool;
+  /** The colour on white paper. Black paper displays a lighter counterpart. */
+  color: string;
+  width: number;
+  /** The x, y and pressure (0–1) of each point in turn. */
+  points: readonly number[];
+  z: number;
+}
+
+export interface InsertedBlock extends BlockReference {
+  id: string;
+  x: number;
+  y: number;
+  w: number;
+  h: number;
+  z: number;
+}
+
+/** The fields of a note that the user chooses. */
+export type NoteSettings = Pick<Note, 'title' | 'paper' | 'background'>;

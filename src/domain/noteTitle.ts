@@ -1,0 +1,15 @@
+export const MAX_TITLE_LENGTH = 60;
+
+export type TitleError = 'empty' | 'tooLong';
+
+/** Returns the stored form of `title`. NFC composes Hangul jamo into one code point per syllable. */
+export function normalizeTitle(title: string): string {
+  return title.trim().normalize('NFC');
+}
+
+/** Returns null for a valid `title`. The length is counted in code points, not UTF-16 units. */
+export function validateTitle(title: string): TitleError | null {
+  const characterCount = Array.from(normalizeTitle(title)).length;
+  if (characterCount === 0) return 'empty';
+  return characterCount > MAX_TITLE_LENGTH ? 'tooLong' : null;
+}
