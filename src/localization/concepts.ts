@@ -1,1 +1,4 @@
-export const conceptsStrings = { concepts: { selectCard: 'Choose a concept to read it' } } as const;
+export const conceptsStrings = {
+  search: { clear: 'Clear search' },
+  concepts: { selectCard: 'Choose a concept to read it' },
+} as const;

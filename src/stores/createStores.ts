@@ -7,6 +7,7 @@ import { createCalendarStore } from './calendarStore';
 import { createNoticeStore } from './noticeStore';
 import { createPreferenceStore, readPreferences } from './preferenceStore';
 import { createProgressStore } from './progressStore';
+import { createSearchStore } from './searchStore';
 import { createSessionStore } from './sessionStore';
 import type { StoreContext } from './storeContext';
 import { createWriteStore } from './writeStore';
@@ -34,6 +35,7 @@ export async function createStores(services: Services, content: ContentIndex, da
     notice: createNoticeStore(),
     preference: createPreferenceStore(services.preferenceStorage, write, preferences),
     progress: createProgressStore(context),
+    search: createSearchStore(context),
     wrongNote: createWrongNoteStore(context),
   };
 }

@@ -1,0 +1,66 @@
+import maxBy from 'lodash/maxBy';
+import type { SearchFields } from './search';
+import { composeText, normalizeText, parseQuery } from './searchText';
+
+// In characters. A snippet fills about three lines of a phone's list row.
+const SNIPPET_LEAD_LENGTH = 30;
+const SNIPPET_LENGTH = 100;
+const ELLIPSIS = '…';
+
+export interface TextSegment {
+  text: string;
+  isMatch: boolean;
+}
+
+/** Splits `text` into alternating segments that do and do not match a word of `query`. */
+export function splitAtMatches(text: string, query: string): TextSegment[] {
+  const composed = composeText(text);
+  const normalized = normalizeText(text);
+  const isMatchAt = new Array<boolean>(composed.length).fill(false);
+  for (const word of parseQuery(query)) {
+    let offset = normalized.indexOf(word);
+    while (offset >= 0) {
+      isMatchAt.fill(true, offset, offset + word.length);
+      offset = normalized.indexOf(word, offset + 1);
+    }
+  }
+
+  const segments: TextSegment[] = [];
+  let start = 0;
+  while (start < composed.length) {
+    const isMatch = isMatchAt[start] === true;
+    const boundary = isMatchAt.indexOf(!isMatch, start);
+    const end = boundary < 0 ? composed.length : boundary;
+    segments.push({ text: composed.slice(start, end), isMatch });
+    start = end;
+  }
+  return segments;
+}
+
+/** Returns the whole words of `text` around `matchOffset`. */
+function cutExcerpt(text: string, matchOffset: number): string {
+  const leadOffset = Math.min(matchOffset - SNIPPET_LEAD_LENGTH, text.length - SNIPPET_LENGTH);
+  const start = text.lastIndexOf(' ', leadOffset) + 1;
+  const end = text.indexOf(' ', Math.max(start + SNIPPET_LENGTH, matchOffset));
+  const excerpt = end < 0 ? text.slice(start) : text.slice(start, end) + ELLIPSIS;
+  return start > 0 ? ELLIPSIS + excerpt : excerpt;
+}
+
+/**
+ * Returns an excerpt of the passage that has the most words of `query` that the titles lack.
+ * Returns undefined when there is none, as when the titles contain every word.
+ */
+export function createSnippet({ titles, passages }: SearchFields, query: string) {
+  const title = normalizeText(titles.join(' '));
+  const bodyWords = parseQuery(query).filter((word) => !title.includes(word));
+  if (bodyWords.length === 0) return undefined;
+
+  const candidates = passages.map((passage) => {
+    const normalized = normalizeText(passage);
+    const offsets = bodyWords.map((word) => normalized.indexOf(word));
+    return { passage, matchOffsets: offsets.filter((offset) => offset >= 0) };
+  });
+  const best = maxBy(candidates, ({ matchOffsets }) => matchOffsets.length);
+  if (!best?.matchOffsets.length) return undefined;
+  return cutExcerpt(composeText(best.passage), Math.min(...best.matchOffsets));
+}
