@@ -1,5 +1,6 @@
 import type { DatabaseFile, Services, SqlConnection } from '../src/services/services';
 import { browserThumbnailStorage } from './browserThumbnailStorage';
+import { addSampleData } from './sampleData/loadSampleData';
 
 declare global {
   /** The app's connection, for the browser console, the end-to-end tests and the benchmarks. */
@@ -18,9 +19,10 @@ function exposeConnection(file: DatabaseFile): DatabaseFile {
 
 /** Replaces the services that need a device. SQLite and AsyncStorage run in the browser as they are. */
 export function applyBrowserStandIns(deviceServices: Services): Services {
+  const sampleName = new URLSearchParams(location.search).get('sample');
   return {
     ...deviceServices,
-    databaseFile: exposeConnection(deviceServices.databaseFile),
+    databaseFile: exposeConnection(addSampleData(deviceServices, sampleName)),
     thumbnailStorage: browserThumbnailStorage,
     playAnswerHaptic() {},
   };

@@ -15,6 +15,7 @@ export const USER_TABLES = [
   'strokes',
   'insertedBlocks',
 ] as const;
+export type UserTable = (typeof USER_TABLES)[number];
 
 export async function deleteAllUserData(sql: SqlConnection): Promise<void> {
   for (const table of ['questionTotals', ...USER_TABLES].reverse()) {

@@ -1,0 +1,33 @@
+import { loadContent } from '../../src/content/loadContent';
+import { countRows, insertRows } from '../../src/database/bulkRepository';
+import { openDatabase } from '../../src/database/connection';
+import { USER_TABLES } from '../../src/database/userTables';
+import type { DatabaseFile, Services } from '../../src/services/services';
+import { generateSampleData, SAMPLE_SIZES } from './generateSampleData';
+
+/**
+ * Returns the database file of `services`, which `open` fills with the sample `sampleName` if it
+ * has no records. A null `sampleName` selects no sample.
+ */
+export function addSampleData(services: Services, sampleName: string | null): DatabaseFile {
+  const { databaseFile } = services;
+  if (sampleName === null) return databaseFile;
+  const size = new Map(Object.entries(SAMPLE_SIZES)).get(sampleName);
+  if (!size) {
+    throw new Error(`sample is "${sampleName}"; expected ${Object.keys(SAMPLE_SIZES).join(', ')}`);
+  }
+  return {
+    ...databaseFile,
+    async open() {
+      const connection = await databaseFile.open();
+      const database = await openDatabase({ ...databaseFile, open: async () => connection });
+      await database.runInTransaction(async (sql) => {
+        for (const table of USER_TABLES) if ((await countRows(sql, table)) > 0) return;
+        const content = loadContent(services.readContentFiles());
+        const tables = generateSampleData(content, size, services.getTime());
+        for (const table of USER_TABLES) await insertRows(sql, table, tables[table]);
+      });
+      return connection;
+    },
+  };
+}
