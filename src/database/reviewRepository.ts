@@ -1,5 +1,6 @@
 import type { ReviewCard } from '../domain/review';
 import type { SqlConnection } from '../services/services';
+import { selectJson } from './selectJson';
 
 export async function findReviewCard(sql: SqlConnection, questionId: string) {
   const [card] = await sql.getAllAsync<ReviewCard>(
@@ -24,5 +25,13 @@ export async function upsertReviewCard(sql: SqlConnection, card: ReviewCard): Pr
       card.state,
       card.lastReviewedAt,
     ],
+  );
+}
+
+/** Returns every scheduled question with its due time, earliest first. */
+export function listDueTimes(sql: SqlConnection): Promise<[questionId: string, dueAt: number][]> {
+  return selectJson(
+    sql,
+    'SELECT json_group_array(json_array(questionId, dueAt) ORDER BY dueAt) AS json FROM reviewCards',
   );
 }

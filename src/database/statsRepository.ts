@@ -1,7 +1,9 @@
 import type { SubjectId } from '../domain/contentModels';
+import type { DailyTotals, DateRange } from '../domain/dailyAccuracy';
 import type { LocalDate } from '../domain/localDate';
 import type { AttemptTotals, SubjectTotals } from '../domain/studyModels';
 import type { SqlConnection } from '../services/services';
+import { selectJson } from './selectJson';
 
 export async function getSubjectTotals(sql: SqlConnection): Promise<SubjectTotals> {
   const rows = await sql.getAllAsync<AttemptTotals & { subjectId: SubjectId }>(
@@ -33,4 +35,29 @@ export async function countStreakDays(sql: SqlConnection, today: LocalDate): Pro
     [today, today],
   );
   return row?.dayCount ?? 0;
+}
+
+/** Sums the attempts of `range` per distinct value of `columns`, from the covering index alone. */
+function sumAttemptsBy<Row>(
+  sql: SqlConnection,
+  columns: readonly (keyof Row & string)[],
+  range: DateRange,
+) {
+  const fields = [...columns, 'attemptCount', 'correctCount'].map((name) => `'${name}', ${name}`);
+  return selectJson<Row[]>(
+    sql,
+    `SELECT json_group_array(json_object(${fields.join()})) AS json FROM (
+       SELECT ${columns.join()}, count(*) AS attemptCount, sum(correct) AS correctCount
+       FROM attempts WHERE localDate BETWEEN ? AND ? GROUP BY ${columns.join()}
+     )`,
+    [range.firstDate, range.lastDate],
+  );
+}
+
+export function listDailyTotals(sql: SqlConnection, range: DateRange) {
+  return sumAttemptsBy<DailyTotals>(sql, ['localDate', 'subjectId'], range);
+}
+
+export function listQuestionTotals(sql: SqlConnection, range: DateRange) {
+  return sumAttemptsBy<AttemptTotals & { questionId: string }>(sql, ['questionId'], range);
 }

@@ -1,5 +1,7 @@
 import { addDays } from 'date-fns/addDays';
+import { endOfDay } from 'date-fns/endOfDay';
 import { createEmptyCard, fsrs, Rating, type CardInput } from 'ts-fsrs';
+import { toLocalDate, type LocalDate } from './localDate';
 
 /** The FSRS memory state of one question. */
 export interface ReviewCard {
@@ -52,4 +54,22 @@ export function scheduleReview(
     state: card.state,
     lastReviewedAt: answeredAt,
   };
+}
+
+export interface ReviewQueue {
+  /** Most overdue first. */
+  dueQuestionIds: readonly string[];
+  /** The first day after today on which a question is due, if any. */
+  nextDueDate: LocalDate | null;
+}
+
+/** A question is due for the whole day of its due time. `dueTimes` is sorted, earliest first. */
+export function buildReviewQueue(
+  dueTimes: readonly [questionId: string, dueAt: number][],
+  now: number,
+): ReviewQueue {
+  const endOfToday = endOfDay(now).getTime();
+  const dueQuestionIds = dueTimes.filter(([, dueAt]) => dueAt <= endOfToday).map(([id]) => id);
+  const nextDueAt = dueTimes[dueQuestionIds.length]?.[1];
+  return { dueQuestionIds, nextDueDate: nextDueAt === undefined ? null : toLocalDate(nextDueAt) };
 }

@@ -1,5 +1,4 @@
 import { sampleWithoutRepetition } from '../domain/sampling';
-import type { SessionLength } from '../domain/studyModels';
 import type { SessionRequest } from '../stores/sessionStore';
 import { useActions, useRuntime } from './useRuntime';
 import { useStackNavigation } from './useStackNavigation';
@@ -9,7 +8,7 @@ export function useStartSession() {
   const navigation = useStackNavigation();
   const { random } = useRuntime().services;
   const { startSession } = useActions('session');
-  return (request: SessionRequest, length: SessionLength = 'all') => {
+  return (request: SessionRequest, length: number | 'all' = 'all') => {
     const questions = sampleWithoutRepetition(request.questions, length, random);
     navigation.push('Question', { sessionId: startSession({ ...request, questions }) });
   };

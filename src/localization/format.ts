@@ -1,12 +1,28 @@
 import { format } from 'date-fns/format';
 import { calculateAccuracy } from '../domain/accuracy';
+import type { Score } from '../domain/examScoring';
 import { countDaysBetween, parseLocalDate, type LocalDate } from '../domain/localDate';
 import type { AttemptTotals } from '../domain/studyModels';
-import { t } from './translate';
+import { formatInteger, t } from './translate';
 
 export function formatAccuracy(totals: AttemptTotals): string {
   const accuracy = calculateAccuracy(totals);
   return accuracy === null ? t('common.noValue') : `${accuracy.toFixed(1)}%`;
+}
+
+export function formatScorePercent({ correctCount, questionCount }: Score): string {
+  return formatAccuracy({ correctCount, attemptCount: questionCount });
+}
+
+export function formatTotals({ attemptCount, correctCount }: AttemptTotals): string {
+  return t('stats.totals', { count: attemptCount, correctCount: formatInteger(correctCount) });
+}
+
+/** Returns at most four characters for `count` below one million. */
+export function formatCompactCount(count: number): string {
+  if (count < 1000) return String(count);
+  const fractionDigits = count < 9950 ? 1 : 0;
+  return t('common.thousands', { value: (count / 1000).toFixed(fractionDigits) });
 }
 
 /** Returns m:ss, or h:mm:ss from one hour. */

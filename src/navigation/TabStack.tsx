@@ -1,8 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { ScreenVisibilityContext } from '../hooks/useScreenPlacement';
+import { BookmarksScreen } from '../screens/practice/BookmarksScreen';
+import { ExamHomeScreen } from '../screens/practice/exam/ExamHomeScreen';
+import { ExamResultScreen } from '../screens/practice/exam/ExamResultScreen';
+import { ExamScreen } from '../screens/practice/exam/ExamScreen';
 import { PracticeHomeScreen } from '../screens/practice/PracticeHomeScreen';
 import { QuestionScreen } from '../screens/practice/QuestionScreen';
+import { ReviewScreen } from '../screens/practice/ReviewScreen';
 import { SessionResultScreen } from '../screens/practice/SessionResultScreen';
+import { StatsHomeScreen } from '../screens/stats/StatsHomeScreen';
 import { FolderDetailScreen } from '../screens/wrong-notes/FolderDetailScreen';
 import { WrongNotesHomeScreen } from '../screens/wrong-notes/WrongNotesHomeScreen';
 import type { TabName } from './routes';
@@ -16,13 +22,18 @@ export function TabStack({ route }: { route: { name: TabName } }) {
         <SplitStack.Screen name="PracticeHome" component={PracticeHomeScreen} />
         <SplitStack.Screen name="Question" component={QuestionScreen} />
         <SplitStack.Screen name="SessionResult" component={SessionResultScreen} />
+        <SplitStack.Screen name="Review" component={ReviewScreen} />
+        <SplitStack.Screen name="Bookmarks" component={BookmarksScreen} />
+        <SplitStack.Screen name="ExamHome" component={ExamHomeScreen} />
+        <SplitStack.Screen name="Exam" component={ExamScreen} />
+        <SplitStack.Screen name="ExamResult" component={ExamResultScreen} />
 
         <SplitStack.Screen name="ConceptsHome" component={WrongNotesHomeScreen} />
 
         <SplitStack.Screen name="WrongNotesHome" component={WrongNotesHomeScreen} />
         <SplitStack.Screen name="FolderDetail" component={FolderDetailScreen} />
 
-        <SplitStack.Screen name="StatsHome" component={WrongNotesHomeScreen} />
+        <SplitStack.Screen name="StatsHome" component={StatsHomeScreen} />
 
         <SplitStack.Screen name="NotesHome" component={WrongNotesHomeScreen} />
 

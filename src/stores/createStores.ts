@@ -4,11 +4,13 @@ import type { Database } from '../database/connection';
 import type { Services } from '../services/services';
 import { createBookmarkStore } from './bookmarkStore';
 import { createCalendarStore } from './calendarStore';
+import { createExamStore } from './examStore';
 import { createNoticeStore } from './noticeStore';
 import { createPreferenceStore, readPreferences } from './preferenceStore';
 import { createProgressStore } from './progressStore';
 import { createSearchStore } from './searchStore';
 import { createSessionStore } from './sessionStore';
+import { createStatsStore } from './statsStore';
 import type { StoreContext } from './storeContext';
 import { createWriteStore } from './writeStore';
 import { createWrongNoteStore } from './wrongNoteStore';
@@ -32,10 +34,12 @@ export async function createStores(services: Services, content: ContentIndex, da
     session,
     bookmark: createBookmarkStore(context, bookmarkedIds),
     calendar: createCalendarStore(context),
+    exam: createExamStore(context, session),
     notice: createNoticeStore(),
     preference: createPreferenceStore(services.preferenceStorage, write, preferences),
     progress: createProgressStore(context),
     search: createSearchStore(context),
+    stats: createStatsStore(context),
     wrongNote: createWrongNoteStore(context),
   };
 }

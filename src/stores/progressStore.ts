@@ -1,12 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 import { getSessionAnswers } from '../database/attemptRepository';
+import { findUnfinishedExamId, listExamResults } from '../database/examRepository';
+import { listDueTimes } from '../database/reviewRepository';
 import { dismissResumableSessions, findResumableSession } from '../database/sessionRepository';
 import {
   countAttemptsOnDate,
   countStreakDays,
   getSubjectTotals,
 } from '../database/statsRepository';
+import type { ExamResult } from '../domain/examScoring';
 import { toLocalDate } from '../domain/localDate';
+import { buildReviewQueue, type ReviewQueue } from '../domain/review';
 import type { Session, SubjectTotals } from '../domain/studyModels';
 import type { SqlConnection } from '../services/services';
 import type { StoreContext } from './storeContext';
@@ -22,6 +26,9 @@ export interface Progress {
   todayAttemptCount: number;
   streakDayCount: number;
   resumable: ResumableSession | null;
+  reviewQueue: ReviewQueue;
+  hasUnfinishedExam: boolean;
+  lastExamResult: ExamResult | undefined;
 }
 
 interface ProgressState {
@@ -43,6 +50,14 @@ export function createProgressStore({ services, content, read, save }: StoreCont
     return { session, questionCount: questions.length, answeredCount };
   }
 
+  async function getReviewQueue(sql: SqlConnection): Promise<ReviewQueue> {
+    const dueTimes = await listDueTimes(sql);
+    return buildReviewQueue(
+      dueTimes.filter(([questionId]) => content.findQuestion(questionId)),
+      services.getTime(),
+    );
+  }
+
   return createStore<ProgressState>()((set) => ({
     progress: null,
 
@@ -53,6 +68,9 @@ export function createProgressStore({ services, content, read, save }: StoreCont
         todayAttemptCount: await countAttemptsOnDate(sql, today),
         streakDayCount: await countStreakDays(sql, today),
         resumable: await findResumable(sql),
+        reviewQueue: await getReviewQueue(sql),
+        hasUnfinishedExam: (await findUnfinishedExamId(sql)) !== null,
+        lastExamResult: (await listExamResults(sql, 1))[0],
       }));
       set({ progress });
     },

@@ -10,21 +10,22 @@ interface GridProps {
   minCellWidth: number;
   /** The permitted column counts above 1, in ascending order. The largest that fits is used. */
   columnCounts: readonly number[];
+  gap?: keyof typeof SPACING;
   children: ReactNode;
 }
 
 /** A grid for a small, fixed number of cells. A child with `flexGrow: 1` fills its row's height. */
-export function Grid({ minCellWidth, columnCounts, children }: GridProps) {
+export function Grid({ minCellWidth, columnCounts, gap = 'md', children }: GridProps) {
   const [measuredWidth, measureWidth] = useMeasuredWidth();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const width = measuredWidth || windowWidth;
-  const fittingCount = (width + SPACING.md) / (minCellWidth * fontScale + SPACING.md);
+  const fittingCount = (width + SPACING[gap]) / (minCellWidth * fontScale + SPACING[gap]);
   const columnCount = columnCounts.findLast((count) => count <= fittingCount) ?? 1;
 
   return (
-    <View onLayout={measureWidth} style={styles.grid}>
+    <View onLayout={measureWidth} style={{ gap: SPACING[gap] }}>
       {chunk(Children.toArray(children), columnCount).map((cells, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
+        <View key={rowIndex} style={[styles.row, { gap: SPACING[gap] }]}>
           {times(columnCount, (columnIndex) => (
             <View key={columnIndex} style={styles.cell}>
               {cells[columnIndex]}
@@ -37,7 +38,6 @@ export function Grid({ minCellWidth, columnCounts, children }: GridProps) {
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: SPACING.md },
-  row: { flexDirection: 'row', gap: SPACING.md },
+  row: { flexDirection: 'row' },
   cell: { flex: 1 },
 });

@@ -11,7 +11,6 @@ import type { Subject } from '../../domain/contentModels';
 import { useIsWide } from '../../hooks/useDeviceLayout';
 import { useLoader } from '../../hooks/useLoader';
 import { useActions, useAppStore, useContent } from '../../hooks/useRuntime';
-import { useStartSession } from '../../hooks/useStartSession';
 import { formatAccuracy } from '../../localization/format';
 import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
@@ -20,11 +19,11 @@ import { RandomAllCard } from './RandomAllCard';
 import { ResumeCard } from './ResumeCard';
 import { SessionLengthDialog } from './SessionLengthDialog';
 import { StreakPill } from './StreakPill';
+import { StudyShortcuts } from './StudyShortcuts';
 
 export function PracticeHomeScreen({ navigation }: ScreenProps<'PracticeHome'>) {
   const content = useContent();
   const isWide = useIsWide();
-  const startSession = useStartSession();
   const loader = useLoader(useActions('progress').loadProgress);
   const progress = useAppStore('progress', (state) => state.progress);
   const [pendingRequest, setPendingRequest] = useState<SessionRequest | null>(null);
@@ -74,6 +73,7 @@ export function PracticeHomeScreen({ navigation }: ScreenProps<'PracticeHome'>) 
           <RandomAllCard
             onPress={() => setPendingRequest({ mode: 'random', questions: content.questions })}
           />
+          <StudyShortcuts progress={progress} />
           <AppText role="heading" variant="title">
             {t('practice.subjects')}
           </AppText>
@@ -81,11 +81,7 @@ export function PracticeHomeScreen({ navigation }: ScreenProps<'PracticeHome'>) 
         </ScrollView>
       )}
       {pendingRequest && (
-        <SessionLengthDialog
-          request={pendingRequest}
-          onStart={(length) => startSession(pendingRequest, length)}
-          onClose={() => setPendingRequest(null)}
-        />
+        <SessionLengthDialog request={pendingRequest} onClose={() => setPendingRequest(null)} />
       )}
     </Screen>
   );

@@ -12,6 +12,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { QuestionBody } from './QuestionBody';
 import { SessionHeader } from './SessionHeader';
 import { SessionScreen } from './SessionScreen';
+import { useOpenSession } from './useOpenSession';
 import { useSessionTimer } from './useSessionTimer';
 
 function CurrentQuestion({ open }: { open: OpenSession }) {
@@ -67,7 +68,8 @@ function CurrentQuestion({ open }: { open: OpenSession }) {
 }
 
 export function QuestionScreen({ route }: ScreenProps<'Question'>) {
-  return <SessionScreen sessionId={route.params.sessionId} content={CurrentQuestion} />;
+  const { open, loader } = useOpenSession(route.params.sessionId);
+  return <SessionScreen loader={loader}>{open && <CurrentQuestion open={open} />}</SessionScreen>;
 }
 
 const styles = StyleSheet.create({

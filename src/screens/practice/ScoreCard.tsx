@@ -6,7 +6,7 @@ import { Mascot, type MascotMood } from '../../components/ui/Mascot';
 import { Row } from '../../components/ui/Stack';
 import { StatTiles } from '../../components/ui/StatTiles';
 import { RADIUS, SPACING } from '../../constants/layout';
-import { formatAccuracy, formatDuration } from '../../localization/format';
+import { formatDuration, formatScorePercent } from '../../localization/format';
 import { formatInteger, t } from '../../localization/translate';
 import { ScoreRing } from './ScoreRing';
 
@@ -31,7 +31,7 @@ export function ScoreCard({
   const stats = [
     {
       label: t('result.score'),
-      value: formatAccuracy({ correctCount, attemptCount: questionCount }),
+      value: formatScorePercent({ correctCount, questionCount }),
     },
     { label: t('result.time'), value: formatDuration(activeMs) },
     { label: t('result.missed'), value: formatInteger(questionCount - correctCount) },

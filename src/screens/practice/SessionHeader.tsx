@@ -13,43 +13,48 @@ import { t } from '../../localization/translate';
 // The counter shares one row with up to three buttons.
 const MAX_FONT_SCALE = 1.3;
 
+export function LeaveButton() {
+  const closeScreen = useCloseScreen();
+  return (
+    <IconButton icon="xmark" variant="question" label={t('question.leave')} onPress={closeScreen} />
+  );
+}
+
+export function QuestionCounter({ open }: { open: OpenSession }) {
+  const number = open.questionIndex + 1;
+  const total = open.questions.length;
+  return (
+    <AppText
+      variant="heading"
+      color="onQuestion"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      accessibilityLabel={t('question.progress', { number, total })}
+    >
+      {`${number}/${total}`}
+    </AppText>
+  );
+}
+
 interface SessionHeaderProps {
   open: OpenSession;
   /** Controls at the right edge. */
   children: ReactNode;
 }
 
-export function SessionHeader({
-  open: { questionIndex, questions },
-  children,
-}: SessionHeaderProps) {
+export function SessionHeader({ open, children }: SessionHeaderProps) {
   const colors = useColors();
-  const closeScreen = useCloseScreen();
-  const number = questionIndex + 1;
-  const total = questions.length;
+  const fraction = (open.questionIndex + 1) / open.questions.length;
   return (
     <Row style={styles.header}>
-      <IconButton
-        icon="xmark"
-        variant="question"
-        label={t('question.leave')}
-        onPress={closeScreen}
-      />
+      <LeaveButton />
       <Column shouldFill>
         <ProgressBar
-          fraction={number / total}
+          fraction={fraction}
           color={colors.progress}
           trackColor={colors.questionControl}
         />
       </Column>
-      <AppText
-        variant="heading"
-        color="onQuestion"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        accessibilityLabel={t('question.progress', { number, total })}
-      >
-        {`${number}/${total}`}
-      </AppText>
+      <QuestionCounter open={open} />
       {children}
     </Row>
   );

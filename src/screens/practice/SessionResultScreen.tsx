@@ -5,6 +5,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { ResultList } from './ResultList';
 import { ScoreCard } from './ScoreCard';
 import { SessionScreen } from './SessionScreen';
+import { useOpenSession } from './useOpenSession';
 
 function describeScore(fraction: number) {
   if (fraction === 1) return { headline: t('result.headlines.perfect'), mood: 'cheering' } as const;
@@ -35,5 +36,6 @@ function SessionResult({ open }: { open: OpenSession }) {
 }
 
 export function SessionResultScreen({ route }: ScreenProps<'SessionResult'>) {
-  return <SessionScreen sessionId={route.params.sessionId} content={SessionResult} />;
+  const { open, loader } = useOpenSession(route.params.sessionId);
+  return <SessionScreen loader={loader}>{open && <SessionResult open={open} />}</SessionScreen>;
 }

@@ -11,7 +11,7 @@ const MAX_FONT_SCALE = 1.2;
 export function StreakPill({ dayCount }: { dayCount: number }) {
   const styles = useStyles();
   const colors = useColors();
-  const streak = t('practice.streak', { count: dayCount });
+  const streak = t('common.dayCount', { count: dayCount });
   return (
     <Row
       accessible

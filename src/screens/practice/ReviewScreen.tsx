@@ -1,0 +1,105 @@
+import countBy from 'lodash/countBy';
+import { ScrollView } from 'react-native';
+import { LoadingState } from '../../components/LoadingState';
+import { NothingPractisedState } from '../../components/NothingPractisedState';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconCircle } from '../../components/ui/IconCircle';
+import { Mascot } from '../../components/ui/Mascot';
+import { Screen, screenStyles } from '../../components/ui/Screen';
+import { Column, Row } from '../../components/ui/Stack';
+import { SUBJECT_STYLES } from '../../constants/subjectStyles';
+import { useLoader } from '../../hooks/useLoader';
+import { useActions, useAppStore, useContent } from '../../hooks/useRuntime';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { formatRelativeDate } from '../../localization/format';
+import { formatInteger, t } from '../../localization/translate';
+import { SessionLengthPicker } from './SessionLengthPicker';
+
+function DueQuestions({ questionIds }: { questionIds: readonly string[] }) {
+  const content = useContent();
+  const navigation = useStackNavigation();
+  const { startSession } = useActions('session');
+  const questions = content.listAvailableQuestions(questionIds);
+  const countsBySubject = countBy(questions, (question) => question.subjectId);
+
+  function startReview(questionCount: number) {
+    const sessionId = startSession({
+      mode: 'review',
+      questions: questions.slice(0, questionCount),
+    });
+    navigation.replace('Question', { sessionId });
+  }
+
+  return (
+    <ScrollView contentContainerStyle={screenStyles.content}>
+      <Card>
+        <Row gap="md">
+          <Column shouldFill gap="xs">
+            <AppText role="heading" variant="title">
+              {t('review.dueTitle', { count: questions.length })}
+            </AppText>
+            <AppText variant="small" color="textSecondary">
+              {t('review.explanation')}
+            </AppText>
+          </Column>
+          <Mascot size={80} />
+        </Row>
+        <Column gap="md">
+          <SessionLengthPicker poolSize={questions.length} onStart={startReview} />
+        </Column>
+      </Card>
+      <Card>
+        <AppText role="heading" variant="heading">
+          {t('review.bySubject')}
+        </AppText>
+        {content.subjects.map(({ id, name }) => {
+          const dueCount = countsBySubject[id];
+          if (dueCount === undefined) return null;
+          return (
+            <Row key={id} gap="md">
+              <IconCircle {...SUBJECT_STYLES[id]} />
+              <Column shouldFill>
+                <AppText variant="smallBold">{name}</AppText>
+              </Column>
+              <AppText variant="heading">{formatInteger(dueCount)}</AppText>
+            </Row>
+          );
+        })}
+      </Card>
+    </ScrollView>
+  );
+}
+
+export function ReviewScreen() {
+  const loader = useLoader(useActions('progress').loadProgress);
+  const queue = useAppStore('progress', (state) => state.progress?.reviewQueue);
+  const today = useAppStore('calendar', (state) => state.today);
+
+  function renderContent() {
+    if (!queue || loader.hasFailed) return <LoadingState loader={loader} />;
+    if (queue.dueQuestionIds.length > 0) return <DueQuestions questionIds={queue.dueQuestionIds} />;
+    if (queue.nextDueDate === null) {
+      return (
+        <NothingPractisedState title={t('review.emptyTitle')} message={t('review.emptyMessage')} />
+      );
+    }
+    const date = formatRelativeDate(queue.nextDueDate, today);
+    return (
+      <EmptyState
+        mood="cheering"
+        title={t('review.doneTitle')}
+        message={t('review.nextDue', { date })}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('practice.modes.review')} />
+      {renderContent()}
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { Button } from '../../components/ui/Button';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { getSampleSize } from '../../domain/sampling';
+import { SESSION_LENGTHS } from '../../domain/studyModels';
+import { useActions, useAppStore } from '../../hooks/useRuntime';
+import { t } from '../../localization/translate';
+
+interface SessionLengthPickerProps {
+  poolSize: number;
+  onStart(questionCount: number): void;
+}
+
+/** The remembered session length, with the button that starts the session. */
+export function SessionLengthPicker({ poolSize, onStart }: SessionLengthPickerProps) {
+  const length = useAppStore('preference', (state) => state.preferences.sessionLength);
+  const { setPreference } = useActions('preference');
+  const questionCount = getSampleSize(poolSize, length);
+  return (
+    <>
+      <SegmentedControl
+        label={t('practice.lengthPrompt')}
+        values={SESSION_LENGTHS}
+        selectedValue={length}
+        getLabel={(value) => (value === 'all' ? t('practice.lengthAll') : String(value))}
+        onSelect={(value) => setPreference('sessionLength', value)}
+      />
+      <Button
+        label={t('practice.start', { count: questionCount })}
+        onPress={() => onStart(questionCount)}
+      />
+    </>
+  );
+}

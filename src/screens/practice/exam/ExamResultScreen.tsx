@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { AppText } from '../../../components/ui/AppText';
+import { Badge } from '../../../components/ui/Badge';
+import { Row } from '../../../components/ui/Stack';
+import { SegmentedControl } from '../../../components/ui/SegmentedControl';
+import type { Question } from '../../../domain/contentModels';
+import {
+  gradeExam,
+  isPassingVerdict,
+  OVERALL_PASS_PERCENT,
+  PAPER_PASS_PERCENT,
+} from '../../../domain/examScoring';
+import { listMissedQuestions } from '../../../domain/openSession';
+import { useContent } from '../../../hooks/useRuntime';
+import { t } from '../../../localization/translate';
+import type { ScreenProps } from '../../../navigation/routes';
+import { ResultList } from '../ResultList';
+import { ScoreCard } from '../ScoreCard';
+import { SessionScreen } from '../SessionScreen';
+import { PaperScoreCard } from './PaperScoreCard';
+import { useOpenExam, type ExamProps } from './useOpenExam';
+
+const QUESTION_FILTERS = ['all', 'missed'] as const;
+const PASS_PERCENTS = { paperPercent: PAPER_PASS_PERCENT, overallPercent: OVERALL_PASS_PERCENT };
+
+function ExamResult({ open, exam }: ExamProps) {
+  const grade = gradeExam(exam, useContent().subjects);
+  const [filter, setFilter] = useState<(typeof QUESTION_FILTERS)[number]>('all');
+
+  function describeOutcome(question: Question) {
+    const answer = open.answers[question.id];
+    const number = open.session.questionIds.indexOf(question.id) + 1;
+    if (!answer) return t('exam.outcomes.blank', { number });
+    return t(answer.correct ? 'exam.outcomes.correct' : 'exam.outcomes.wrong', { number });
+  }
+
+  return (
+    <ResultList
+      open={open}
+      questions={filter === 'all' ? open.questions : listMissedQuestions(open)}
+      getCaption={describeOutcome}
+      closeLabel={t('exam.backToExams')}
+    >
+      <ScoreCard
+        headline={t(`exam.verdicts.${grade.verdict}.title`)}
+        mood={isPassingVerdict(grade.verdict) ? 'cheering' : 'thinking'}
+        correctCount={grade.correctCount}
+        questionCount={grade.questionCount}
+        activeMs={Math.min(open.session.activeMs, exam.timeLimitMs)}
+      >
+        <Row>
+          <Badge tone="notice" icon="circle-info" label={t('exam.estimate')} />
+        </Row>
+        <AppText variant="small" color="textSecondary" isCentered>
+          {t(`exam.verdicts.${grade.verdict}.message`, PASS_PERCENTS)}
+        </AppText>
+      </ScoreCard>
+      {grade.papers.map((paper) => (
+        <PaperScoreCard key={paper.paper} grade={paper} />
+      ))}
+      <SegmentedControl
+        label={t('exam.filterLabel')}
+        values={QUESTION_FILTERS}
+        selectedValue={filter}
+        getLabel={(value) => t(`exam.filters.${value}`)}
+        onSelect={(value) => setFilter(value)}
+      />
+    </ResultList>
+  );
+}
+
+export function ExamResultScreen({ route }: ScreenProps<'ExamResult'>) {
+  const { examProps, loader } = useOpenExam(route.params.sessionId);
+  return (
+    <SessionScreen loader={loader}>{examProps && <ExamResult {...examProps} />}</SessionScreen>
+  );
+}

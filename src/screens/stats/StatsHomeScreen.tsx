@@ -1,0 +1,73 @@
+import { ScrollView } from 'react-native';
+import { LoadingState } from '../../components/LoadingState';
+import { NothingPractisedState } from '../../components/NothingPractisedState';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { AppText } from '../../components/ui/AppText';
+import { Grid } from '../../components/ui/Grid';
+import { Screen, screenStyles } from '../../components/ui/Screen';
+import { StatTiles } from '../../components/ui/StatTiles';
+import { NO_ATTEMPTS, sumTotals } from '../../domain/accuracy';
+import { useLoader } from '../../hooks/useLoader';
+import { useActions, useAppStore, useContent } from '../../hooks/useRuntime';
+import { formatAccuracy } from '../../localization/format';
+import { formatInteger, t } from '../../localization/translate';
+import type { Stats } from '../../stores/statsStore';
+import { AttemptsCard } from './AttemptsCard';
+import { DailyAccuracyCard } from './DailyAccuracyCard';
+import { SubjectTotalsRow } from './SubjectTotalsRow';
+import { WeakTopicsCard } from './WeakTopicsCard';
+
+const TWO_COLUMN_GRID = { minCellWidth: 360, columnCounts: [2] };
+
+function StatsContent({ stats: { subjectTotals, dailyTotals, weakTopics } }: { stats: Stats }) {
+  const { subjects } = useContent();
+  const totals = sumTotals(Object.values(subjectTotals));
+  if (totals.attemptCount === 0) {
+    return (
+      <NothingPractisedState title={t('stats.emptyTitle')} message={t('stats.emptyMessage')} />
+    );
+  }
+
+  const tiles = [
+    { label: t('stats.attempts'), value: formatInteger(totals.attemptCount) },
+    { label: t('stats.correct'), value: formatInteger(totals.correctCount) },
+    { label: t('stats.accuracy'), value: formatAccuracy(totals) },
+  ];
+  return (
+    <ScrollView contentContainerStyle={screenStyles.content}>
+      <StatTiles variant="solid" stats={tiles} />
+      <Grid {...TWO_COLUMN_GRID}>
+        <DailyAccuracyCard dailyTotals={dailyTotals} />
+        <AttemptsCard subjectTotals={subjectTotals} />
+      </Grid>
+      <WeakTopicsCard topics={weakTopics} />
+      <AppText role="heading" variant="title">
+        {t('practice.subjects')}
+      </AppText>
+      <Grid {...TWO_COLUMN_GRID}>
+        {subjects.map((subject) => (
+          <SubjectTotalsRow
+            key={subject.id}
+            subject={subject}
+            totals={subjectTotals[subject.id] ?? NO_ATTEMPTS}
+          />
+        ))}
+      </Grid>
+    </ScrollView>
+  );
+}
+
+export function StatsHomeScreen() {
+  const loader = useLoader(useActions('stats').loadStats);
+  const stats = useAppStore('stats', (state) => state.stats);
+  return (
+    <Screen width="grid">
+      <ScreenHeader isRoot title={t('tabs.StatsTab')} />
+      {!stats || loader.hasFailed ? (
+        <LoadingState loader={loader} />
+      ) : (
+        <StatsContent stats={stats} />
+      )}
+    </Screen>
+  );
+}
