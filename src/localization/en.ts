@@ -123,6 +123,7 @@ export const en = {
     missed: 'Missed',
     missedQuestions: 'Missed questions',
     retryMissed: 'Retry missed',
+    done: 'Done',
     backToHome: 'Back to home',
   },
   review: {

@@ -73,6 +73,7 @@ export function StackCard({
   const isTabVisible = useIsScreenVisible();
   const insets = usePaneInsets(pane, isImmersive);
   const { swipeGesture, swipeStyle } = useEdgeSwipe(
+    routeName,
     isTop && isAnimated && !isEdgeSwipeDisabled,
     onSwipeBack,
   );

@@ -32,7 +32,9 @@ export function listTabItems({ state, navigation }: BottomTabBarProps): TabItem[
       isSelected,
       select() {
         if (!isSelected) navigation.navigate(name);
-        else if (route.state?.index) navigation.dispatch(StackActions.popToTop());
+        else if (route.state?.index) {
+          navigation.dispatch({ ...StackActions.popToTop(), target: route.state.key });
+        }
       },
     };
   });

@@ -13,13 +13,13 @@ const VELOCITY_PROJECTION_S = 0.2;
 const OFFSCREEN_OFFSET = 1.5 * WIDE_WINDOW_MIN_WIDTH;
 
 /** The iOS back gesture. Android has a system gesture on the same edge. */
-export function useEdgeSwipe(isEnabled: boolean, onSwipeBack: () => void) {
+export function useEdgeSwipe(routeName: string, isEnabled: boolean, onSwipeBack: () => void) {
   const offset = useSharedValue(0);
   const swipeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const swipeGesture = useMemo(
     () =>
       Gesture.Pan()
-        .withTestId('edge-swipe')
+        .withTestId(`edge-swipe-${routeName}`)
         .enabled(isEnabled && Platform.OS === 'ios')
         .hitSlop({ left: 0, width: EDGE_SWIPE_WIDTH })
         .activeOffsetX(ACTIVATION_DISTANCE)
@@ -38,7 +38,7 @@ export function useEdgeSwipe(isEnabled: boolean, onSwipeBack: () => void) {
             ),
           );
         }),
-    [isEnabled, offset, onSwipeBack],
+    [routeName, isEnabled, offset, onSwipeBack],
   );
   return { swipeGesture, swipeStyle };
 }

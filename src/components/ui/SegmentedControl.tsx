@@ -10,7 +10,7 @@ interface SegmentedControlProps<Value> {
   values: readonly Value[];
   selectedValue: Value;
   getLabel(value: Value): string;
-  onSelect(value: Value): void;
+  onSelect(value: NoInfer<Value>): void;
 }
 
 export function SegmentedControl<Value extends string | number>({

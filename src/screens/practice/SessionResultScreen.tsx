@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import { AppText } from '../../components/ui/AppText';
 import { listMissedQuestions, type OpenSession } from '../../domain/openSession';
 import { t } from '../../localization/translate';
@@ -16,10 +17,15 @@ function describeScore(fraction: number) {
 
 function SessionResult({ open }: { open: OpenSession }) {
   const missedQuestions = listMissedQuestions(open);
+  const hasHomeBelow = useNavigationState(({ routes }) => routes.at(-2)?.name === 'PracticeHome');
   const questionCount = open.questions.length;
   const correctCount = questionCount - missedQuestions.length;
   return (
-    <ResultList open={open} questions={missedQuestions} closeLabel={t('result.backToHome')}>
+    <ResultList
+      open={open}
+      questions={missedQuestions}
+      closeLabel={t(hasHomeBelow ? 'result.backToHome' : 'result.done')}
+    >
       <ScoreCard
         {...describeScore(correctCount / questionCount)}
         correctCount={correctCount}

@@ -63,7 +63,7 @@ function ExamResult({ open, exam }: ExamProps) {
         values={QUESTION_FILTERS}
         selectedValue={filter}
         getLabel={(value) => t(`exam.filters.${value}`)}
-        onSelect={(value) => setFilter(value)}
+        onSelect={setFilter}
       />
     </ResultList>
   );

@@ -1,0 +1,73 @@
+import { createTestDatabaseFile } from '../../test/testDatabase';
+import { insertBookmark, listBookmarkedQuestionIds } from './bookmarkRepository';
+import { openDatabase } from './connection';
+import { NewerSchemaError } from './migrations';
+import { USER_TABLES } from './userTables';
+
+async function openTestDatabase() {
+  const file = await createTestDatabaseFile();
+  return { file, database: await openDatabase(file) };
+}
+
+function listTableNames(file) {
+  return file
+    .queryRows(`SELECT name FROM sqlite_master WHERE type = 'table'`)
+    .map((row) => row.name);
+}
+
+test('USER_TABLES lists every table but the derived one', async () => {
+  const { file } = await openTestDatabase();
+  expect(listTableNames(file).sort()).toEqual([...USER_TABLES, 'questionTotals'].sort());
+});
+
+test('keeps the data when it is opened again', async () => {
+  const { file, database } = await openTestDatabase();
+  await database.runInTransaction((sql) => insertBookmark(sql, 'q-1', 1));
+  await database.close();
+  const reopened = await openDatabase(file);
+  expect(await reopened.read(listBookmarkedQuestionIds)).toEqual(['q-1']);
+});
+
+test('enforces foreign keys', async () => {
+  const { database } = await openTestDatabase();
+  const write = database.runInTransaction((sql) =>
+    sql.execAsync(`INSERT INTO exams VALUES ('unknown', 'full', 1)`),
+  );
+  await expect(write).rejects.toThrow('FOREIGN KEY');
+});
+
+test('rejects a newer schema version', async () => {
+  const file = await createTestDatabaseFile();
+  file.execute('PRAGMA user_version = 99');
+  await expect(openDatabase(file)).rejects.toThrow(NewerSchemaError);
+});
+
+test('a failed migration leaves no table behind', async () => {
+  const file = await createTestDatabaseFile();
+  file.fillDisk();
+  await expect(openDatabase(file)).rejects.toThrow('disk is full');
+  expect(listTableNames(file)).toEqual([]);
+});
+
+test('a failing transaction does not roll back an overlapping one', async () => {
+  const { database } = await openTestDatabase();
+  await Promise.allSettled([
+    database.runInTransaction((sql) => insertBookmark(sql, 'kept', 1)),
+    database.runInTransaction(async (sql) => {
+      await insertBookmark(sql, 'rolled-back', 2);
+      throw new Error('Injected failure');
+    }),
+  ]);
+  expect(await database.read(listBookmarkedQuestionIds)).toEqual(['kept']);
+});
+
+test("a transaction that exceeds SQLite's page limit stores nothing", async () => {
+  const { file, database } = await openTestDatabase();
+  file.execute('PRAGMA max_page_count = 1');
+  const write = database.runInTransaction(async (sql) => {
+    await insertBookmark(sql, 'small', 1);
+    await insertBookmark(sql, 'large'.repeat(10_000), 2);
+  });
+  await expect(write).rejects.toThrow('database or disk is full');
+  expect(await database.read(listBookmarkedQuestionIds)).toEqual([]);
+});

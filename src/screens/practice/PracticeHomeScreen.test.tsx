@@ -1,0 +1,124 @@
+import { screen } from '@testing-library/react-native';
+import {
+  answerQuestion,
+  answerRemainingQuestions,
+  startSubjectSession,
+} from '../../../test/practiceSteps';
+import {
+  advanceTime,
+  changeAppState,
+  killAndRestartApp,
+  press,
+  renderApp,
+} from '../../../test/renderApp';
+import { createServicesWithHistory } from '../../../test/seedHistory';
+import { buildContentFiles, buildQuestion, buildQuestions } from '../../../test/testContent';
+
+async function leaveAfterOneAnswer() {
+  await startSubjectSession();
+  await answerQuestion(true);
+  await press('Leave session');
+}
+
+test('shows a dash as the accuracy of a subject without attempts', async () => {
+  await renderApp();
+  expect(screen.getByLabelText('Dental Materials, 3 questions, accuracy –')).toBeOnTheScreen();
+});
+
+test("shows the accuracy, today's count and the streak after a session", async () => {
+  await renderApp();
+  await startSubjectSession();
+  await answerRemainingQuestions([true, true, false]);
+  await press('Back to home');
+  expect(screen.getByLabelText('Dental Materials, 3 questions, accuracy 66.7%')).toBeOnTheScreen();
+  expect(screen.getByText('3 answered today')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Study streak: 1 day')).toBeOnTheScreen();
+});
+
+test("today's count restarts when the app returns to the foreground on the next day", async () => {
+  await renderApp({
+    services: await createServicesWithHistory({ '2027-01-11': { 'q-dm-0001': true } }),
+  });
+  await changeAppState('background');
+  jest.setSystemTime(new Date('2027-01-12T08:00'));
+  await changeAppState('active');
+  expect(screen.getByText('Nothing answered yet today')).toBeOnTheScreen();
+});
+
+test.each([
+  ['10', 10],
+  ['20', 20],
+  ['50', 30],
+  ['All', 30],
+])('length %s of a pool of 30 starts %i questions', async (length, expected) => {
+  await renderApp({ content: { questions: buildQuestions(30) } });
+  await press('Random all');
+  await press(length, 'radio');
+  await press(`Start ${expected} questions`);
+  expect(screen.getByText(`1/${expected}`)).toBeOnTheScreen();
+});
+
+test('remembers the session length across restarts', async () => {
+  const services = await renderApp();
+  await press('Random all');
+  await press('50', 'radio');
+  await killAndRestartApp(services);
+  await press('Random all');
+  expect(screen.getByRole('radio', { name: '50' })).toBeChecked();
+});
+
+test('Resume opens the first unanswered question', async () => {
+  await renderApp();
+  await leaveAfterOneAnswer();
+  await press('Resume');
+  expect(screen.getByText('Stem 2?')).toBeOnTheScreen();
+});
+
+test('dismissing Resume does not reveal an older session, even after a restart', async () => {
+  const services = await renderApp();
+  await leaveAfterOneAnswer();
+  await leaveAfterOneAnswer();
+  await press('Dismiss unfinished session');
+  await killAndRestartApp(services);
+  expect(screen.queryByText('Resume')).toBeNull();
+});
+
+test('the time taken excludes the hours between leaving and resuming', async () => {
+  const services = await renderApp();
+  await startSubjectSession();
+  await advanceTime(60_000);
+  await press('Leave session');
+  jest.setSystemTime(new Date('2027-01-12T02:00'));
+  await killAndRestartApp(services);
+  await press('Resume');
+  await answerRemainingQuestions([true, true, true]);
+  expect(screen.getByLabelText(/^Time: 1:0\d$/)).toBeOnTheScreen();
+});
+
+test('the time taken excludes time in the background', async () => {
+  await renderApp();
+  await startSubjectSession();
+  await changeAppState('background');
+  jest.setSystemTime(new Date('2027-01-11T15:00'));
+  await changeAppState('active');
+  await answerRemainingQuestions([true, true, true]);
+  expect(screen.getByLabelText(/^Time: 0:0\d$/)).toBeOnTheScreen();
+});
+
+test('Resume skips a question that a content update removed', async () => {
+  const services = await renderApp();
+  await leaveAfterOneAnswer();
+  services.readContentFiles = () =>
+    buildContentFiles({ questions: [buildQuestion(1), buildQuestion(3)] });
+  await killAndRestartApp(services);
+  await press('Resume');
+  expect(screen.getByText('Stem 3?')).toBeOnTheScreen();
+});
+
+test('Resume is not offered when a content update removed every unanswered question', async () => {
+  const services = await renderApp();
+  await leaveAfterOneAnswer();
+  services.readContentFiles = () => buildContentFiles({ questions: [buildQuestion(1)] });
+  await killAndRestartApp(services);
+  expect(screen.queryByText('Resume')).toBeNull();
+});

@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import { answerRemainingQuestions } from '../../../test/practiceSteps';
+import { press, renderApp } from '../../../test/renderApp';
+import { createServicesWithHistory } from '../../../test/seedHistory';
+import { buildContentFiles, buildQuestion } from '../../../test/testContent';
+
+const TWO_OVERDUE_MISSES = {
+  '2027-01-05': { 'q-dm-0003': false },
+  '2027-01-10': { 'q-dm-0001': false },
+};
+
+test('explains the schedule before any question is answered', async () => {
+  await renderApp();
+  await press('Review, Nothing due');
+  expect(screen.getByText('Nothing to review yet')).toBeOnTheScreen();
+});
+
+test('says that a question missed today is next due tomorrow', async () => {
+  await renderApp({
+    services: await createServicesWithHistory({ '2027-01-11': { 'q-dm-0001': false } }),
+  });
+  await press('Review, Nothing due');
+  expect(screen.getByText('Next review: Tomorrow')).toBeOnTheScreen();
+});
+
+test('starts with the most overdue question', async () => {
+  await renderApp({ services: await createServicesWithHistory(TWO_OVERDUE_MISSES) });
+  await press('Review, 2 due');
+  await press('Start 2 questions');
+  expect(screen.getByText('Stem 3?')).toBeOnTheScreen();
+});
+
+test('a finished review leaves nothing due', async () => {
+  await renderApp({ services: await createServicesWithHistory(TWO_OVERDUE_MISSES) });
+  await press('Review, 2 due');
+  await press('Start 2 questions');
+  await answerRemainingQuestions([true, false]);
+  await press('Back to home');
+  expect(screen.getByLabelText('Review, Nothing due')).toBeOnTheScreen();
+});
+
+test('does not count a question that a content update removed', async () => {
+  const services = await createServicesWithHistory(TWO_OVERDUE_MISSES);
+  services.readContentFiles = () => buildContentFiles({ questions: [buildQuestion(1)] });
+  await renderApp({ services });
+  expect(screen.getByLabelText('Review, 1 due')).toBeOnTheScreen();
+});

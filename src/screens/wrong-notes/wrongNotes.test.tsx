@@ -1,0 +1,172 @@
+import { screen } from '@testing-library/react-native';
+import {
+  answerQuestion,
+  answerRemainingQuestions,
+  startSubjectSession,
+} from '../../../test/practiceSteps';
+import { killAndRestartApp, openTab, press, renderApp } from '../../../test/renderApp';
+import { createServicesWithHistory } from '../../../test/seedHistory';
+import { buildContentFiles, buildQuestion } from '../../../test/testContent';
+
+const ONE_MISS = { 'q-dm-0001': false };
+const THREE_MISSES = { 'q-dm-0001': false, 'q-dm-0002': false, 'q-dm-0003': false };
+
+/** `currentQuestions` replaces the content after the history is stored. */
+async function openWrongNotes(answersByDate, currentQuestions = undefined) {
+  const services = await createServicesWithHistory(answersByDate);
+  services.readContentFiles = () => buildContentFiles({ questions: currentQuestions });
+  await renderApp({ services });
+  await openTab('Wrong Notes');
+  return services;
+}
+
+async function openTodaysFolder(answers, currentQuestions = undefined) {
+  const services = await openWrongNotes({ '2027-01-11': answers }, currentQuestions);
+  await press(/^Today/);
+  return services;
+}
+
+function listFolderLabels() {
+  return screen
+    .queryAllByRole('button', { name: /questions?, .*resolved$/ })
+    .map((row) => row.props.accessibilityLabel);
+}
+
+async function missFirstQuestion() {
+  await startSubjectSession();
+  await answerQuestion(false);
+  await press('Leave session');
+}
+
+test('acceptance 1: Wrong Notes shows its empty state on a fresh install', async () => {
+  await openWrongNotes({});
+  expect(screen.getByText('No wrong answers yet – start practising')).toBeOnTheScreen();
+});
+
+test('the empty state leads to Practice', async () => {
+  await openWrongNotes({});
+  await press('Go to Practice');
+  expect(screen.getByText('Random all')).toBeOnTheScreen();
+});
+
+test("acceptance 2: a wrong answer is explained and filed in today's folder", async () => {
+  await renderApp();
+  await startSubjectSession();
+  await answerQuestion(false);
+  expect(screen.getByText('Not quite. The answer is 2.')).toBeOnTheScreen();
+  expect(screen.getByText('Explanation 1.')).toBeOnTheScreen();
+  await press('Leave session');
+  await openTab('Wrong Notes');
+  expect(listFolderLabels()).toEqual(['Today, 1 question, 1 unresolved']);
+});
+
+test('acceptance 3: a repeat miss leaves one item with a wrongCount of 2', async () => {
+  await renderApp();
+  await missFirstQuestion();
+  await missFirstQuestion();
+  await openTab('Wrong Notes');
+  await press('Today, 1 question, 1 unresolved');
+  expect(screen.getByText('Dental Materials · Missed 2 times')).toBeOnTheScreen();
+});
+
+test('acceptance 6: re-solving 2 of 3 items correctly leaves 1 unresolved', async () => {
+  await openTodaysFolder(THREE_MISSES);
+  await press('Re-solve folder');
+  await answerRemainingQuestions([true, false, true]);
+  await press('Done');
+  await press('Back');
+  expect(listFolderLabels()).toEqual(['Today, 3 questions, 1 unresolved']);
+});
+
+test('lists the newest folder first', async () => {
+  await openWrongNotes({ '2026-12-01': ONE_MISS, '2027-01-10': THREE_MISSES });
+  expect(listFolderLabels()).toEqual([
+    'Yesterday, 3 questions, 3 unresolved',
+    '1 Dec 2026, 1 question, 1 unresolved',
+  ]);
+});
+
+test.each([
+  ['Unresolved', 'Yesterday, 1 question, 1 unresolved'],
+  ['Resolved', 'Today, 1 question, All resolved'],
+])('the %s filter lists only "%s"', async (filter, expected) => {
+  await openWrongNotes({ '2027-01-10': ONE_MISS, '2027-01-11': ONE_MISS });
+  await press(/^Today/);
+  await press('Resolved: Stem 1?', 'checkbox');
+  await press('Back');
+  await press(filter, 'radio');
+  expect(listFolderLabels()).toEqual([expected]);
+});
+
+test('the filter persists across restarts', async () => {
+  const services = await openWrongNotes({ '2027-01-11': ONE_MISS });
+  await press('Resolved', 'radio');
+  await killAndRestartApp(services);
+  await openTab('Wrong Notes');
+  expect(screen.getByText('No resolved folders yet')).toBeOnTheScreen();
+});
+
+test('an item opens to its answer and explanation', async () => {
+  await openTodaysFolder(ONE_MISS);
+  await press(/^Stem 1/);
+  expect(screen.getByLabelText('2. Right, correct answer')).toBeOnTheScreen();
+  expect(screen.getByText('Explanation 1.')).toBeOnTheScreen();
+});
+
+test('re-solving skips resolved items', async () => {
+  await openTodaysFolder(THREE_MISSES);
+  await press('Resolved: Stem 1?', 'checkbox');
+  await press('Re-solve folder');
+  expect(screen.getByText('1/2')).toBeOnTheScreen();
+});
+
+test('re-solving a resolved folder uses all of its items', async () => {
+  await openTodaysFolder(THREE_MISSES);
+  for (const number of [1, 2, 3]) await press(`Resolved: Stem ${number}?`, 'checkbox');
+  await press('Re-solve folder');
+  expect(screen.getByText('1/3')).toBeOnTheScreen();
+});
+
+test('deleting the last item removes the folder and returns to the list', async () => {
+  await openTodaysFolder(ONE_MISS);
+  await press(/^Stem 1/);
+  await press('Delete from folder');
+  await press('Delete');
+  expect(screen.getByText('No wrong answers yet – start practising')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Delete', 0],
+  ['Cancel', 3],
+])('"%s" in the folder confirmation leaves %i items', async (button, expected) => {
+  const { databaseFile } = await openTodaysFolder(THREE_MISSES);
+  await press('Delete folder');
+  await press(button);
+  expect(databaseFile.queryRows('SELECT * FROM wrongItems')).toHaveLength(expected);
+});
+
+test('scenario 19: a toggle stays on screen while the disk is full', async () => {
+  const { databaseFile } = await openTodaysFolder(ONE_MISS);
+  databaseFile.fillDisk();
+  await press('Resolved: Stem 1?', 'checkbox');
+  expect(screen.getByText("Couldn't save – free up space")).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox')).toBeChecked();
+});
+
+describe('after a content update removes question 1', () => {
+  const remainingQuestions = [buildQuestion(2), buildQuestion(3)];
+
+  test('its item is labelled and can be deleted', async () => {
+    await openTodaysFolder(THREE_MISSES, remainingQuestions);
+    expect(screen.getByText('Question no longer available')).toBeOnTheScreen();
+    await press('Delete from folder');
+    await press('Delete');
+    expect(screen.queryByText('Question no longer available')).toBeNull();
+  });
+
+  test('re-solving skips it', async () => {
+    await openTodaysFolder(THREE_MISSES, remainingQuestions);
+    await press('Re-solve folder');
+    expect(screen.getByText('1/2')).toBeOnTheScreen();
+  });
+});
