@@ -1,3 +1,4 @@
+import { captureRef } from 'react-native-view-shot';
 import type { DatabaseFile, Services, SqlConnection } from '../src/services/services';
 import { browserThumbnailStorage } from './browserThumbnailStorage';
 import { addSampleData } from './sampleData/loadSampleData';
@@ -24,6 +25,8 @@ export function applyBrowserStandIns(deviceServices: Services): Services {
     ...deviceServices,
     databaseFile: exposeConnection(addSampleData(deviceServices, sampleName)),
     thumbnailStorage: browserThumbnailStorage,
+    captureView: (viewRef) =>
+      captureRef(viewRef, { format: 'jpg', quality: 0.8, result: 'data-uri' }),
     playAnswerHaptic() {},
   };
 }

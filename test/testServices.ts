@@ -53,6 +53,7 @@ export async function createTestServices({
     databaseFile: await createTestDatabaseFile(),
     preferenceStorage: createMemoryStorage(),
     thumbnailStorage: createMemoryThumbnailStorage(),
+    captureView: async () => 'file:///cache/capture.png',
     readContentFiles: () => buildContentFiles(content),
     getDeviceClass: () => deviceClass,
     getTime: () => Date.now(),

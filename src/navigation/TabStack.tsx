@@ -4,6 +4,8 @@ import { BookmarksScreen } from '../screens/practice/BookmarksScreen';
 import { ExamHomeScreen } from '../screens/practice/exam/ExamHomeScreen';
 import { ExamResultScreen } from '../screens/practice/exam/ExamResultScreen';
 import { ExamScreen } from '../screens/practice/exam/ExamScreen';
+import { NoteEditorScreen } from '../screens/notes/NoteEditorScreen';
+import { NotesHomeScreen } from '../screens/notes/NotesHomeScreen';
 import { PracticeHomeScreen } from '../screens/practice/PracticeHomeScreen';
 import { QuestionScreen } from '../screens/practice/QuestionScreen';
 import { ReviewScreen } from '../screens/practice/ReviewScreen';
@@ -35,7 +37,8 @@ export function TabStack({ route }: { route: { name: TabName } }) {
 
         <SplitStack.Screen name="StatsHome" component={StatsHomeScreen} />
 
-        <SplitStack.Screen name="NotesHome" component={WrongNotesHomeScreen} />
+        <SplitStack.Screen name="NotesHome" component={NotesHomeScreen} />
+        <SplitStack.Screen name="NoteEditor" component={NoteEditorScreen} />
 
         <SplitStack.Screen name="SettingsHome" component={WrongNotesHomeScreen} />
       </SplitStack.Navigator>

@@ -5,6 +5,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import noop from 'lodash/noop';
 import { Dimensions } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
 import { readBundledContentFiles } from '../content/bundledContentFiles';
 import { classifyDevice } from '../domain/deviceClass';
 import { deviceThumbnailStorage } from './deviceThumbnailStorage';
@@ -21,6 +22,7 @@ export function createDeviceServices(): Services {
     },
     preferenceStorage: AsyncStorage,
     thumbnailStorage: deviceThumbnailStorage,
+    captureView: (viewRef) => captureRef(viewRef, { format: 'png', result: 'tmpfile' }),
     readContentFiles: readBundledContentFiles,
     getDeviceClass: () => classifyDevice(Dimensions.get('screen')),
     getTime: () => Date.now(),

@@ -1,3 +1,5 @@
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
 import type { ContentFiles } from '../content/loadContent';
 import type { DeviceClass } from '../domain/deviceClass';
 import type { RandomSource } from '../domain/sampling';
@@ -38,6 +40,8 @@ export interface Services {
   databaseFile: DatabaseFile;
   preferenceStorage: KeyValueStorage;
   thumbnailStorage: ThumbnailStorage;
+  /** Renders a mounted view to a temporary PNG file and returns its URI. */
+  captureView(viewRef: RefObject<View | null>): Promise<string>;
   readContentFiles(): ContentFiles;
   getDeviceClass(): DeviceClass;
   /** Returns the current Unix timestamp in milliseconds. */

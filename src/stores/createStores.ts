@@ -5,6 +5,8 @@ import type { Services } from '../services/services';
 import { createBookmarkStore } from './bookmarkStore';
 import { createCalendarStore } from './calendarStore';
 import { createExamStore } from './examStore';
+import { createNoteStore } from './noteStore';
+import { createNoteToolStore } from './noteToolStore';
 import { createNoticeStore } from './noticeStore';
 import { createPreferenceStore, readPreferences } from './preferenceStore';
 import { createProgressStore } from './progressStore';
@@ -35,6 +37,8 @@ export async function createStores(services: Services, content: ContentIndex, da
     bookmark: createBookmarkStore(context, bookmarkedIds),
     calendar: createCalendarStore(context),
     exam: createExamStore(context, session),
+    note: createNoteStore(context),
+    noteTool: createNoteToolStore(),
     notice: createNoticeStore(),
     preference: createPreferenceStore(services.preferenceStorage, write, preferences),
     progress: createProgressStore(context),

@@ -1,0 +1,199 @@
+import { expect } from '@playwright/test';
+import { PAGE_WIDTH } from '../../src/domain/noteModels';
+import { excludeCovered, getText, openTab, press, queryRows } from './app';
+
+// Points are [x, y] in page units.
+
+export function getCanvas(page) {
+  return page.getByRole('img', { name: /^Page with/ });
+}
+
+/** Resolves once the editor has loaded its page and finished sliding in. */
+export async function waitForEditor(page) {
+  await getCanvas(page).click({ trial: true });
+}
+
+/** Fills in and submits the open "New note" dialog. */
+export async function submitNewNote(page, { title = 'Gypsum', paper, background } = {}) {
+  await page.getByRole('textbox', { name: 'Title' }).fill(title);
+  if (paper) await press(page, paper, 'radio');
+  if (background) await press(page, background, 'radio');
+  await press(page, 'Create note');
+  await waitForEditor(page);
+}
+
+export async function createNote(page, settings) {
+  await openTab(page, 'Notes');
+  await press(page, 'New note');
+  await submitNewNote(page, settings);
+}
+
+export function getNoteCard(page, title = 'Gypsum') {
+  return page.getByRole('button', { name: new RegExp(`^${title}, edited`) });
+}
+
+export async function openNote(page, title) {
+  await getNoteCard(page, title).click();
+  await waitForEditor(page);
+}
+
+export async function reopenNote(page, title) {
+  await press(page, 'Back');
+  await expect(page.getByTestId('note-canvas')).toHaveCount(0);
+  await openNote(page, title);
+}
+
+/** Presses one control of the page settings and closes them. */
+export async function changePageSetting(page, name, role = 'radio') {
+  await press(page, 'Page settings');
+  await press(page, name, role);
+  await press(page, 'Done');
+  await waitForEditor(page);
+}
+
+/** Inserts the first search result. `kind` is "Concepts" or "Questions". */
+export async function insertBlock(page, kind, text) {
+  await press(page, 'Insert a concept or question');
+  await press(page, kind, 'radio');
+  await page.getByRole('searchbox').fill(text);
+  await page.getByRole('dialog').getByRole('button', { name: text }).first().click();
+  await waitForEditor(page);
+}
+
+export function getBlocks(page) {
+  return page.getByTestId('note-canvas').getByTestId('note-block');
+}
+
+export function getInkPaths(page) {
+  return excludeCovered(page.getByTestId('note-canvas')).getByTestId('pen-strokes').locator('path');
+}
+
+export function waitUntilSaved(page) {
+  return expect(getText(page, /^Saved/)).toBeVisible();
+}
+
+/** Returns the stored strokes in order, each with its `points` parsed. */
+export async function readStrokes(page) {
+  const rows = await queryRows(page, 'SELECT * FROM strokes ORDER BY z');
+  return rows.map((row) => ({ ...row, points: JSON.parse(row.points) }));
+}
+
+/** Returns `pointCount` evenly spaced points from `start` to `end`. */
+export function interpolatePoints([startX, startY], [endX, endY], pointCount = 6) {
+  return Array.from({ length: pointCount }, (_, index) => {
+    const fraction = index / (pointCount - 1);
+    return [startX + (endX - startX) * fraction, startY + (endY - startY) * fraction];
+  });
+}
+
+/** Returns a function that converts a page point to window coordinates, as the page now lies. */
+export async function createPointConverter(page) {
+  const box = await page.getByTestId('note-page').boundingBox();
+  const scale = box.width / PAGE_WIDTH;
+  return ([x, y]) => ({ x: box.x + x * scale, y: box.y + y * scale });
+}
+
+/** Returns a stylus and fingers that send real input events. Each press locates the page anew. */
+export async function createPointers(page) {
+  const session = await page.context().newCDPSession(page);
+  const touchPoints = new Map();
+  let toWindowPoint;
+
+  function dispatchPen(type, point, force) {
+    return session.send('Input.dispatchMouseEvent', {
+      ...toWindowPoint(point),
+      type,
+      force,
+      pointerType: 'pen',
+      button: 'left',
+      buttons: type === 'mouseReleased' ? 0 : 1,
+      clickCount: 1,
+    });
+  }
+
+  function dispatchTouches(type, pointsById) {
+    for (const [id, point] of Object.entries(pointsById)) {
+      touchPoints.set(id, { id: Number(id), ...toWindowPoint(point) });
+    }
+    return session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [...touchPoints.values()],
+    });
+  }
+
+  const pen = {
+    async press(point, pressure = 0.5) {
+      toWindowPoint = await createPointConverter(page);
+      await dispatchPen('mousePressed', point, pressure);
+    },
+    async move(points, pressure = 0.5) {
+      for (const point of points) await dispatchPen('mouseMoved', point, pressure);
+    },
+    release: (point) => dispatchPen('mouseReleased', point, 0),
+    async draw(points, pressure = 0.5) {
+      await pen.press(points[0], pressure);
+      await pen.move(points.slice(1), pressure);
+      await pen.release(points.at(-1));
+    },
+  };
+
+  const fingers = {
+    async press(pointsById) {
+      toWindowPoint = await createPointConverter(page);
+      await dispatchTouches('touchStart', pointsById);
+    },
+    move: (pointsById) => dispatchTouches('touchMove', pointsById),
+    async releaseAll() {
+      touchPoints.clear();
+      await dispatchTouches('touchEnd', {});
+    },
+    async draw(points) {
+      await fingers.press({ 1: points[0] });
+      for (const point of points.slice(1)) await fingers.move({ 1: point });
+      await fingers.releaseAll();
+    },
+  };
+
+  return { pen, fingers };
+}
+
+/** Stores a note with the ID and title `title`, and one black stroke per array in `strokePoints`. */
+export async function seedNote(page, title, strokePoints) {
+  await page.evaluate(
+    async ([noteId, pointsJson]) => {
+      const database = globalThis.cuspidDatabase;
+      await database.runAsync("INSERT INTO notes VALUES (?, ?, 'lined', 'white', 0, 0, NULL)", [
+        noteId,
+        noteId,
+      ]);
+      await database.runAsync(
+        `INSERT INTO strokes SELECT ?1 || '-' || key, ?1, 'pen', '#111827', 2, key, value
+         FROM json_each(?2)`,
+        [noteId, pointsJson],
+      );
+    },
+    [title, JSON.stringify(strokePoints)],
+  );
+}
+
+/** Records each `runAsync` statement from now on, and returns a function that reads the record. */
+export async function recordWrites(page) {
+  await page.evaluate(() => {
+    const database = globalThis.cuspidDatabase;
+    const runAsync = database.runAsync.bind(database);
+    globalThis.recordedWrites = [];
+    database.runAsync = (sql, parameters) => {
+      globalThis.recordedWrites.push(sql);
+      return runAsync(sql, parameters);
+    };
+  });
+  return () => page.evaluate(() => globalThis.recordedWrites);
+}
+
+/** Makes the preview report that the app has gone to the background. */
+export function sendToBackground(page) {
+  return page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+}

@@ -1,0 +1,44 @@
+import once from 'lodash/once';
+import { useState } from 'react';
+import type { NoteSettings } from '../../domain/noteModels';
+import { useActions, useAppStore } from '../../hooks/useRuntime';
+import { formatDate } from '../../localization/format';
+import { t } from '../../localization/translate';
+import { Dialog } from '../ui/Dialog';
+import { NoteTitleForm } from './NoteTitleForm';
+import { PaperFields, type PaperSettings } from './PaperFields';
+
+interface NewNoteDialogProps {
+  /** Called after `onClose`. */
+  onCreated(noteId: string): void;
+  onClose(): void;
+}
+
+/** Requires the note store's `notes` to be loaded. */
+export function NewNoteDialog({ onCreated, onClose }: NewNoteDialogProps) {
+  const { createNote } = useActions('note');
+  const today = useAppStore('calendar', (state) => state.today);
+  const [paperSettings, setPaperSettings] = useState<PaperSettings>({
+    paper: 'lined',
+    background: 'white',
+  });
+  // The Portal unmounts one render after `onClose`, so a double tap can submit twice.
+  const [submitSettings] = useState(() =>
+    once((settings: NoteSettings) => {
+      onClose();
+      onCreated(createNote(settings));
+    }),
+  );
+
+  return (
+    <Dialog title={t('notes.newNote')} onClose={onClose} isDismissable={false}>
+      <NoteTitleForm
+        initialTitle={formatDate(today, 'long')}
+        submitLabel={t('notes.create')}
+        onSubmit={(title) => submitSettings({ ...paperSettings, title })}
+      >
+        <PaperFields settings={paperSettings} onChange={setPaperSettings} />
+      </NoteTitleForm>
+    </Dialog>
+  );
+}

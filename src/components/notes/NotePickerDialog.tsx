@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/layout';
+import type { Note } from '../../domain/noteModels';
+import { useLoader } from '../../hooks/useLoader';
+import { useActions, useAppStore } from '../../hooks/useRuntime';
+import { useColors } from '../../hooks/useTheme';
+import { formatEditTime } from '../../localization/formatEditTime';
+import { t } from '../../localization/translate';
+import { LoadingState } from '../LoadingState';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { PressableCard } from '../ui/Card';
+import { Dialog } from '../ui/Dialog';
+import { Column } from '../ui/Stack';
+import { NewNoteDialog } from './NewNoteDialog';
+import { NoteThumbnail } from './NoteThumbnail';
+
+function NoteRow({ note, onPress }: { note: Note; onPress(): void }) {
+  const colors = useColors();
+  const today = useAppStore('calendar', (state) => state.today);
+  const editedAt = formatEditTime(note.updatedAt, today);
+  return (
+    <PressableCard
+      label={t('notes.noteLabel', { title: note.title, editedAt })}
+      onPress={onPress}
+      style={[styles.row, { backgroundColor: colors.surfaceMuted }]}
+    >
+      <NoteThumbnail note={note} style={styles.thumbnail} />
+      <Column shouldFill>
+        <AppText variant="bodyBold" numberOfLines={2}>
+          {note.title}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {editedAt}
+        </AppText>
+      </Column>
+    </PressableCard>
+  );
+}
+
+interface NotePickerDialogProps {
+  /** Called after `onClose`, with an existing or a newly created note. */
+  onPick(noteId: string): void;
+  onClose(): void;
+}
+
+export function NotePickerDialog({ onPick, onClose }: NotePickerDialogProps) {
+  const loader = useLoader(useActions('note').loadNotes);
+  const notes = useAppStore('note', (state) => state.notes);
+  const [isCreating, setIsCreating] = useState(false);
+
+  function pickNote(noteId: string) {
+    onClose();
+    onPick(noteId);
+  }
+
+  if (isCreating) return <NewNoteDialog onCreated={onPick} onClose={onClose} />;
+  return (
+    <Dialog title={t('notes.sendToNote')} onClose={onClose} isScrollable={false}>
+      {notes ? (
+        <>
+          <Button icon="plus" label={t('notes.newNote')} onPress={() => setIsCreating(true)} />
+          <FlatList
+            data={notes}
+            style={styles.list}
+            contentContainerStyle={styles.listContent}
+            renderItem={({ item }) => <NoteRow note={item} onPress={() => pickNote(item.id)} />}
+            ListEmptyComponent={
+              <AppText color="textSecondary" isCentered>
+                {t('notes.emptyTitle')}
+              </AppText>
+            }
+          />
+        </>
+      ) : (
+        <LoadingState loader={loader} />
+      )}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0, maxHeight: 440 },
+  listContent: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  thumbnail: { width: 44, borderRadius: SPACING.xs },
+});

@@ -1,0 +1,59 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Bounds {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+export function measureDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+export function areBoundsOverlapping(first: Bounds, second: Bounds): boolean {
+  return (
+    first.left <= second.right &&
+    second.left <= first.right &&
+    first.top <= second.bottom &&
+    second.top <= first.bottom
+  );
+}
+
+type Segment = readonly [start: Point, end: Point];
+
+function measurePointToSegment(point: Point, [start, end]: Segment): number {
+  const deltaX = end.x - start.x;
+  const deltaY = end.y - start.y;
+  const squaredLength = deltaX ** 2 + deltaY ** 2;
+  if (squaredLength === 0) return measureDistance(point, start);
+  const projection = ((point.x - start.x) * deltaX + (point.y - start.y) * deltaY) / squaredLength;
+  const fraction = Math.min(1, Math.max(0, projection));
+  return measureDistance(point, { x: start.x + fraction * deltaX, y: start.y + fraction * deltaY });
+}
+
+/** Returns true when the ends of `segment` are on opposite sides of the line through `start` and `end`. */
+function isSplitByLine(segment: Segment, [start, end]: Segment): boolean {
+  const getSide = ({ x, y }: Point) =>
+    (end.x - start.x) * (y - start.y) - (end.y - start.y) * (x - start.x);
+  return getSide(segment[0]) * getSide(segment[1]) < 0;
+}
+
+/** Returns the shortest distance between two line segments, which is 0 when they cross. */
+export function measureSegmentDistance(first: Segment, second: Segment): number {
+  if (isSplitByLine(first, second) && isSplitByLine(second, first)) return 0;
+  return Math.min(
+    measurePointToSegment(first[0], second),
+    measurePointToSegment(first[1], second),
+    measurePointToSegment(second[0], first),
+    measurePointToSegment(second[1], first),
+  );
+}

@@ -1,0 +1,90 @@
+import { memo, useMemo, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import type { PagePalette } from '../../constants/noteStyles';
+import { FONT_FAMILIES } from '../../constants/typography';
+import { BLOCK_METRICS, fitFontSize, getFontScale, type Paragraph } from '../../domain/blockText';
+import type { BlockReference, InsertedBlock } from '../../domain/noteModels';
+import { useContent } from '../../hooks/useRuntime';
+import { listBlockParagraphs } from '../../localization/blockParagraphs';
+import type { PageSvgFrame } from './PageSvg';
+
+const FONTS: Record<Paragraph['style'], string> = {
+  title: FONT_FAMILIES.heading,
+  bold: FONT_FAMILIES.bold,
+  body: FONT_FAMILIES.medium,
+};
+
+// Handwriting refers to the position of each word, so neither the system's font size nor Android's
+// line balancing may move one.
+const FIXED_TEXT_PROPS = { allowFontScaling: false, textBreakStrategy: 'simple' } as const;
+
+type BlockTextProps = BlockReference & { w: number; h: number; color: string };
+
+const BlockText = memo(function BlockText({ kind, refId, w, h, color }: BlockTextProps) {
+  const content = useContent();
+  const paragraphs = useMemo(
+    () => listBlockParagraphs(content, { kind, refId }),
+    [content, kind, refId],
+  );
+  const baseSize = fitFontSize(paragraphs, { w, h });
+  const { padding, gap, lineHeight, indent } = BLOCK_METRICS;
+  return (
+    <View testID="block-text" style={{ padding: padding * baseSize, gap: gap * baseSize }}>
+      {paragraphs.map((paragraph, index) => {
+        const fontSize = baseSize * getFontScale(paragraph);
+        const fontFamily = FONTS[paragraph.style];
+        const textStyle = { color, fontFamily, fontSize, lineHeight: lineHeight * fontSize };
+        return (
+          <View key={index} style={styles.paragraph}>
+            {paragraph.marker && (
+              <Text {...FIXED_TEXT_PROPS} style={[textStyle, { width: indent * baseSize }]}>
+                {paragraph.marker}
+              </Text>
+            )}
+            <Text {...FIXED_TEXT_PROPS} style={[textStyle, styles.text]}>
+              {paragraph.text}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+});
+
+interface BlockViewProps {
+  block: InsertedBlock;
+  palette: PagePalette;
+  /** Renders the highlighter strokes, which lie between the block's background and its text. */
+  renderHighlights(frame: PageSvgFrame): ReactNode;
+}
+
+/** Laid out in page units; the parent scales it. */
+export function BlockView({ block, palette, renderHighlights }: BlockViewProps) {
+  const { kind, refId, x, y, w, h } = block;
+  const frame = useMemo(
+    () => ({ region: { x, y, width: w, height: h }, left: 0, top: 0, scale: 1 }),
+    [x, y, w, h],
+  );
+  return (
+    <View
+      testID="note-block"
+      style={[
+        styles.block,
+        { left: x, top: y, width: w, height: h, backgroundColor: palette.block },
+      ]}
+    >
+      <View style={[styles.border, { borderColor: palette.blockBorder }]} />
+      {renderHighlights(frame)}
+      <BlockText kind={kind} refId={refId} w={w} h={h} color={palette.ink.black} />
+    </View>
+  );
+}
+
+const BLOCK_RADIUS = 14;
+
+const styles = StyleSheet.create({
+  block: { position: 'absolute', borderRadius: BLOCK_RADIUS, overflow: 'hidden' },
+  border: { position: 'absolute', inset: 0, borderWidth: 1.5, borderRadius: BLOCK_RADIUS },
+  paragraph: { flexDirection: 'row' },
+  text: { flex: 1 },
+});

@@ -1,0 +1,60 @@
+import { memo } from 'react';
+import { useStore } from 'zustand';
+import type { PagePalette } from '../../constants/noteStyles';
+import type { StrokeTool } from '../../domain/noteModels';
+import type { StrokeBatch } from '../../domain/pageContent';
+import type { NoteCanvasStore } from '../../stores/noteCanvasStore';
+import { PageSvg, type PageSvgFrame } from './PageSvg';
+import { BatchPaths, StrokePath } from './StrokePaths';
+
+interface LayerProps {
+  tool: StrokeTool;
+  frame: PageSvgFrame;
+  palette: PagePalette;
+}
+
+/** The only component that renders for each sample of a stroke. */
+function ActiveLayer({ tool, frame, palette, canvas }: LayerProps & { canvas: NoteCanvasStore }) {
+  const segments = useStore(canvas, ({ activeSegments }) =>
+    activeSegments[0]?.tool === tool ? activeSegments : null,
+  );
+  if (!segments) return null;
+  return (
+    <PageSvg frame={frame} testID="active-stroke">
+      {segments.map((segment, index) => (
+        <StrokePath key={index} stroke={segment} palette={palette} />
+      ))}
+    </PageSvg>
+  );
+}
+
+type FinishedLayerProps = LayerProps & { batches: readonly StrokeBatch[] };
+
+function FinishedLayer({ tool, frame, palette, batches }: FinishedLayerProps) {
+  if (!batches.some((batch) => batch.strokes.some((stroke) => stroke.tool === tool))) return null;
+  return (
+    <PageSvg frame={frame} testID={`${tool}-strokes`}>
+      {batches.map((batch) => (
+        <BatchPaths key={batch.key} batch={batch} tool={tool} palette={palette} />
+      ))}
+    </PageSvg>
+  );
+}
+
+/**
+ * Draws the strokes of `tool`. A device repaints a whole `<Svg>` when any path in it changes, so the
+ * last batch and the stroke in progress each have their own.
+ */
+export const InkLayers = memo(function InkLayers({
+  batches,
+  canvas,
+  ...layerProps
+}: FinishedLayerProps & { canvas: NoteCanvasStore }) {
+  return (
+    <>
+      <FinishedLayer {...layerProps} batches={batches.slice(0, -1)} />
+      <FinishedLayer {...layerProps} batches={batches.slice(-1)} />
+      <ActiveLayer {...layerProps} canvas={canvas} />
+    </>
+  );
+});

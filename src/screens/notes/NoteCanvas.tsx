@@ -1,0 +1,86 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { PAGE_PALETTES } from '../../constants/noteStyles';
+import type { Size } from '../../domain/geometry';
+import type { Note } from '../../domain/noteModels';
+import { calculateTransform } from '../../domain/pageViewport';
+import { useAppStore } from '../../hooks/useRuntime';
+import { ERASER_RADIUS, type NoteCanvasStore } from '../../stores/noteCanvasStore';
+import type { NotePageStore } from '../../stores/notePageStore';
+import { BlockHandles } from './BlockHandles';
+import { CanvasMessage } from './CanvasMessage';
+import { PageSurface } from './PageSurface';
+
+interface EraserCursorProps {
+  canvas: NoteCanvasStore;
+  size: Size;
+  color: string;
+}
+
+function EraserCursor({ canvas, size, color }: EraserCursorProps) {
+  const position = useStore(canvas, (state) => state.eraserPosition);
+  const viewport = useStore(canvas, (state) => state.viewport);
+  if (!position) return null;
+  const { x, y, scale } = calculateTransform(viewport, size);
+  const transform = [
+    { translateX: x + position.x * scale },
+    { translateY: y + position.y * scale },
+  ];
+  return <View style={[styles.eraserCursor, { borderColor: color, transform }]} />;
+}
+
+interface NoteCanvasProps extends Pick<Note, 'paper' | 'background'> {
+  page: NotePageStore;
+  canvas: NoteCanvasStore;
+}
+
+export const NoteCanvas = memo(function NoteCanvas({
+  page,
+  canvas,
+  ...paperProps
+}: NoteCanvasProps) {
+  const content = useStore(page, (state) => state.content);
+  const size = useStore(canvas, (state) => state.size);
+  const tool = useAppStore('noteTool', (state) => state.tool);
+  const inkColor = PAGE_PALETTES[paperProps.background].ink.black;
+  return (
+    <View
+      testID="note-canvas"
+      style={styles.canvas}
+      onLayout={({ nativeEvent: { layout } }) =>
+        canvas.getState().resizeCanvas({ width: layout.width, height: layout.height })
+      }
+    >
+      {content && size && (
+        <>
+          <PageSurface {...paperProps} content={content} canvas={canvas} size={size} />
+          <EraserCursor canvas={canvas} size={size} color={inkColor} />
+          {tool === 'move' && (
+            <BlockHandles
+              blocks={content.blocks}
+              canvas={canvas}
+              size={size}
+              onRemove={page.getState().removeBlock}
+            />
+          )}
+          <CanvasMessage content={content} tool={tool} />
+        </>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1, overflow: 'hidden' },
+  eraserCursor: {
+    position: 'absolute',
+    top: -ERASER_RADIUS,
+    left: -ERASER_RADIUS,
+    width: 2 * ERASER_RADIUS,
+    height: 2 * ERASER_RADIUS,
+    borderWidth: 1.5,
+    borderRadius: ERASER_RADIUS,
+    pointerEvents: 'none',
+  },
+});

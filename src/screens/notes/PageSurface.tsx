@@ -1,0 +1,101 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { ActivityIndicator } from 'react-native-paper';
+import { useStore } from 'zustand';
+import { RAISED_SHADOW } from '../../constants/layout';
+import { PAGE_PALETTES } from '../../constants/noteStyles';
+import type { Size } from '../../domain/geometry';
+import { PAGE_HEIGHT, PAGE_WIDTH, type Note } from '../../domain/noteModels';
+import type { PageContent } from '../../domain/pageContent';
+import { calculateTransform, type Viewport } from '../../domain/pageViewport';
+import { t } from '../../localization/translate';
+import type { NoteCanvasStore } from '../../stores/noteCanvasStore';
+import { PageLayers } from './PageLayers';
+import { useCanvasGesture } from './useCanvasGesture';
+import { useRevealedBatches } from './useRevealedBatches';
+
+const REDRAW_DELAY_MS = 80;
+
+/** Follows `viewport` once it stops changing. Until then a pinch scales the layers as drawn. */
+function useSettledViewport(viewport: Viewport): Viewport {
+  const [settledViewport, setSettledViewport] = useState(viewport);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setSettledViewport(viewport), REDRAW_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [viewport]);
+  return settledViewport;
+}
+
+interface PageSurfaceProps extends Pick<Note, 'paper' | 'background'> {
+  content: PageContent;
+  canvas: NoteCanvasStore;
+  size: Size;
+}
+
+/** Displays the page within the canvas, and receives the pointer input. */
+export function PageSurface({ paper, background, content, canvas, size }: PageSurfaceProps) {
+  const gesture = useCanvasGesture(canvas.getState().arbiter);
+  const viewport = useStore(canvas, (state) => state.viewport);
+  const settledViewport = useSettledViewport(viewport);
+  const { revealedBatches, isComplete } = useRevealedBatches(content.batches);
+
+  const current = calculateTransform(viewport, size);
+  const settled = calculateTransform(settledViewport, size);
+  const scale = current.scale / settled.scale;
+  const layerTransform = [
+    { translateX: current.x - settled.x * scale },
+    { translateY: current.y - settled.y * scale },
+    { scale },
+  ];
+  const pageStyle = {
+    width: PAGE_WIDTH * settled.scale,
+    height: PAGE_HEIGHT * settled.scale,
+    left: settled.x,
+    top: settled.y,
+    backgroundColor: PAGE_PALETTES[background].page,
+  };
+
+  return (
+    <>
+      <View style={[styles.layers, { transform: layerTransform }]}>
+        <View testID="note-page" style={[styles.page, pageStyle]} />
+        {/* Hidden while the batches mount, because each would repaint all the earlier ones. */}
+        <View style={[StyleSheet.absoluteFill, !isComplete && styles.hidden]}>
+          <PageLayers
+            paper={paper}
+            background={background}
+            batches={revealedBatches}
+            blocks={content.blocks}
+            viewport={settledViewport}
+            size={size}
+            canvas={canvas}
+          />
+        </View>
+      </View>
+      {isComplete ? (
+        <GestureDetector gesture={gesture}>
+          <View
+            collapsable={false}
+            testID="note-input"
+            style={StyleSheet.absoluteFill}
+            role="img"
+            aria-label={t('notes.pageLabel', { count: content.strokeCount })}
+          />
+        </GestureDetector>
+      ) : (
+        <ActivityIndicator
+          size="large"
+          aria-label={t('common.loading')}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  layers: { position: 'absolute', inset: 0, transformOrigin: 'top left', pointerEvents: 'none' },
+  page: { position: 'absolute', borderRadius: 2, boxShadow: RAISED_SHADOW },
+  hidden: { display: 'none' },
+});

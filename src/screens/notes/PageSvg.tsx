@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import Svg from 'react-native-svg';
+import type { PageRegion } from '../../domain/pageViewport';
+
+export interface PageSvgFrame {
+  region: PageRegion;
+  /** The position of `region` in the parent view, and the parent's dp per page unit. */
+  left: number;
+  top: number;
+  scale: number;
+}
+
+interface PageSvgProps {
+  frame: PageSvgFrame;
+  testID?: string;
+  children: ReactNode;
+}
+
+/** One layer of the page, with `children` in page units. Android holds a bitmap of its full size. */
+export function PageSvg({ frame: { region, left, top, scale }, testID, children }: PageSvgProps) {
+  return (
+    <Svg
+      testID={testID}
+      aria-hidden
+      width={region.width * scale}
+      height={region.height * scale}
+      viewBox={`${region.x} ${region.y} ${region.width} ${region.height}`}
+      preserveAspectRatio="none"
+      style={{ position: 'absolute', left, top }}
+    >
+      {children}
+    </Svg>
+  );
+}

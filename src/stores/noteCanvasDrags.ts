@@ -1,0 +1,120 @@
+import { findBlockAt, moveBlock, resizeBlock } from '../domain/blockPlacement';
+import type { Paragraph } from '../domain/blockText';
+import { measureDistance, type Point } from '../domain/geometry';
+import type { BlockReference, Stroke } from '../domain/noteModels';
+import type { Drag } from '../domain/pointerArbiter';
+import {
+  createSweepTest,
+  encodePoint,
+  VALUES_PER_POINT,
+  type BoundedStroke,
+  type StrokePoint,
+} from '../domain/strokeGeometry';
+import type { NotePageStore } from './notePageStore';
+
+// Every point in this file is in page units.
+
+// Closer samples are sensor noise, and would turn a tap into a smudge.
+const MIN_POINT_DISTANCE = 0.6;
+// An outline is recomputed for every sample, so a long stroke is displayed in segments.
+const SEGMENT_VALUE_COUNT = 80 * VALUES_PER_POINT;
+const SEGMENT_OVERLAP_VALUE_COUNT = 6 * VALUES_PER_POINT;
+
+export type StrokeSegment = Omit<Stroke, 'id' | 'z'>;
+
+/** `showSegments` receives the stroke in progress; only its last segment changes between calls. */
+export function startStrokeDrag(
+  page: NotePageStore,
+  start: StrokePoint,
+  style: Omit<StrokeSegment, 'points'>,
+  showSegments: (segments: readonly StrokeSegment[]) => void,
+): Drag {
+  const points = encodePoint(start);
+  const completedSegments: StrokeSegment[] = [];
+  let segmentStartIndex = 0;
+  let lastPoint = start;
+
+  function showStroke() {
+    const segment = { ...style, points: points.slice(segmentStartIndex) };
+    showSegments([...completedSegments, segment]);
+    if (segment.points.length < SEGMENT_VALUE_COUNT) return;
+    completedSegments.push(segment);
+    segmentStartIndex = points.length - SEGMENT_OVERLAP_VALUE_COUNT;
+  }
+
+  showStroke();
+  return {
+    move(point) {
+      if (measureDistance(lastPoint, point) < MIN_POINT_DISTANCE) return;
+      lastPoint = point;
+      points.push(...encodePoint(point));
+      showStroke();
+    },
+    commit() {
+      page.getState().addStroke({ ...style, points });
+      showSegments([]);
+    },
+    cancel: () => showSegments([]),
+  };
+}
+
+/** `showCursor` receives the eraser's position, and null when the drag ends. */
+export function startEraserDrag(
+  page: NotePageStore,
+  start: Point,
+  radius: number,
+  showCursor: (position: Point | null) => void,
+): Drag {
+  const { showDraft, commitDraft, discardDraft } = page.getState();
+  let removed: BoundedStroke[] = [];
+  let lastPoint = start;
+
+  function eraseTo(point: Point) {
+    const isTouched = createSweepTest(lastPoint, point, radius);
+    const batches = page.getState().content?.batches ?? [];
+    const touchedStrokes = batches.flatMap((batch) => batch.strokes.filter(isTouched));
+    lastPoint = point;
+    showCursor(point);
+    if (touchedStrokes.length === 0) return;
+    removed = [...removed, ...touchedStrokes];
+    showDraft({ strokes: { removed, added: [] } });
+  }
+
+  eraseTo(start);
+  return {
+    move: eraseTo,
+    commit() {
+      commitDraft();
+      showCursor(null);
+    },
+    cancel() {
+      discardDraft();
+      showCursor(null);
+    },
+  };
+}
+
+/** Resizes the block whose handle is at `start`, or moves the block there. Null if there is none. */
+export function startBlockDrag(
+  page: NotePageStore,
+  start: Point,
+  handleRadius: number,
+  listParagraphs: (reference: BlockReference) => Paragraph[],
+): Drag | null {
+  const { content, showDraft, commitDraft, discardDraft } = page.getState();
+  const target = findBlockAt(content?.blocks ?? [], start, handleRadius);
+  if (!target) return null;
+  const { block, isOnHandle } = target;
+  const paragraphs = listParagraphs(block);
+  return {
+    move(point) {
+      const offset = { x: point.x - start.x, y: point.y - start.y };
+      const changedBlock = isOnHandle
+        ? resizeBlock(block, offset, paragraphs)
+        : moveBlock(block, offset);
+      showDraft({ blocks: { removed: [block], added: [changedBlock] } });
+    },
+    commit: commitDraft,
+    cancel: discardDraft,
+  };
+}
