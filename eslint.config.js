@@ -39,12 +39,13 @@ module.exports = defineConfig([
             forbidImports('components', ['screens']),
             forbidImports('hooks', ['screens']),
             forbidImports('stores', UI_DIRECTORIES),
-            ...['database', 'content', 'services'].map((directory) =>
+            ...['backup', 'database', 'content', 'services'].map((directory) =>
               forbidImports(directory, [...UI_DIRECTORIES, 'stores']),
             ),
             forbidImports('domain', [
               ...UI_DIRECTORIES,
               'stores',
+              'backup',
               'database',
               'content',
               'services',

@@ -1,5 +1,6 @@
 import { captureRef } from 'react-native-view-shot';
 import type { DatabaseFile, Services, SqlConnection } from '../src/services/services';
+import { browserBackupFiles } from './browserBackupFiles';
 import { browserThumbnailStorage } from './browserThumbnailStorage';
 import { addSampleData } from './sampleData/loadSampleData';
 
@@ -27,6 +28,7 @@ export function applyBrowserStandIns(deviceServices: Services): Services {
     thumbnailStorage: browserThumbnailStorage,
     captureView: (viewRef) =>
       captureRef(viewRef, { format: 'jpg', quality: 0.8, result: 'data-uri' }),
+    backupFiles: browserBackupFiles,
     playAnswerHaptic() {},
   };
 }

@@ -1,3 +1,4 @@
+import { createMemoryBackupFiles } from './testBackupFiles';
 import { buildContentFiles } from './testContent';
 import { createTestDatabaseFile } from './testDatabase';
 
@@ -54,6 +55,7 @@ export async function createTestServices({
     preferenceStorage: createMemoryStorage(),
     thumbnailStorage: createMemoryThumbnailStorage(),
     captureView: async () => 'file:///cache/capture.png',
+    backupFiles: createMemoryBackupFiles(),
     readContentFiles: () => buildContentFiles(content),
     getDeviceClass: () => deviceClass,
     getTime: () => Date.now(),

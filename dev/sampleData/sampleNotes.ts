@@ -6,10 +6,10 @@ import { traceCurve, traceLine, traceTextLine } from './sampleHandwriting';
 type Pen = Pick<Stroke, 'tool' | 'color' | 'width'>;
 type PageStroke = Pen & { points: number[] };
 
-const BLACK_PEN: Pen = { tool: 'pen', color: '#111827', width: 3 };
-const BLUE_PEN: Pen = { tool: 'pen', color: '#1D4ED8', width: 3 };
-const RED_PEN: Pen = { tool: 'pen', color: '#DC2626', width: 3 };
-const HIGHLIGHTER: Pen = { tool: 'highlighter', color: '#FFD93D', width: 24 };
+const BLACK_PEN: Pen = { tool: 'pen', color: '#111827', width: 3.5 };
+const BLUE_PEN: Pen = { tool: 'pen', color: '#1D46D8', width: 3.5 };
+const RED_PEN: Pen = { tool: 'pen', color: '#C81E1E', width: 3.5 };
+const HIGHLIGHTER: Pen = { tool: 'highlighter', color: '#FFEB7A', width: 22 };
 
 const PAGE_STYLES: Omit<NoteSettings, 'title'>[] = [
   { paper: 'grid', background: 'cream' },

@@ -47,3 +47,8 @@ export async function readRowBatches(
     lastRowId = rows.at(-1)?.rowid;
   }
 }
+
+/** Lets the current transaction insert a row before its parent. COMMIT checks the references. */
+export function deferForeignKeys(sql: SqlConnection): Promise<void> {
+  return sql.execAsync('PRAGMA defer_foreign_keys = ON');
+}

@@ -22,3 +22,14 @@ export async function deleteAllUserData(sql: SqlConnection): Promise<void> {
     await sql.execAsync(`DELETE FROM ${table}`);
   }
 }
+
+/** Shrinks the log, which otherwise keeps the size of the largest transaction. */
+export function truncateWriteAheadLog(sql: SqlConnection): Promise<void> {
+  return sql.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
+}
+
+/** Removes the pages of deleted rows from the file. It cannot run inside a transaction. */
+export async function releaseUnusedSpace(sql: SqlConnection): Promise<void> {
+  await sql.execAsync('VACUUM');
+  await truncateWriteAheadLog(sql);
+}

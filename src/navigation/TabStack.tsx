@@ -11,6 +11,9 @@ import { QuestionScreen } from '../screens/practice/QuestionScreen';
 import { ReviewScreen } from '../screens/practice/ReviewScreen';
 import { SessionResultScreen } from '../screens/practice/SessionResultScreen';
 import { StatsHomeScreen } from '../screens/stats/StatsHomeScreen';
+import { LicencesScreen } from '../screens/settings/LicencesScreen';
+import { LicenceTextScreen } from '../screens/settings/LicenceTextScreen';
+import { SettingsHomeScreen } from '../screens/settings/SettingsHomeScreen';
 import { FolderDetailScreen } from '../screens/wrong-notes/FolderDetailScreen';
 import { WrongNotesHomeScreen } from '../screens/wrong-notes/WrongNotesHomeScreen';
 import type { TabName } from './routes';
@@ -40,7 +43,9 @@ export function TabStack({ route }: { route: { name: TabName } }) {
         <SplitStack.Screen name="NotesHome" component={NotesHomeScreen} />
         <SplitStack.Screen name="NoteEditor" component={NoteEditorScreen} />
 
-        <SplitStack.Screen name="SettingsHome" component={WrongNotesHomeScreen} />
+        <SplitStack.Screen name="SettingsHome" component={SettingsHomeScreen} />
+        <SplitStack.Screen name="Licences" component={LicencesScreen} />
+        <SplitStack.Screen name="LicenceText" component={LicenceTextScreen} />
       </SplitStack.Navigator>
     </ScreenVisibilityContext>
   );

@@ -22,6 +22,8 @@ const ROUTE_LAYOUTS: Partial<Record<keyof StackParamList, RouteLayout>> = {
   WrongNotesHome: { detail: { routeName: 'FolderDetail', placeholder: 'wrongNotes.selectFolder' } },
 
   NoteEditor: { isImmersive: true, isEdgeSwipeDisabled: true },
+
+  Licences: { detail: { routeName: 'LicenceText', placeholder: 'licences.selectLicence' } },
 };
 
 export function getRouteLayout(routeName: string | undefined): RouteLayout {

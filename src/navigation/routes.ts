@@ -5,6 +5,7 @@ import type {
   StackActionHelpers,
   StackNavigationState,
 } from '@react-navigation/native';
+import type { Licence } from '../content/licences';
 import type { SubjectId } from '../domain/contentModels';
 import type { LocalDate } from '../domain/localDate';
 
@@ -35,6 +36,7 @@ export type StackParamList = {
 
   SettingsHome: undefined;
   Licences: undefined;
+  LicenceText: Licence;
 };
 
 export type TabName =

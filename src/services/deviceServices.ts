@@ -8,6 +8,7 @@ import { Dimensions } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { readBundledContentFiles } from '../content/bundledContentFiles';
 import { classifyDevice } from '../domain/deviceClass';
+import { deviceBackupFiles } from './deviceBackupFiles';
 import { deviceThumbnailStorage } from './deviceThumbnailStorage';
 import type { Services } from './services';
 
@@ -23,6 +24,7 @@ export function createDeviceServices(): Services {
     preferenceStorage: AsyncStorage,
     thumbnailStorage: deviceThumbnailStorage,
     captureView: (viewRef) => captureRef(viewRef, { format: 'png', result: 'tmpfile' }),
+    backupFiles: deviceBackupFiles,
     readContentFiles: readBundledContentFiles,
     getDeviceClass: () => classifyDevice(Dimensions.get('screen')),
     getTime: () => Date.now(),

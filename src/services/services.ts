@@ -34,6 +34,29 @@ export interface ThumbnailStorage {
   deleteAll(): Promise<void>;
 }
 
+export interface ReadableFile {
+  byteCount: number;
+  /** Returns fewer than `byteCount` bytes only at the end of the file. */
+  readBytes(offset: number, byteCount: number): Promise<Uint8Array>;
+}
+
+export interface ExportFile {
+  appendText(text: string): void;
+  open(): Promise<ReadableFile>;
+  /** Resolves when the share sheet closes, whether or not the user chose a destination. */
+  share(): Promise<void>;
+}
+
+export interface BackupFiles {
+  /** Creates an empty file in the cache, replacing the previous export. */
+  createExport(fileName: string): ExportFile;
+  /** Resolves to null when the picker is cancelled. `open` copies the file to the cache. */
+  pickImport(): Promise<{ byteCount: number; open(): Promise<ReadableFile> } | null>;
+  deleteExport(): Promise<void>;
+  /** Deletes the cached copy, never the file that the user picked. */
+  deleteImport(): Promise<void>;
+}
+
 /** Everything that the app needs from its platform. Each entry point supplies one instance. */
 export interface Services {
   appVersion: string;
@@ -42,6 +65,7 @@ export interface Services {
   thumbnailStorage: ThumbnailStorage;
   /** Renders a mounted view to a temporary PNG file and returns its URI. */
   captureView(viewRef: RefObject<View | null>): Promise<string>;
+  backupFiles: BackupFiles;
   readContentFiles(): ContentFiles;
   getDeviceClass(): DeviceClass;
   /** Returns the current Unix timestamp in milliseconds. */

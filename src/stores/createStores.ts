@@ -7,13 +7,17 @@ import { createCalendarStore } from './calendarStore';
 import { createExamStore } from './examStore';
 import { createNoteStore } from './noteStore';
 import { createNoteToolStore } from './noteToolStore';
+import { createExportStore } from './exportStore';
 import { createNoticeStore } from './noticeStore';
 import { createPreferenceStore, readPreferences } from './preferenceStore';
 import { createProgressStore } from './progressStore';
 import { createSearchStore } from './searchStore';
+import { createResetStore } from './resetStore';
+import { createRestoreStore } from './restoreStore';
 import { createSessionStore } from './sessionStore';
 import { createStatsStore } from './statsStore';
 import type { StoreContext } from './storeContext';
+import { createUserDataReplacer } from './userDataReplacer';
 import { createWriteStore } from './writeStore';
 import { createWrongNoteStore } from './wrongNoteStore';
 
@@ -30,6 +34,8 @@ export async function createStores(services: Services, content: ContentIndex, da
     save: (task) => write.getState().enqueueWrite(() => database.runInTransaction(task)),
   };
   const session = createSessionStore(context);
+  const preference = createPreferenceStore(services.preferenceStorage, write, preferences);
+  const replaceUserData = createUserDataReplacer({ services, database, write, preference });
 
   return {
     write,
@@ -39,11 +45,14 @@ export async function createStores(services: Services, content: ContentIndex, da
     exam: createExamStore(context, session),
     note: createNoteStore(context),
     noteTool: createNoteToolStore(),
+    export: createExportStore(context, write, preference),
     notice: createNoticeStore(),
-    preference: createPreferenceStore(services.preferenceStorage, write, preferences),
+    preference,
     progress: createProgressStore(context),
     search: createSearchStore(context),
     stats: createStatsStore(context),
+    reset: createResetStore(context, replaceUserData),
+    restore: createRestoreStore(context, replaceUserData),
     wrongNote: createWrongNoteStore(context),
   };
 }

@@ -38,8 +38,15 @@ export async function readPreferences(storage: KeyValueStorage): Promise<Prefere
   return preferencesSchema.parse(Object.fromEntries(entries));
 }
 
+export async function writePreferences(storage: KeyValueStorage, preferences: Preferences) {
+  for (const name of PREFERENCE_NAMES) {
+    await storage.setItem(name, JSON.stringify(preferences[name]));
+  }
+}
+
 export async function deletePreferences(storage: KeyValueStorage): Promise<void> {
-  await Promise.all(PREFERENCE_NAMES.map((name) => storage.removeItem(name)));
+  // In sequence, so that no removal is still running when a failure is reported.
+  for (const name of PREFERENCE_NAMES) await storage.removeItem(name);
 }
 
 export function createPreferenceStore(
@@ -55,3 +62,5 @@ export function createPreferenceStore(
     },
   }));
 }
+
+export type PreferenceStore = ReturnType<typeof createPreferenceStore>;

@@ -76,6 +76,7 @@ export function createStartupStore(services: Services) {
       await database?.close();
       database = undefined;
       await services.thumbnailStorage.deleteAll();
+      await services.backupFiles.deleteExport();
       await deletePreferences(services.preferenceStorage);
       await services.databaseFile.delete();
       await get().start(t('reset.done'));

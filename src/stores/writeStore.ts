@@ -13,22 +13,29 @@ export interface WriteState {
    * `write` has succeeded.
    */
   enqueueWrite(write: Write): Promise<void>;
+  /** Resolves once the queue is empty or a write has failed; `hasFailed` tells which. */
   retryWrites(): Promise<void>;
+  /**
+   * Runs `replacement` once, after the write in progress and ahead of the queued ones. If it
+   * succeeds the queue is closed. If it rejects, so does this call, and the queue resumes.
+   */
+  supersedeWrites(replacement: Write): Promise<void>;
   /** Drops the queued writes and ignores later ones. Call it once the stored data is replaced. */
   closeQueue(): void;
 }
 
 export function createWriteStore() {
   let queue: { write: Write; resolve: () => void }[] = [];
+  let activeRun = Promise.resolve();
   let isRunning = false;
+  let isPaused = false;
   let isClosed = false;
 
-  return createStore<WriteState>()((set) => {
-    async function runQueue() {
-      if (isRunning) return;
+  return createStore<WriteState>()((set, get) => {
+    async function drainQueue() {
       isRunning = true;
       try {
-        for (let entry = queue[0]; entry; entry = queue[0]) {
+        for (let entry = queue[0]; entry && !isPaused; entry = queue[0]) {
           await entry.write();
           queue.shift();
           entry.resolve();
@@ -41,6 +48,11 @@ export function createWriteStore() {
       }
     }
 
+    async function runQueue() {
+      if (!isRunning && !isPaused) activeRun = drainQueue();
+      await activeRun;
+    }
+
     return {
       hasFailed: false,
       revision: 0,
@@ -51,6 +63,17 @@ export function createWriteStore() {
           void runQueue();
         }),
       retryWrites: runQueue,
+      async supersedeWrites(replacement) {
+        isPaused = true;
+        await activeRun;
+        try {
+          await replacement();
+          get().closeQueue();
+        } finally {
+          isPaused = false;
+          if (!isClosed) void runQueue();
+        }
+      },
       closeQueue() {
         isClosed = true;
         queue = [];

@@ -1,0 +1,81 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
+import { USER_TABLES } from '../src/database/userTables';
+import { getText, openApp, openSettings, openTab, press, queryRows } from './support/app';
+import { expect, PHONE, TABLET_LANDSCAPE, test } from './support/fixtures';
+import { chooseBackup, confirmRestore, exportBackup, resetAllData } from './support/settings';
+
+const BACKUP_PATH = 'test/fixtures/backup-v1.json';
+
+async function dumpTables(page) {
+  const tables = {};
+  for (const table of USER_TABLES) {
+    tables[table] = await queryRows(page, `SELECT * FROM ${table} ORDER BY rowid`);
+  }
+  return tables;
+}
+
+async function expectNoAxeViolations(page) {
+  // The preview keeps covered tabs in the DOM; a device detaches them.
+  const scanPage = async () =>
+    (
+      await new AxeBuilder({ page })
+        .exclude('[aria-hidden="true"]')
+        .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
+        .analyze()
+    ).violations;
+  // Polls, because contrast is low while a dialog fades in.
+  await expect.poll(scanPage).toEqual([]);
+}
+
+for (const [deviceName, device] of Object.entries({ phone: PHONE, tablet: TABLET_LANDSCAPE })) {
+  test.describe(deviceName, () => {
+    test.use(device);
+
+    test('export, reset and restore return the same data', async ({ page }) => {
+      await openApp(page, '?sample=week');
+      const expectedTables = await dumpTables(page);
+      await openSettings(page);
+      const backupPath = await exportBackup(page);
+
+      await resetAllData(page);
+      expect(Object.values(await dumpTables(page)).flat()).toEqual([]);
+
+      await openSettings(page);
+      await chooseBackup(page, backupPath);
+      await expect(page.getByTestId('backup-count-attempts')).toContainText('840');
+      await confirmRestore(page);
+
+      await openApp(page);
+      expect(await dumpTables(page)).toEqual(expectedTables);
+      await openTab(page, 'Wrong Notes');
+      await expect(getText(page, /left to resolve$/)).toBeVisible();
+    });
+
+    test('scenario 17: a truncated backup is refused and changes nothing', async ({ page }) => {
+      await openApp(page, '?sample=week');
+      const expectedTables = await dumpTables(page);
+      await openSettings(page);
+      await chooseBackup(page, readFileSync(BACKUP_PATH).subarray(0, 2000));
+      await expect(getText(page, 'This file is incomplete')).toBeVisible();
+      expect(await dumpTables(page)).toEqual(expectedTables);
+    });
+
+    test('Settings, its dialog and the licences have no axe violations', async ({ page }) => {
+      await openApp(page);
+      await openSettings(page);
+      await expect(getText(page, 'Your data')).toBeVisible();
+      await expectNoAxeViolations(page);
+
+      await chooseBackup(page, BACKUP_PATH);
+      await expect(getText(page, 'Restore this backup?')).toBeVisible();
+      await expectNoAxeViolations(page);
+      await press(page, 'Cancel');
+
+      await press(page, /^Licences/);
+      await press(page, /^Jua/);
+      await expect(getText(page, /^Copyright .* Jua/)).toBeVisible();
+      await expectNoAxeViolations(page);
+    });
+  });
+}

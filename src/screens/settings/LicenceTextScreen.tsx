@@ -1,0 +1,26 @@
+import { ScrollView } from 'react-native';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { Screen, screenStyles } from '../../components/ui/Screen';
+import { splitParagraphs } from '../../content/licences';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function LicenceTextScreen({ route }: ScreenProps<'LicenceText'>) {
+  const { name, licence, text } = route.params;
+  return (
+    <Screen>
+      <ScreenHeader title={name} subtitle={licence} />
+      {/* The text has no control that a hardware keyboard could focus in order to scroll. */}
+      <ScrollView key={name} tabIndex={0} contentContainerStyle={screenStyles.content}>
+        <Card>
+          {splitParagraphs(text).map((paragraph, index) => (
+            <AppText key={index} variant="small" selectable>
+              {paragraph}
+            </AppText>
+          ))}
+        </Card>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { ScrollView } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Screen, screenStyles } from '../../components/ui/Screen';
+import { useIsWide } from '../../hooks/useDeviceLayout';
+import { t } from '../../localization/translate';
+import type { ScreenProps } from '../../navigation/routes';
+import { AboutCard } from './AboutCard';
+import { ExportRow } from './ExportRow';
+import { ResetRow } from './ResetRow';
+import { RestoreRow } from './RestoreRow';
+import { SettingsGroup, SettingsHeading, SettingsRow } from './SettingsRow';
+
+export function SettingsHomeScreen({ navigation }: ScreenProps<'SettingsHome'>) {
+  // A narrow window has no Settings tab, so it needs the back button.
+  const isWide = useIsWide();
+  return (
+    <Screen>
+      <ScreenHeader isRoot={isWide} title={t('tabs.SettingsTab')} />
+      <ScrollView contentContainerStyle={screenStyles.content}>
+        <SettingsHeading title={t('settings.dataHeading')} />
+        <SettingsGroup>
+          <ExportRow />
+          <Divider />
+          <RestoreRow />
+          <Divider />
+          <ResetRow />
+        </SettingsGroup>
+        <SettingsHeading title={t('settings.aboutHeading')} />
+        <AboutCard />
+        <SettingsGroup>
+          <SettingsRow
+            icon="file-lines"
+            title={t('licences.title')}
+            description={t('licences.description')}
+            onPress={() => navigation.navigate('Licences')}
+          />
+        </SettingsGroup>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { readFileSync } from 'node:fs';
+import { USER_TABLES } from '../src/database/userTables';
+import { readPreferences } from '../src/stores/preferenceStore';
+import { flushPromises, startRuntime } from './startRuntime';
+import { createTestServices } from './testServices';
+
+/** The two fixtures hold the same records. */
+export const SCHEMA_V1_SQL = readFileSync(`${__dirname}/fixtures/schema-v1.sql`, 'utf8');
+export const BACKUP_V1_TEXT = readFileSync(`${__dirname}/fixtures/backup-v1.json`, 'utf8');
+
+/** Returns the text of the backup fixture after `mutate` has changed its parsed form. */
+export function editBackup(mutate) {
+  const backup = JSON.parse(BACKUP_V1_TEXT);
+  mutate(backup);
+  return JSON.stringify(backup);
+}
+
+/** Returns services whose database is the schema fixture, with a preference and a thumbnail. */
+export async function createPopulatedServices(options = {}) {
+  const services = await createTestServices(options);
+  services.databaseFile.execute(SCHEMA_V1_SQL);
+  await services.preferenceStorage.setItem('sessionLength', '20');
+  await services.thumbnailStorage.save('note-1.png');
+  return services;
+}
+
+/** Returns the rows of each table in insertion order, and the totals derived from them. */
+export function dumpTables({ databaseFile: { queryRows } }) {
+  return {
+    ...Object.fromEntries(
+      USER_TABLES.map((table) => [table, queryRows(`SELECT * FROM ${table} ORDER BY rowid`)]),
+    ),
+    questionTotals: queryRows('SELECT * FROM questionTotals'),
+  };
+}
+
+export async function dumpUserData(services) {
+  return {
+    tables: dumpTables(services),
+    preferences: await readPreferences(services.preferenceStorage),
+    thumbnailPaths: [...services.thumbnailStorage.paths],
+  };
+}
+
+/** Returns the text that reached the share sheet. */
+export async function exportBackup({ services, stores }) {
+  await stores.export.getState().exportBackup();
+  return services.backupFiles.sharedFiles.at(-1)?.text;
+}
+
+/** Picks a file with `content`, and returns the resulting task of the restore store. */
+export async function chooseBackup({ services, stores }, content) {
+  services.backupFiles.selectFile(content);
+  await stores.restore.getState().chooseBackup();
+  return stores.restore.getState().task;
+}
+
+/** Returns whether the data was replaced. */
+export async function restoreBackup(runtime, content) {
+  await chooseBackup(runtime, content);
+  const isRestored = await runtime.stores.restore.getState().confirmRestore();
+  await flushPromises();
+  return isRestored;
+}
+
+export async function startPopulatedRuntime(options = {}) {
+  return startRuntime(await createPopulatedServices(options));
+}

@@ -1,0 +1,45 @@
+import { USER_TABLES } from '../src/database/userTables';
+import {
+  BACKUP_V1_TEXT,
+  createPopulatedServices,
+  dumpTables,
+  dumpUserData,
+  restoreBackup,
+} from './backupSteps';
+import { startRuntime } from './startRuntime';
+import { createTestServices } from './testServices';
+
+const BACKUP_V1 = JSON.parse(BACKUP_V1_TEXT);
+const EXPECTED_TABLES = Object.fromEntries(
+  Object.entries(BACKUP_V1).filter(([, value]) => Array.isArray(value)),
+);
+
+function listSchemaObjects({ databaseFile }) {
+  return databaseFile.queryRows('SELECT name, sql FROM sqlite_schema ORDER BY name');
+}
+
+test('a version 1 database opens with every row', async () => {
+  const { services } = await startRuntime(await createPopulatedServices());
+  expect(dumpTables(services)).toMatchObject(EXPECTED_TABLES);
+});
+
+test('a version 1 database ends up with the schema of a new installation', async () => {
+  const upgraded = await startRuntime(await createPopulatedServices());
+  const installed = await startRuntime(await createTestServices());
+  expect(listSchemaObjects(upgraded.services)).toEqual(listSchemaObjects(installed.services));
+});
+
+test('a version 1 backup restores every row and preference', async () => {
+  const runtime = await startRuntime(await createTestServices());
+  await restoreBackup(runtime, BACKUP_V1_TEXT);
+  expect(await dumpUserData(runtime.services)).toMatchObject({
+    tables: EXPECTED_TABLES,
+    preferences: BACKUP_V1.preferences,
+  });
+});
+
+test('USER_TABLES lists every table except the derived totals', async () => {
+  const { databaseFile } = (await startRuntime(await createTestServices())).services;
+  const tables = databaseFile.queryRows(`SELECT name FROM sqlite_schema WHERE type = 'table'`);
+  expect(tables.map(({ name }) => name).sort()).toEqual([...USER_TABLES, 'questionTotals'].sort());
+});
