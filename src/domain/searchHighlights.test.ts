@@ -15,6 +15,8 @@ describe('splitAtMatches', () => {
     ['Hangul from an NFD query', '경석고 모형', '석고'.normalize('NFD'), '경[석고] 모형'],
     ['the correct offset after a fraction', '½ water', 'water', '½ [water]'],
     ['punctuation as plain text', 'Gold (75%)', '( %', 'Gold [(]75[%])'],
+    ['a one-letter word only where it stands alone', 'Cast a die', 'a die', 'Cast [a] [die]'],
+    ['a one-letter query anywhere', 'Cast', 'a', 'C[a]st'],
     ['nothing for a blank query', 'Wax', ' ', 'Wax'],
   ])('marks %s', (_case, text, query, expected) => {
     expect(markMatches(text, query)).toBe(expected);

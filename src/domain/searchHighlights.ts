@@ -12,15 +12,26 @@ export interface TextSegment {
   isMatch: boolean;
 }
 
+const LATIN_LETTER = /^[a-z]$/;
+
+/** True for the "a" of "cast": marking it for the query "a die" would mark most words. */
+function isLetterInsideWord(text: string, offset: number, word: string): boolean {
+  const neighbours = [text.charAt(offset - 1), text.charAt(offset + 1)];
+  return LATIN_LETTER.test(word) && neighbours.some((character) => LATIN_LETTER.test(character));
+}
+
 /** Splits `text` into alternating segments that do and do not match a word of `query`. */
 export function splitAtMatches(text: string, query: string): TextSegment[] {
   const composed = composeText(text);
   const normalized = normalizeText(text);
   const isMatchAt = new Array<boolean>(composed.length).fill(false);
-  for (const word of parseQuery(query)) {
+  const words = parseQuery(query);
+  for (const word of words) {
     let offset = normalized.indexOf(word);
     while (offset >= 0) {
-      isMatchAt.fill(true, offset, offset + word.length);
+      if (words.length === 1 || !isLetterInsideWord(normalized, offset, word)) {
+        isMatchAt.fill(true, offset, offset + word.length);
+      }
       offset = normalized.indexOf(word, offset + 1);
     }
   }

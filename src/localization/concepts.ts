@@ -1,4 +1,37 @@
 export const conceptsStrings = {
   search: { clear: 'Clear search' },
-  concepts: { selectCard: 'Choose a concept to read it' },
+  concepts: {
+    selectCard: 'Choose a concept to read it',
+    cardCount: { one: '1 concept', other: '%{formattedCount} concepts' },
+    summary: '%{concepts} in %{subjectCount} subjects',
+    searchAll: 'Search all subjects',
+    searchCards: { one: 'Search 1 concept', other: 'Search %{formattedCount} concepts' },
+    resultCount: { one: '1 result', other: '%{formattedCount} results' },
+    noMatchTitle: 'No matching concepts',
+    noMatchMessage: 'Try fewer words, another spelling or the Korean term.',
+    showAllTopics: 'Show all topics',
+    needsCheck: 'Needs checking',
+    needsCheckMessage: 'This law has been revised. Check the current law before you rely on it.',
+    legalBasis: 'Legal basis: %{legalBasis}',
+    previous: 'Previous concept',
+    next: 'Next concept',
+    // No-break spaces keep the position on one line after a long topic.
+    position: '%{topic} · %{number}\u00a0of\u00a0%{total}',
+    sections: {
+      definition: 'Definition',
+      characteristics: 'Characteristics',
+      example: 'Example',
+      simplyPut: 'Simply put',
+      legalBasis: 'Legal basis',
+    },
+    practise: { one: 'Practise 1 question', other: 'Practise %{formattedCount} questions' },
+    unavailable: 'Concept no longer available',
+    unavailableHint: 'It was removed in a content update.',
+    table: {
+      open: 'Open table full screen: %{caption}',
+      close: 'Close table',
+      zoomIn: 'Zoom in',
+      zoomOut: 'Zoom out',
+    },
+  },
 } as const;

@@ -1,5 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { ScreenVisibilityContext } from '../hooks/useScreenPlacement';
+import { ConceptDetailScreen } from '../screens/concepts/ConceptDetailScreen';
+import { ConceptListScreen } from '../screens/concepts/ConceptListScreen';
+import { ConceptsHomeScreen } from '../screens/concepts/ConceptsHomeScreen';
+import { TableViewerScreen } from '../screens/concepts/TableViewerScreen';
 import { BookmarksScreen } from '../screens/practice/BookmarksScreen';
 import { ExamHomeScreen } from '../screens/practice/exam/ExamHomeScreen';
 import { ExamResultScreen } from '../screens/practice/exam/ExamResultScreen';
@@ -33,7 +37,10 @@ export function TabStack({ route }: { route: { name: TabName } }) {
         <SplitStack.Screen name="Exam" component={ExamScreen} />
         <SplitStack.Screen name="ExamResult" component={ExamResultScreen} />
 
-        <SplitStack.Screen name="ConceptsHome" component={WrongNotesHomeScreen} />
+        <SplitStack.Screen name="ConceptsHome" component={ConceptsHomeScreen} />
+        <SplitStack.Screen name="ConceptList" component={ConceptListScreen} />
+        <SplitStack.Screen name="ConceptDetail" component={ConceptDetailScreen} />
+        <SplitStack.Screen name="TableViewer" component={TableViewerScreen} />
 
         <SplitStack.Screen name="WrongNotesHome" component={WrongNotesHomeScreen} />
         <SplitStack.Screen name="FolderDetail" component={FolderDetailScreen} />

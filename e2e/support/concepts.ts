@@ -1,0 +1,61 @@
+import { expect } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+import { SUBJECT_IDS } from '../../src/domain/contentModels';
+import { excludeCovered, openTab, press } from './app';
+
+const SUBJECTS = JSON.parse(readFileSync('assets/content/subjects.json', 'utf8'));
+
+export const CARDS = SUBJECT_IDS.flatMap((subjectId) =>
+  JSON.parse(readFileSync(`assets/content/${subjectId}/concepts.json`, 'utf8')),
+);
+
+export function listSubjectCards(subjectId) {
+  return CARDS.filter((card) => card.subjectId === subjectId);
+}
+
+export function getConceptRow(page, card) {
+  return page.getByRole('button', { name: `${card.title}, ${card.koreanTerm}` });
+}
+
+export function getCardTitle(page, card) {
+  return excludeCovered(page.getByTestId('concept-page')).getByRole('heading', {
+    name: card.title,
+    exact: true,
+  });
+}
+
+function getListSearchField(page) {
+  return page.getByRole('searchbox', { name: /^Search \d+ concepts/ });
+}
+
+export async function openSubjectConcepts(page, subjectId) {
+  const { name } = SUBJECTS.find((subject) => subject.id === subjectId);
+  await openTab(page, 'Concepts');
+  // A list that is sliding out would also match the locators below.
+  await expect(getListSearchField(page)).toHaveCount(0);
+  await press(page, new RegExp(`^${name}, \\d+ concepts`));
+  await expect(getListSearchField(page)).toBeVisible();
+}
+
+export function searchConcepts(page, query) {
+  return page.getByRole('searchbox').fill(query);
+}
+
+/** Opens `card` from a search for its title in its subject's list. */
+export async function openConcept(page, card) {
+  await openSubjectConcepts(page, card.subjectId);
+  await searchConcepts(page, card.title);
+  await expect(page.getByText(/^\d+ results?$/)).toBeVisible();
+  await getConceptRow(page, card).click();
+  await expect(getCardTitle(page, card)).toBeVisible();
+}
+
+/** Opens the first table of the card on screen, and waits until the viewer accepts touches. */
+export async function openTableViewer(page) {
+  await page
+    .getByRole('button', { name: /^Open table/ })
+    .first()
+    .click();
+  await page.getByRole('button', { name: 'Close table' }).click({ trial: true });
+  await expect(page.getByTestId('table-sheet')).toHaveCSS('opacity', '1');
+}

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { IconButton } from '../../components/ui/IconButton';
+import { Screen } from '../../components/ui/Screen';
+import { Row } from '../../components/ui/Stack';
+import { GUTTER, SPACING, TOUCH_TARGET } from '../../constants/layout';
+import type { TableBlock } from '../../domain/contentModels';
+import { useContent } from '../../hooks/useRuntime';
+import { useCloseScreen } from '../../hooks/useStackNavigation';
+import { t } from '../../localization/translate';
+import type { ScreenProps } from '../../navigation/routes';
+import { ConceptUnavailableScreen } from './ConceptUnavailableScreen';
+import { TableSheet } from './TableSheet';
+import { useZoomGestures } from './useZoomGestures';
+
+const ZOOM_BUTTON_FACTOR = 1.5;
+// Not zero, which would make the scale that fits the sheet NaN.
+const UNMEASURED_LAYOUT: LayoutRectangle = { x: 0, y: 0, width: 1, height: 1 };
+
+function TableViewer({ table }: { table: TableBlock }) {
+  const closeScreen = useCloseScreen();
+  const [viewport, setViewport] = useState(UNMEASURED_LAYOUT);
+  const [sheet, setSheet] = useState(UNMEASURED_LAYOUT);
+  const { gesture, contentStyle, isFitted, zoomAboutCentre } = useZoomGestures(viewport, sheet);
+  const sheetPlacement = {
+    left: (viewport.width - sheet.width) / 2,
+    top: (viewport.height - sheet.height) / 2,
+    opacity: sheet === UNMEASURED_LAYOUT ? 0 : 1,
+  };
+
+  return (
+    <Screen width="full">
+      <Row style={styles.toolbar}>
+        <IconButton
+          icon="xmark"
+          variant="primary"
+          label={t('concepts.table.close')}
+          onPress={closeScreen}
+          style={styles.closeButton}
+        />
+        <IconButton
+          icon="magnifying-glass-minus"
+          variant="primary"
+          label={t('concepts.table.zoomOut')}
+          disabled={isFitted}
+          onPress={() => zoomAboutCentre(1 / ZOOM_BUTTON_FACTOR)}
+        />
+        <IconButton
+          icon="magnifying-glass-plus"
+          variant="primary"
+          label={t('concepts.table.zoomIn')}
+          onPress={() => zoomAboutCentre(ZOOM_BUTTON_FACTOR)}
+        />
+      </Row>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.gestureArea}>
+          <View
+            testID="table-viewport"
+            onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setViewport(layout)}
+            style={styles.viewport}
+          >
+            {viewport !== UNMEASURED_LAYOUT && (
+              <Animated.View
+                testID="table-sheet"
+                onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSheet(layout)}
+                style={[styles.sheet, sheetPlacement, contentStyle]}
+              >
+                <TableSheet table={table} viewportWidth={viewport.width} />
+              </Animated.View>
+            )}
+          </View>
+        </View>
+      </GestureDetector>
+    </Screen>
+  );
+}
+
+export function TableViewerScreen({ route }: ScreenProps<'TableViewer'>) {
+  const { conceptId, tableIndex } = route.params;
+  const table = useContent().findCard(conceptId)?.tables[tableIndex];
+  return table ? <TableViewer table={table} /> : <ConceptUnavailableScreen />;
+}
+
+const styles = StyleSheet.create({
+  // Floats above the zoomed table, which uses the whole screen.
+  toolbar: {
+    position: 'absolute',
+    zIndex: 1,
+    top: SPACING.md,
+    left: GUTTER,
+    right: GUTTER,
+    pointerEvents: 'box-none',
+  },
+  closeButton: { marginRight: 'auto' },
+  gestureArea: { flex: 1, overflow: 'hidden' },
+  viewport: { flex: 1, margin: SPACING.sm, marginTop: TOUCH_TARGET + SPACING.md + SPACING.sm },
+  sheet: { position: 'absolute' },
+});

@@ -1,0 +1,95 @@
+import { useEffect, useState } from 'react';
+import type { LayoutRectangle } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { TRANSITION_DURATION_MS } from '../../constants/layout';
+import {
+  calculateFitScale,
+  clampTransform,
+  FITTED_TRANSFORM,
+  zoomAboutPoint,
+  type Size,
+  type ZoomBounds,
+} from '../../domain/zoom';
+
+const MIN_ZOOM_RANGE = 3;
+const DOUBLE_TAP_FACTOR = 2;
+const TAP_MAX_DISTANCE = 24;
+const TIMING = { duration: TRANSITION_DURATION_MS };
+
+/**
+ * Fits `content` into `viewport`, and zooms and pans it on the UI thread. `viewport` is relative
+ * to the view that receives `gesture`, and `contentStyle` expects the content to be centred in it.
+ */
+export function useZoomGestures(viewport: LayoutRectangle, content: Size) {
+  const fitScale = Math.min(1, calculateFitScale(content, viewport));
+  const bounds: ZoomBounds = {
+    viewport,
+    fittedContent: { width: content.width * fitScale, height: content.height * fitScale },
+    // Content that was shrunk a lot to fit can still reach its own size.
+    maxZoom: Math.max(MIN_ZOOM_RANGE, 1 / fitScale),
+  };
+  const centreX = viewport.x + viewport.width / 2;
+  const centreY = viewport.y + viewport.height / 2;
+
+  const transform = useSharedValue(FITTED_TRANSFORM);
+  // A rotation changes the bounds, so the content is fitted again.
+  useEffect(() => transform.set(FITTED_TRANSFORM), [transform, viewport.width, viewport.height]);
+
+  const [isFitted, setIsFitted] = useState(true);
+  useAnimatedReaction(
+    () => transform.get().zoom <= 1,
+    (isFittedNow, wasFitted) => {
+      if (isFittedNow !== wasFitted) scheduleOnRN(setIsFitted, isFittedNow);
+    },
+  );
+
+  const pinch = Gesture.Pinch()
+    .withTestId('table-pinch')
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const focalPoint = { x: focalX - centreX, y: focalY - centreY };
+      transform.set(zoomAboutPoint(transform.get(), scaleChange, focalPoint, bounds));
+    });
+
+  const pan = Gesture.Pan()
+    .withTestId('table-pan')
+    // Android otherwise follows one finger, and a pinch would also drag the content.
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      const { zoom, x, y } = transform.get();
+      transform.set(clampTransform({ zoom, x: x + changeX, y: y + changeY }, bounds));
+    });
+
+  const doubleTap = Gesture.Tap()
+    .withTestId('table-double-tap')
+    .numberOfTaps(2)
+    .maxDistance(TAP_MAX_DISTANCE)
+    .onStart(({ x, y }) => {
+      const current = transform.get();
+      const focalPoint = { x: x - centreX, y: y - centreY };
+      const target =
+        current.zoom > 1
+          ? FITTED_TRANSFORM
+          : zoomAboutPoint(current, DOUBLE_TAP_FACTOR, focalPoint, bounds);
+      transform.set(withTiming({ ...target }, TIMING));
+    });
+
+  function zoomAboutCentre(factor: number) {
+    const target = zoomAboutPoint(transform.get(), factor, { x: 0, y: 0 }, bounds);
+    transform.set(withTiming({ ...target }, TIMING));
+  }
+
+  const contentStyle = useAnimatedStyle(() => {
+    const { zoom, x, y } = transform.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale: fitScale * zoom }] };
+  });
+
+  const gesture = Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan));
+  return { gesture, contentStyle, isFitted, zoomAboutCentre };
+}

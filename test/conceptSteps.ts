@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+import { openTab, press, renderApp, typeText } from './renderApp';
+import { buildCard } from './testContent';
+
+export const TABLE = {
+  caption: 'Expansion by type',
+  headers: ['Type', 'Limit'],
+  rows: [
+    ['III', '0.20%'],
+    ['V', '0.30%'],
+  ],
+};
+
+const LAW_FIELDS = { subjectId: 'medical-law', topic: 'Licences' };
+
+export const CARDS = [
+  buildCard({ tables: [TABLE] }),
+  buildCard({ id: 'c-dm-0002', title: 'Setting time', example: 'Test it with a Vicat needle.' }),
+  buildCard({ id: 'c-dm-0003', topic: 'Waxes', title: 'Wax flow' }),
+  buildCard({ id: 'c-dm-0004', topic: 'Waxes', title: 'Needle penetration' }),
+  buildCard({
+    ...LAW_FIELDS,
+    id: 'c-ml-0001',
+    title: 'Needle disposal',
+    needsCheck: true,
+    checkNote: 'Amended in 2025.',
+    legalBasis: 'Act, Article 2',
+  }),
+  buildCard({ ...LAW_FIELDS, id: 'c-ml-0002', title: 'Renewal', legalBasis: 'Act, Article 11' }),
+];
+
+export async function openConceptsHome({ cards = CARDS, ...options } = {}) {
+  await renderApp({ ...options, content: { cards } });
+  await openTab('Concepts');
+}
+
+export async function openConceptList({ subjectName = 'Dental Materials', ...options } = {}) {
+  await openConceptsHome(options);
+  await press(new RegExp(`^${subjectName}`));
+}
+
+export async function openConcept(title, options = {}) {
+  await openConceptList(options);
+  await press(new RegExp(`^${title},`));
+}
+
+export function searchConcepts(query) {
+  return typeText(/^Search /, query);
+}
+
+export function listRowTitles() {
+  return screen.queryAllByTestId(/concept-row$/).map((row) => {
+    const label = row.props['aria-label'] ?? row.props.accessibilityLabel;
+    return label.split(',')[0];
+  });
+}
+
+export function getHeading(name) {
+  return screen.getByRole('heading', { name });
+}
