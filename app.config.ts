@@ -16,13 +16,21 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    // Expo's template and expo-file-system request these; the app uses none of them.
+    blockedPermissions: [
+      'android.permission.INTERNET',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       backgroundColor: '#6C5CE7',
     },
   },
   plugins: [
-    ['expo-screen-orientation', { initialOrientation: 'DEFAULT' }],
+    './plugins/withDebugInternetPermission',
+    ['expo-screen-orientation', { initialOrientation: 'ALL' }],
     [
       'expo-splash-screen',
       {
