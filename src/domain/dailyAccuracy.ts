@@ -25,9 +25,17 @@ export interface AccuracyPoint extends AttemptTotals {
   accuracy: number;
 }
 
-/** Returns the `dayCount` calendar days that end on `today`. */
-export function getRecentRange(today: LocalDate, dayCount: number): DateRange {
-  return { firstDate: addCalendarDays(today, 1 - dayCount), lastDate: today };
+/** Returns the `dayCount` calendar days that end on `lastDate`. */
+export function getRecentRange(lastDate: LocalDate, dayCount: number): DateRange {
+  return { firstDate: addCalendarDays(lastDate, 1 - dayCount), lastDate };
+}
+
+/** After westward travel, the latest attempt can be dated later than `today`. */
+export function getLatestDate(dailyTotals: readonly DailyTotals[], today: LocalDate): LocalDate {
+  return dailyTotals.reduce(
+    (latest, { localDate }) => (localDate > latest ? localDate : latest),
+    today,
+  );
 }
 
 /** Returns one point for each day of `range` that has attempts, oldest first. */

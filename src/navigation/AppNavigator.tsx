@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIDEBAR_WIDTH } from '../constants/layout';
 import { useIsTablet, useIsWide } from '../hooks/useDeviceLayout';
 import { useColors } from '../hooks/useTheme';
 import type { TabParamList } from './routes';
@@ -11,6 +13,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function AppNavigator() {
   const colors = useColors();
+  const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const isTablet = useIsTablet();
   return (
@@ -19,8 +22,12 @@ export function AppNavigator() {
         tabBar={(props) => (isWide ? <Sidebar {...props} /> : <TabBar {...props} />)}
         screenOptions={{
           headerShown: false,
-          tabBarPosition: isWide ? 'left' : 'bottom',
-          sceneStyle: { backgroundColor: colors.background },
+          // The sidebar is an overlay in this margin. Changing `tabBarPosition` instead would reorder
+          // the views, which detaches the screens and resets their scroll offsets and gestures.
+          sceneStyle: {
+            marginLeft: isWide ? SIDEBAR_WIDTH + insets.left : 0,
+            backgroundColor: colors.background,
+          },
         }}
       >
         <Tabs.Screen name="PracticeTab" component={TabStack} />

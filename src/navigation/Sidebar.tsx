@@ -64,7 +64,7 @@ export function Sidebar(props: BottomTabBarProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  sidebar: { backgroundColor: colors.surface },
+  sidebar: { position: 'absolute', top: 0, bottom: 0, left: 0, backgroundColor: colors.surface },
   content: { flexGrow: 1, padding: SPACING.md, gap: SPACING.md },
   brand: { padding: SPACING.sm },
   items: { flexGrow: 1, gap: SPACING.xs },

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { getSubjectTotals, listDailyTotals, listQuestionTotals } from '../database/statsRepository';
 import { CHART_DAY_COUNTS, getRecentRange, type DailyTotals } from '../domain/dailyAccuracy';
-import { toLocalDate, type LocalDate } from '../domain/localDate';
+import { addCalendarDays, toLocalDate, type LocalDate } from '../domain/localDate';
 import type { SubjectTotals } from '../domain/studyModels';
 import { findWeakTopics, WEAK_TOPIC_DAY_COUNT, type TopicTotals } from '../domain/weakTopics';
 import type { SqlConnection } from '../services/services';
@@ -20,11 +20,16 @@ interface StatsState {
   loadStats(): Promise<void>;
 }
 
+/** Includes tomorrow, which has attempts after westward travel across midnight. */
+function getQueryRange(today: LocalDate, dayCount: number) {
+  return getRecentRange(addCalendarDays(today, 1), dayCount + 1);
+}
+
 export function createStatsStore({ services, content, read }: StoreContext) {
   async function listWeakTopics(sql: SqlConnection, today: LocalDate) {
     const questionTotals = await listQuestionTotals(
       sql,
-      getRecentRange(today, WEAK_TOPIC_DAY_COUNT),
+      getQueryRange(today, WEAK_TOPIC_DAY_COUNT),
     );
     const entries = questionTotals.flatMap(({ questionId, attemptCount, correctCount }) => {
       const question = content.findQuestion(questionId);
@@ -44,7 +49,7 @@ export function createStatsStore({ services, content, read }: StoreContext) {
         subjectTotals: await getSubjectTotals(sql),
         dailyTotals: await listDailyTotals(
           sql,
-          getRecentRange(today, Math.max(...CHART_DAY_COUNTS)),
+          getQueryRange(today, Math.max(...CHART_DAY_COUNTS)),
         ),
         weakTopics: await listWeakTopics(sql, today),
       }));

@@ -7,6 +7,7 @@ import { Row } from '../../components/ui/Stack';
 import type { SubjectId } from '../../domain/contentModels';
 import {
   CHART_DAY_COUNTS,
+  getLatestDate,
   getRecentRange,
   listAccuracyPoints,
   type ChartDayCount,
@@ -23,7 +24,7 @@ export function DailyAccuracyCard({ dailyTotals }: { dailyTotals: readonly Daily
   const today = useAppStore('calendar', (state) => state.today);
   const [subjectId, setSubjectId] = useState<SubjectId | 'all'>('all');
   const [dayCount, setDayCount] = useState<ChartDayCount>(7);
-  const range = getRecentRange(today, dayCount);
+  const range = getRecentRange(getLatestDate(dailyTotals, today), dayCount);
   const points = listAccuracyPoints(dailyTotals, subjectId, range);
 
   return (
