@@ -1,0 +1,36 @@
+import {
+  PHONE,
+  PHONE_LANDSCAPE,
+  SMALL_PHONE,
+  TABLET_LANDSCAPE,
+  TABLET_PORTRAIT,
+  test,
+} from './support/fixtures';
+import { scaleFonts } from './support/fontScale';
+import { defineTourTests } from './tours/defineTourTests';
+
+const DEVICES = {
+  'phone-320': SMALL_PHONE,
+  'phone-390': PHONE,
+  'phone-landscape': PHONE_LANDSCAPE,
+  'tablet-portrait': TABLET_PORTRAIT,
+  'tablet-landscape': TABLET_LANDSCAPE,
+};
+
+function defineCaptures(directoryName, device) {
+  defineTourTests(device, (page, stateName) =>
+    page.screenshot({ path: `screenshots/${directoryName}/${stateName}.png` }),
+  );
+}
+
+for (const [deviceName, device] of Object.entries(DEVICES)) {
+  for (const colorScheme of ['light', 'dark']) {
+    const directoryName = `${deviceName}-${colorScheme}`;
+    test.describe(directoryName, () => defineCaptures(directoryName, { ...device, colorScheme }));
+  }
+}
+
+test.describe('phone-390-large-text', () => {
+  test.beforeEach(({ page }) => scaleFonts(page, 2));
+  defineCaptures('phone-390-large-text', PHONE);
+});

@@ -1,0 +1,53 @@
+import { openApp, openTab, press } from '../support/app';
+import { listSubjectCards, openConcept } from '../support/concepts';
+import { changePageSetting, openNote } from '../support/notes';
+
+export const NOTE_TOURS = {
+  async 'first note'(page, visitState) {
+    await openApp(page);
+    await openTab(page, 'Notes');
+    await visitState('notes-empty');
+    await press(page, 'New note');
+    await page.getByRole('textbox', { name: 'Title' }).fill('');
+    await press(page, 'Create note');
+    await visitState('notes-new-dialog');
+  },
+
+  async notes(page, visitState) {
+    await openApp(page, '?sample=week');
+    await openTab(page, 'Notes');
+    await page.waitForFunction(
+      async () =>
+        (
+          await globalThis.cuspidDatabase.getAllAsync(
+            'SELECT 1 FROM notes WHERE thumbnailPath IS NULL',
+          )
+        ).length === 0,
+    );
+    await visitState('notes');
+    await page
+      .getByRole('button', { name: /^Options for/ })
+      .first()
+      .click();
+    await visitState('notes-options-dialog');
+    await press(page, /^(Cancel|Close)$/);
+    const [{ title }] = await page.evaluate(() =>
+      globalThis.cuspidDatabase.getAllAsync('SELECT title FROM notes'),
+    );
+    await openNote(page, title);
+    await visitState('note-editor');
+    await press(page, 'Insert a concept or question');
+    await visitState('note-insert-dialog');
+    await press(page, /^(Cancel|Close)$/);
+    await press(page, 'Page settings');
+    await visitState('note-settings-dialog');
+    await press(page, 'Done');
+    await changePageSetting(page, 'Black');
+    await press(page, 'Move blocks', 'radio');
+    await visitState('note-editor-black');
+    await press(page, 'Back');
+    await openConcept(page, listSubjectCards('dental-materials')[0]);
+    await press(page, 'Send to note');
+    await visitState('note-picker-dialog');
+  },
+};

@@ -1,0 +1,70 @@
+import maxBy from 'lodash/maxBy';
+import { getText, openApp, openSettings, openTab, press } from '../support/app';
+import {
+  CARDS,
+  getConceptRow,
+  listSubjectCards,
+  openConcept,
+  openSubjectConcepts,
+  openTableViewer,
+  searchConcepts,
+} from '../support/concepts';
+import { chooseBackup, exportBackup } from '../support/settings';
+import { scrollToText } from './studyTours';
+
+export const REFERENCE_TOURS = {
+  async concepts(page, visitState) {
+    await openApp(page);
+    await openTab(page, 'Concepts');
+    await visitState('concepts');
+    await searchConcepts(page, 'shrinkage');
+    await visitState('concepts-search');
+    await searchConcepts(page, 'zzzz');
+    await visitState('concepts-no-match');
+    await press(page, 'Clear search');
+    await openSubjectConcepts(page, 'dental-materials');
+    await visitState('concept-list');
+    await getConceptRow(page, listSubjectCards('dental-materials')[1]).click();
+    await visitState('concept');
+  },
+
+  async 'the longest revised law card'(page, visitState) {
+    await openApp(page);
+    await openConcept(
+      page,
+      maxBy(CARDS, ({ title, checkNote }) => checkNote && title.length + checkNote.length),
+    );
+    await visitState('concept-law');
+  },
+
+  async 'the largest table'(page, visitState) {
+    const card = maxBy(CARDS, ({ tables }) => tables[0]?.rows.join().length);
+    await openApp(page);
+    await openConcept(page, card);
+    await scrollToText(page, 'Simply put');
+    await visitState('concept-table');
+    await openTableViewer(page);
+    await visitState('table-viewer');
+  },
+
+  async settings(page, visitState) {
+    await openApp(page, '?sample=week');
+    await openSettings(page);
+    await visitState('settings');
+    await chooseBackup(page, await exportBackup(page));
+    await getText(page, 'Restore this backup?').waitFor();
+    await visitState('settings-restore-dialog');
+    await press(page, 'Cancel');
+    await chooseBackup(page, Buffer.from('{}'));
+    await getText(page, 'This is not a Cuspid backup').waitFor();
+    await visitState('settings-restore-refused');
+    await press(page, /^(Cancel|Close)$/);
+    await press(page, /^Reset all data/);
+    await visitState('settings-reset-dialog');
+    await press(page, 'Cancel');
+    await press(page, /^Licences/);
+    await visitState('licences');
+    await press(page, /^Statutes/);
+    await visitState('licence-text');
+  },
+};

@@ -1,0 +1,183 @@
+import maxBy from 'lodash/maxBy';
+import { excludeCovered, getText, openApp, openTab, press, queryRows } from '../support/app';
+import { fillDisk } from '../support/database';
+import { answerQuestion, answerQuestions, QUESTIONS } from '../support/practice';
+
+const TOUR_QUESTIONS = [
+  QUESTIONS.find(({ subjectId, type }) => subjectId === 'dental-materials' && type === 'mcq'),
+  QUESTIONS.find(({ type }) => type === 'ox'),
+  QUESTIONS.find(({ subjectId, imageAsset }) => subjectId === 'partial-dentures' && imageAsset),
+  maxBy(QUESTIONS, ({ stem, choices }) => [stem, ...choices].join().length),
+];
+
+async function resumeSessionOf(page, questions) {
+  await openApp(page);
+  await queryRows(
+    page,
+    `INSERT INTO sessions (id, mode, startedAt, correctCount, activeMs, questionIds)
+     VALUES ('tour', 'random', 0, 0, 95000, ?)`,
+    [JSON.stringify(questions.map(({ id }) => id))],
+  );
+  await openApp(page);
+  await press(page, 'Resume');
+}
+
+/** Scrolls the text to the top of its list. */
+export function scrollToText(page, text) {
+  return getText(page, text)
+    .first()
+    .evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+export const STUDY_TOURS = {
+  async 'first launch'(page, visitState) {
+    await openApp(page);
+    await visitState('practice-empty');
+    await press(page, /^Orthodontic/);
+    await visitState('practice-length-dialog');
+    await press(page, 'Cancel');
+    for (const [label, name] of [
+      [/^Review/, 'review'],
+      [/^Mock exam/, 'exam-home'],
+      [/^Bookmarks/, 'bookmarks'],
+    ]) {
+      await press(page, label);
+      await visitState(`${name}-empty`);
+      await press(page, 'Back');
+    }
+    await openTab(page, 'Wrong Notes');
+    await visitState('wrong-notes-empty');
+    await openTab(page, 'Stats');
+    await visitState('stats-empty');
+  },
+
+  async session(page, visitState) {
+    await resumeSessionOf(page, TOUR_QUESTIONS);
+    for (const [name, isCorrect] of [
+      ['choices', false],
+      ['true-false', true],
+      ['diagram', true],
+      ['longest', false],
+    ]) {
+      await visitState(`question-${name}`);
+      await answerQuestion(page, isCorrect);
+      await visitState(`question-${name}-answered`);
+      await press(page, /^(Next|See results)$/);
+    }
+    await visitState('result');
+    await page.getByRole('button', { name: TOUR_QUESTIONS[0].stem }).click();
+    await scrollToText(page, 'Missed questions');
+    await visitState('result-expanded');
+    await press(page, 'Retry missed');
+    await answerQuestions(page, [true, true]);
+    await visitState('result-perfect');
+    await press(page, 'Back to home');
+    await press(page, /^Review/);
+    await visitState('review-done');
+    await press(page, 'Back');
+    await openTab(page, 'Wrong Notes');
+    await press(page, 'Resolved', 'radio');
+    await visitState('wrong-notes-no-match');
+  },
+
+  async history(page, visitState) {
+    await openApp(page, '?sample=week');
+    await visitState('practice');
+    await press(page, /^Review/);
+    await visitState('review');
+    await press(page, 'Back');
+    await press(page, /^Bookmarks/);
+    await visitState('bookmarks');
+    await queryRows(
+      page,
+      `UPDATE wrongItems SET questionId = 'removed' WHERE rowid = (SELECT max(rowid) FROM wrongItems)`,
+    );
+    await openTab(page, 'Wrong Notes');
+    await visitState('wrong-notes');
+    await press(page, /^Today/);
+    await visitState('wrong-folder');
+    await page
+      .getByRole('button', { name: /Missed/ })
+      .first()
+      .click();
+    await visitState('wrong-folder-expanded');
+    await press(page, 'Delete folder');
+    await visitState('wrong-folder-delete-dialog');
+    await press(page, 'Cancel');
+    await openTab(page, 'Stats');
+    await visitState('stats');
+    await press(page, /^Chart subject/);
+    await visitState('stats-subject-dialog');
+    await press(page, 'Dental Materials', 'radio');
+    await scrollToText(page, 'Weak topics');
+    await visitState('stats-weak-topics');
+  },
+
+  async 'a year of history'(page, visitState) {
+    await openApp(page, '?sample=year');
+    await openTab(page, 'Stats');
+    await press(page, '90 days', 'radio');
+    await visitState('stats-year');
+  },
+
+  async 'mock exam'(page, visitState) {
+    await openApp(page, '?sample=week');
+    await press(page, /^Mock exam/);
+    await visitState('exam-home');
+    await press(page, 'Start exam');
+    await answerQuestions(page, [true, true, false]);
+    await answerQuestion(page, true);
+    await press(page, 'Flag this question');
+    await visitState('exam-question');
+    await press(page, 'Overview');
+    await visitState('exam-overview');
+    await press(page, 'Submit exam');
+    await visitState('exam-submit-dialog');
+    await press(page, 'Cancel');
+    await press(page, 'Leave session');
+    await visitState('exam-home-paused');
+    await press(page, /^Full exam, \d+ \w+ \d{4}/);
+    await visitState('exam-result');
+    await excludeCovered(page.getByRole('radio', { name: 'Missed only' })).evaluate((element) =>
+      element.scrollIntoView({ block: 'center' }),
+    );
+    await visitState('exam-result-questions');
+  },
+
+  async errors(page, visitState, pageProblems) {
+    await resumeSessionOf(page, TOUR_QUESTIONS);
+    await fillDisk(page, 'attempts');
+    await answerQuestion(page, true);
+    await visitState('error-save');
+
+    await openApp(page);
+    await queryRows(page, 'ALTER TABLE wrongItems RENAME TO unreadable');
+    await openTab(page, 'Wrong Notes');
+    await visitState('error-load');
+
+    await queryRows(page, 'ALTER TABLE unreadable RENAME TO wrongItems');
+    await queryRows(page, `INSERT INTO wrongFolders VALUES ('folder', 'invalid date', 0)`);
+    await queryRows(
+      page,
+      `INSERT INTO wrongItems VALUES ('item', 'folder', 'q', 'resolved', 1, 0, 0)`,
+    );
+    await press(page, 'Retry');
+    await getText(page, 'Something went wrong').waitFor();
+    await visitState('error-render');
+    // React logs the render error that this tour provokes.
+    const loggedErrorIndex = pageProblems.findIndex((problem) =>
+      problem.includes('Invalid time value'),
+    );
+    pageProblems.splice(loggedErrorIndex, 1);
+
+    await queryRows(page, 'DROP TABLE bookmarks');
+    await page.reload();
+    await getText(page, "Couldn't open your study records").waitFor();
+    await visitState('error-database');
+
+    await queryRows(page, 'PRAGMA user_version = 99');
+    await page.reload();
+    await getText(page, 'Your records need a newer Cuspid').waitFor();
+    await visitState('error-newer-schema');
+  },
+};
