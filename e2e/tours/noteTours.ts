@@ -9,7 +9,6 @@ export const NOTE_TOURS = {
     await visitState('notes-empty');
     await press(page, 'New note');
     await page.getByRole('textbox', { name: 'Title' }).fill('');
-    await press(page, 'Create note');
     await visitState('notes-new-dialog');
   },
 

@@ -136,7 +136,7 @@ export const STUDY_TOURS = {
     await press(page, 'Cancel');
     await press(page, 'Leave session');
     await visitState('exam-home-paused');
-    await press(page, /^Full exam, \d+ \w+ \d{4}/);
+    await press(page, /^Full exam, .*, Pass$/);
     await visitState('exam-result');
     await excludeCovered(page.getByRole('radio', { name: 'Missed only' })).evaluate((element) =>
       element.scrollIntoView({ block: 'center' }),
