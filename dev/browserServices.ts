@@ -2,6 +2,7 @@ import { captureRef } from 'react-native-view-shot';
 import type { DatabaseFile, Services, SqlConnection } from '../src/services/services';
 import { browserBackupFiles } from './browserBackupFiles';
 import { browserThumbnailStorage } from './browserThumbnailStorage';
+import { readMinimalContentFiles } from './minimalContent';
 import { addSampleData } from './sampleData/loadSampleData';
 
 declare global {
@@ -21,10 +22,11 @@ function exposeConnection(file: DatabaseFile): DatabaseFile {
 
 /** Replaces the services that need a device. SQLite and AsyncStorage run in the browser as they are. */
 export function applyBrowserStandIns(deviceServices: Services): Services {
-  const sampleName = new URLSearchParams(location.search).get('sample');
+  const query = new URLSearchParams(location.search);
   return {
     ...deviceServices,
-    databaseFile: exposeConnection(addSampleData(deviceServices, sampleName)),
+    ...(query.get('content') === 'minimal' && { readContentFiles: readMinimalContentFiles }),
+    databaseFile: exposeConnection(addSampleData(deviceServices, query.get('sample'))),
     thumbnailStorage: browserThumbnailStorage,
     captureView: (viewRef) =>
       captureRef(viewRef, { format: 'jpg', quality: 0.8, result: 'data-uri' }),

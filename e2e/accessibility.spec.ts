@@ -3,7 +3,7 @@ import { expect, PHONE, TABLET_LANDSCAPE, test } from './support/fixtures';
 import { defineTourTests } from './tours/defineTourTests';
 
 async function expectNoViolations(page, stateName) {
-  const { violations } = await new AxeBuilder({ page })
+  const { violations, passes } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     // Covered screens stay mounted, hidden from screen readers.
     .exclude('[aria-hidden="true"]')
@@ -11,6 +11,10 @@ async function expectNoViolations(page, stateName) {
   const descriptions = violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html}`),
   );
+  expect(
+    passes.map(({ id }) => id),
+    `${stateName} was scanned`,
+  ).toContain('color-contrast');
   expect.soft(descriptions, stateName).toEqual([]);
 }
 

@@ -1,5 +1,6 @@
-import { openApp, openTab, press } from '../support/app';
+import { openApp, openTab, press, queryRows } from '../support/app';
 import { listSubjectCards, openConcept } from '../support/concepts';
+import { expect } from '../support/fixtures';
 import { changePageSetting, openNote } from '../support/notes';
 
 export const NOTE_TOURS = {
@@ -15,14 +16,9 @@ export const NOTE_TOURS = {
   async notes(page, visitState) {
     await openApp(page, '?sample=week');
     await openTab(page, 'Notes');
-    await page.waitForFunction(
-      async () =>
-        (
-          await globalThis.cuspidDatabase.getAllAsync(
-            'SELECT 1 FROM notes WHERE thumbnailPath IS NULL',
-          )
-        ).length === 0,
-    );
+    await expect
+      .poll(() => queryRows(page, 'SELECT id FROM notes WHERE thumbnailPath IS NULL'))
+      .toEqual([]);
     await visitState('notes');
     await page
       .getByRole('button', { name: /^Options for/ })
@@ -30,9 +26,7 @@ export const NOTE_TOURS = {
       .click();
     await visitState('notes-options-dialog');
     await press(page, /^(Cancel|Close)$/);
-    const [{ title }] = await page.evaluate(() =>
-      globalThis.cuspidDatabase.getAllAsync('SELECT title FROM notes'),
-    );
+    const [{ title }] = await queryRows(page, 'SELECT title FROM notes');
     await openNote(page, title);
     await visitState('note-editor');
     await press(page, 'Insert a concept or question');

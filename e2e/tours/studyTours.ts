@@ -90,7 +90,7 @@ export const STUDY_TOURS = {
     await visitState('bookmarks');
     await queryRows(
       page,
-      `UPDATE wrongItems SET questionId = 'removed' WHERE rowid = (SELECT max(rowid) FROM wrongItems)`,
+      `UPDATE wrongItems SET questionId = 'removed' WHERE rowid = (SELECT min(rowid) + 2 FROM wrongItems WHERE folderId = (SELECT id FROM wrongFolders ORDER BY date DESC))`,
     );
     await openTab(page, 'Wrong Notes');
     await visitState('wrong-notes');

@@ -12,7 +12,7 @@ import { Column, Row } from './ui/Stack';
 const MAX_FONT_SCALE = 1.4;
 
 interface ScreenHeaderProps {
-  title: string;
+  title: string | undefined;
   subtitle?: string;
   /** The first screen of a tab has a large title and no back button. */
   isRoot?: boolean;
@@ -29,14 +29,16 @@ export function ScreenHeader({ title, subtitle, isRoot, children }: ScreenHeader
         <IconButton icon="arrow-left" label={t('common.back')} onPress={closeScreen} />
       )}
       <Column shouldFill style={styles.titles}>
-        <AppText
-          role="heading"
-          variant={isRoot ? 'display' : 'title'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {title}
-        </AppText>
+        {title !== undefined && (
+          <AppText
+            role="heading"
+            variant={isRoot ? 'display' : 'title'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+        )}
         {subtitle !== undefined && (
           <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {subtitle}

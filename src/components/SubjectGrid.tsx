@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SUBJECT_STYLES } from '../constants/subjectStyles';
 import type { Subject } from '../domain/contentModels';
 import { useContent } from '../hooks/useRuntime';
@@ -10,11 +10,14 @@ import { ProgressBar } from './ui/ProgressBar';
 import { Row } from './ui/Stack';
 
 const TRANSLUCENT_WHITE = 'rgba(255, 255, 255, 0.3)';
+const DESCRIPTION_LINE_COUNT = 8;
 
 export interface SubjectTileContent {
   /** The accessibility label. */
   label: string;
   caption: string;
+  /** Shown between the name and the caption. */
+  description?: string;
   /** Shown at the top right, with a bar at the bottom. */
   score?: { text: string; fraction: number };
 }
@@ -29,7 +32,7 @@ export function SubjectGrid({ describeSubject, onSelect }: SubjectGridProps) {
   return (
     <Grid minCellWidth={136} columnCounts={[2, 3, 4, 5]}>
       {subjects.map((subject) => {
-        const { label, caption, score } = describeSubject(subject);
+        const { label, caption, description, score } = describeSubject(subject);
         const { color, onColor, icon } = SUBJECT_STYLES[subject.id];
         return (
           <PressableCard
@@ -46,10 +49,21 @@ export function SubjectGrid({ describeSubject, onSelect }: SubjectGridProps) {
                 </AppText>
               )}
             </Row>
-            <AppText variant="heading" style={[styles.name, { color: onColor }]}>
-              {subject.name}
-            </AppText>
-            <AppText variant="caption" style={{ color: onColor }}>
+            <View style={styles.titles}>
+              <AppText variant="heading" style={{ color: onColor }}>
+                {subject.name}
+              </AppText>
+              {description && (
+                <AppText
+                  variant="caption"
+                  numberOfLines={DESCRIPTION_LINE_COUNT}
+                  style={{ color: onColor }}
+                >
+                  {description}
+                </AppText>
+              )}
+            </View>
+            <AppText variant="captionBold" style={{ color: onColor }}>
               {caption}
             </AppText>
             {score && (
@@ -68,5 +82,5 @@ export function SubjectGrid({ describeSubject, onSelect }: SubjectGridProps) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: 14, gap: 6 },
-  name: { flexGrow: 1 },
+  titles: { flexGrow: 1, gap: 6 },
 });

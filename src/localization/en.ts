@@ -161,7 +161,7 @@ export const en = {
     start: 'Start exam',
     earlierResults: 'Earlier results',
     noResults: 'No results yet. Sit one paper or the full exam to see where you stand.',
-    pausedTitle: 'Paused: %{scope}',
+    pausedTitle: 'Paused: %{name}',
     answered: 'Answered',
     flagged: 'Flagged',
     remaining: 'Time left',

@@ -10,7 +10,9 @@ type KeyPath<Tree> = {
 
 export type TranslationKey = KeyPath<typeof en>;
 
-const i18n = new I18n({ en }, { locale: 'en' });
+// Keys are type-checked, but a value named after an i18n-js option, such as `scope`, redirects the
+// lookup. Throwing makes any test that renders the string fail.
+const i18n = new I18n({ en }, { locale: 'en', missingBehavior: 'error' });
 
 /** `values.count` selects the plural form; `%{formattedCount}` prints it with digit grouping. */
 export function t(key: TranslationKey, values?: Record<string, string | number>): string {

@@ -1,9 +1,10 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { NavigationContainer } from '@react-navigation/native';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { NavigationContainer, type Route } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIDEBAR_WIDTH } from '../constants/layout';
 import { useIsTablet, useIsWide } from '../hooks/useDeviceLayout';
 import { useColors } from '../hooks/useTheme';
+import { getTopRouteLayout } from './routeLayouts';
 import type { TabParamList } from './routes';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
@@ -16,19 +17,30 @@ export function AppNavigator() {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const isTablet = useIsTablet();
+
+  function hasSidebar(tabRoute: Route<string> | undefined) {
+    return isWide && !getTopRouteLayout(tabRoute).isFullScreen;
+  }
+
+  function renderTabBar(props: BottomTabBarProps) {
+    const tabRoute = props.state.routes[props.state.index];
+    if (hasSidebar(tabRoute)) return <Sidebar {...props} />;
+    return getTopRouteLayout(tabRoute).isImmersive ? null : <TabBar {...props} />;
+  }
+
   return (
     <NavigationContainer documentTitle={{ enabled: false }}>
       <Tabs.Navigator
-        tabBar={(props) => (isWide ? <Sidebar {...props} /> : <TabBar {...props} />)}
-        screenOptions={{
+        tabBar={renderTabBar}
+        screenOptions={({ route }) => ({
           headerShown: false,
           // The sidebar is an overlay in this margin. Changing `tabBarPosition` instead would reorder
           // the views, which detaches the screens and resets their scroll offsets and gestures.
           sceneStyle: {
-            marginLeft: isWide ? SIDEBAR_WIDTH + insets.left : 0,
+            marginLeft: hasSidebar(route) ? SIDEBAR_WIDTH + insets.left : 0,
             backgroundColor: colors.background,
           },
-        }}
+        })}
       >
         <Tabs.Screen name="PracticeTab" component={TabStack} />
         <Tabs.Screen name="ConceptsTab" component={TabStack} />

@@ -14,7 +14,7 @@ import {
 } from '../hooks/useScreenPlacement';
 import { createThemedStyles } from '../hooks/useTheme';
 import { t } from '../localization/translate';
-import { getRouteLayout, type Pane } from './routeLayouts';
+import { getRouteLayout, type Pane, type RouteLayout } from './routeLayouts';
 import { useEdgeSwipe } from './useEdgeSwipe';
 
 const LIST_PANE_OUTER_WIDTH = LIST_PANE_WIDTH + 2 * GUTTER;
@@ -43,7 +43,7 @@ function useHasEntered(isAnimated: boolean): boolean {
 }
 
 /** Removes the insets that the tab bar, the sidebar or the detail pane already covers. */
-function usePaneInsets(pane: Pane, isImmersive = false) {
+function usePaneInsets(pane: Pane, { isImmersive, isFullScreen }: RouteLayout) {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const isWide = useIsWide();
   return useMemo(
@@ -51,9 +51,9 @@ function usePaneInsets(pane: Pane, isImmersive = false) {
       top,
       right: pane === 'list' ? 0 : right,
       bottom: isWide || isImmersive ? bottom : 0,
-      left: isWide ? 0 : left,
+      left: isWide && !isFullScreen ? 0 : left,
     }),
-    [top, right, bottom, left, pane, isWide, isImmersive],
+    [top, right, bottom, left, pane, isWide, isImmersive, isFullScreen],
   );
 }
 
@@ -67,11 +67,12 @@ export function StackCard({
   children,
 }: StackCardProps) {
   const styles = useStyles();
-  const { detail, isImmersive, isEdgeSwipeDisabled } = getRouteLayout(routeName);
+  const layout = getRouteLayout(routeName);
+  const { detail, isEdgeSwipeDisabled } = layout;
   const isAnimated = !isRoot && pane !== 'detail';
   const hasEntered = useHasEntered(isAnimated);
   const isTabVisible = useIsScreenVisible();
-  const insets = usePaneInsets(pane, isImmersive);
+  const insets = usePaneInsets(pane, layout);
   const { swipeGesture, swipeStyle } = useEdgeSwipe(
     routeName,
     isTop && isAnimated && !isEdgeSwipeDisabled,

@@ -1,5 +1,4 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { View } from 'react-native';
 import { AppText } from '../components/ui/AppText';
 import { Icon } from '../components/ui/Icon';
@@ -7,16 +6,12 @@ import { SpringPressable } from '../components/ui/SpringPressable';
 import { RADIUS, SPACING } from '../constants/layout';
 import { createThemedStyles, useColors } from '../hooks/useTheme';
 import { t } from '../localization/translate';
-import { getRouteLayout } from './routeLayouts';
 import { listTabItems } from './tabs';
 
 export function TabBar(props: BottomTabBarProps) {
   const styles = useStyles();
   const colors = useColors();
-  const { state, insets } = props;
-  const selectedRoute = state.routes[state.index];
-  if (selectedRoute && getRouteLayout(getFocusedRouteNameFromRoute(selectedRoute)).isImmersive)
-    return null;
+  const { insets } = props;
 
   // Practice home has the Settings button on a narrow window.
   const items = listTabItems(props).filter((item) => item.name !== 'SettingsTab');

@@ -1,9 +1,12 @@
+import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
 import type { TranslationKey } from '../localization/translate';
 import type { StackParamList } from './routes';
 
-interface RouteLayout {
+export interface RouteLayout {
   /** Hides the tab bar. The sidebar of a wide window stays. */
   isImmersive?: boolean;
+  /** Hides the sidebar as well. */
+  isFullScreen?: boolean;
   /** For a screen whose own horizontal gestures start at the left edge. */
   isEdgeSwipeDisabled?: boolean;
   /** Makes the route a list: a wide window shows `routeName`, or the placeholder, beside it. */
@@ -17,7 +20,7 @@ const ROUTE_LAYOUTS: Partial<Record<keyof StackParamList, RouteLayout>> = {
   ExamResult: { isImmersive: true },
 
   ConceptList: { detail: { routeName: 'ConceptDetail', placeholder: 'concepts.selectCard' } },
-  TableViewer: { isImmersive: true, isEdgeSwipeDisabled: true },
+  TableViewer: { isImmersive: true, isFullScreen: true, isEdgeSwipeDisabled: true },
 
   WrongNotesHome: { detail: { routeName: 'FolderDetail', placeholder: 'wrongNotes.selectFolder' } },
 
@@ -28,6 +31,11 @@ const ROUTE_LAYOUTS: Partial<Record<keyof StackParamList, RouteLayout>> = {
 
 export function getRouteLayout(routeName: string | undefined): RouteLayout {
   return ROUTE_LAYOUTS[routeName as keyof StackParamList] ?? {};
+}
+
+/** Returns the layout of the route at the top of `tabRoute`'s stack. */
+export function getTopRouteLayout(tabRoute: Route<string> | undefined): RouteLayout {
+  return getRouteLayout(tabRoute && getFocusedRouteNameFromRoute(tabRoute));
 }
 
 export type Pane = 'full' | 'list' | 'detail';

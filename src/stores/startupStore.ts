@@ -67,7 +67,11 @@ export function createStartupStore(services: Services) {
         set({ startup: { status: 'ready', runtime: { services, content, stores, restart } } });
       } catch (error) {
         set({
-          startup: { status: 'failed', failure: classifyFailure(error), detail: String(error) },
+          startup: {
+            status: 'failed',
+            failure: classifyFailure(error),
+            detail: error instanceof Error ? error.message : String(error),
+          },
         });
       }
     },

@@ -23,7 +23,7 @@ interface ChoiceColors {
 const STATE_COLORS: Record<ChoiceState, ChoiceColors> = {
   idle: {
     fill: 'surface',
-    border: 'surface',
+    border: 'border',
     text: 'text',
     markerFill: 'primaryContainer',
     markerText: 'onPrimaryContainer',

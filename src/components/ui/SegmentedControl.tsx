@@ -4,6 +4,8 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { SpringPressable } from './SpringPressable';
 
+const GAP_PERCENT = 4;
+
 interface SegmentedControlProps<Value> {
   /** The accessibility label of the group. */
   label: string;
@@ -21,6 +23,8 @@ export function SegmentedControl<Value extends string | number>({
   onSelect,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  // Segments share the row equally, less their gaps, unless a label needs more.
+  const minWidth = `${100 / values.length - GAP_PERCENT}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {values.map((value) => {
@@ -32,7 +36,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             label={getLabel(value)}
             onPress={() => onSelect(value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, { minWidth }, isSelected && styles.selected]}
           >
             <AppText
               variant={isSelected ? 'smallBold' : 'small'}
@@ -51,11 +55,10 @@ const useStyles = createThemedStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   segment: {
     flexGrow: 1,
-    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceMuted,
   },

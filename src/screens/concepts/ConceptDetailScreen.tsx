@@ -7,6 +7,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Column } from '../../components/ui/Stack';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { useContent } from '../../hooks/useRuntime';
+import { useIsDetailPane } from '../../hooks/useScreenPlacement';
 import { formatInteger, t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
 import { ConceptBody } from './ConceptBody';
@@ -21,6 +22,7 @@ export function ConceptDetailScreen({ route, navigation }: ScreenProps<'ConceptD
   const content = useContent();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [measuredWidth, measureWidth] = useMeasuredWidth();
+  const isDetailPane = useIsDetailPane();
   const [lastStep, setLastStep] = useState<PageStep>();
   const card = content.findCard(conceptId);
   if (!card) return <ConceptUnavailableScreen />;
@@ -50,7 +52,8 @@ export function ConceptDetailScreen({ route, navigation }: ScreenProps<'ConceptD
   return (
     <Screen>
       <Column shouldFill onLayout={measureWidth}>
-        <ScreenHeader title={content.getSubject(card.subjectId).name}>
+        {/* The list's header already names the subject beside a detail pane. */}
+        <ScreenHeader title={isDetailPane ? undefined : content.getSubject(card.subjectId).name}>
           {siblingIds && (
             <>
               <IconButton

@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq';
 import { useMemo } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -6,6 +7,7 @@ import { Screen, screenStyles } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
 import type { Subject } from '../../domain/contentModels';
 import { useDebouncedQuery } from '../../hooks/useDebouncedQuery';
+import { useIsTablet } from '../../hooks/useDeviceLayout';
 import { useContent } from '../../hooks/useRuntime';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { t } from '../../localization/translate';
@@ -14,13 +16,16 @@ import { ConceptList } from './ConceptList';
 
 export function ConceptsHomeScreen({ navigation }: ScreenProps<'ConceptsHome'>) {
   const content = useContent();
+  const isTablet = useIsTablet();
   const searchIndex = useSearchIndex('cards');
   const [query, changeQuery] = useDebouncedQuery();
   const matches = useMemo(() => searchIndex.search(query), [searchIndex, query]);
 
   function describeSubject({ id, name }: Subject): SubjectTileContent {
-    const caption = t('concepts.cardCount', { count: content.listSubjectCards(id).length });
-    return { label: `${name}, ${caption}`, caption };
+    const cards = content.listSubjectCards(id);
+    const caption = t('concepts.cardCount', { count: cards.length });
+    const description = isTablet ? uniq(cards.map((card) => card.topic)).join(' · ') : undefined;
+    return { label: `${name}, ${caption}`, caption, description };
   }
 
   function openSubject({ id }: Subject) {

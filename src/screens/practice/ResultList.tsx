@@ -15,13 +15,21 @@ interface ResultListProps {
   open: OpenSession;
   questions: readonly Question[];
   getCaption?(question: Question): string;
+  renderAccessory?(question: Question): ReactNode;
   closeLabel: string;
   /** Shown above the questions. */
   children: ReactNode;
 }
 
 /** The body of a result screen: a summary, questions with their explanations, and the actions. */
-export function ResultList({ open, questions, getCaption, closeLabel, children }: ResultListProps) {
+export function ResultList({
+  open,
+  questions,
+  getCaption,
+  renderAccessory,
+  closeLabel,
+  children,
+}: ResultListProps) {
   const navigation = useStackNavigation();
   const closeScreen = useCloseScreen();
   const { startSession } = useActions('session');
@@ -38,13 +46,18 @@ export function ResultList({ open, questions, getCaption, closeLabel, children }
     <>
       <FlatList
         data={questions}
-        contentContainerStyle={[screenStyles.content, styles.content]}
+        contentContainerStyle={[
+          screenStyles.content,
+          styles.content,
+          questions.length === 0 && styles.centered,
+        ]}
         ListHeaderComponent={<Column gap="md">{children}</Column>}
         renderItem={({ item }) => (
           <ExpandableQuestion
             question={item}
             chosen={open.answers[item.id]?.chosen}
             caption={getCaption?.(item)}
+            accessory={renderAccessory?.(item)}
           />
         )}
       />
@@ -63,4 +76,7 @@ export function ResultList({ open, questions, getCaption, closeLabel, children }
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingTop: GUTTER } });
+const styles = StyleSheet.create({
+  content: { paddingTop: GUTTER },
+  centered: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { AppText } from '../../../components/ui/AppText';
 import { Badge } from '../../../components/ui/Badge';
-import { Row } from '../../../components/ui/Stack';
+import { Icon } from '../../../components/ui/Icon';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
+import { Row } from '../../../components/ui/Stack';
 import type { Question } from '../../../domain/contentModels';
 import {
   gradeExam,
@@ -12,6 +13,7 @@ import {
 } from '../../../domain/examScoring';
 import { listMissedQuestions } from '../../../domain/openSession';
 import { useContent } from '../../../hooks/useRuntime';
+import { useColors } from '../../../hooks/useTheme';
 import { t } from '../../../localization/translate';
 import type { ScreenProps } from '../../../navigation/routes';
 import { ResultList } from '../ResultList';
@@ -22,16 +24,31 @@ import { useOpenExam, type ExamProps } from './useOpenExam';
 
 const QUESTION_FILTERS = ['all', 'missed'] as const;
 const PASS_PERCENTS = { paperPercent: PAPER_PASS_PERCENT, overallPercent: OVERALL_PASS_PERCENT };
+const OUTCOME_ICONS = {
+  correct: { name: 'circle-check', color: 'onCorrectContainer' },
+  wrong: { name: 'circle-xmark', color: 'onWrongContainer' },
+  blank: { name: 'circle-minus', color: 'textSecondary' },
+} as const;
 
 function ExamResult({ open, exam }: ExamProps) {
   const grade = gradeExam(exam, useContent().subjects);
+  const colors = useColors();
   const [filter, setFilter] = useState<(typeof QUESTION_FILTERS)[number]>('all');
 
+  function getOutcome({ id }: Question) {
+    const answer = open.answers[id];
+    if (!answer) return 'blank';
+    return answer.correct ? 'correct' : 'wrong';
+  }
+
   function describeOutcome(question: Question) {
-    const answer = open.answers[question.id];
     const number = open.session.questionIds.indexOf(question.id) + 1;
-    if (!answer) return t('exam.outcomes.blank', { number });
-    return t(answer.correct ? 'exam.outcomes.correct' : 'exam.outcomes.wrong', { number });
+    return t(`exam.outcomes.${getOutcome(question)}`, { number });
+  }
+
+  function renderOutcomeIcon(question: Question) {
+    const { name, color } = OUTCOME_ICONS[getOutcome(question)];
+    return <Icon name={name} color={colors[color]} size={20} />;
   }
 
   return (
@@ -39,6 +56,7 @@ function ExamResult({ open, exam }: ExamProps) {
       open={open}
       questions={filter === 'all' ? open.questions : listMissedQuestions(open)}
       getCaption={describeOutcome}
+      renderAccessory={renderOutcomeIcon}
       closeLabel={t('exam.backToExams')}
     >
       <ScoreCard

@@ -31,7 +31,7 @@ export function UnfinishedExamCard({ sessionId }: { sessionId: string }) {
   return (
     <Card>
       <AppText role="heading" variant="heading">
-        {t('exam.pausedTitle', { scope: t(`exam.scopes.${exam.scope}`) })}
+        {t('exam.pausedTitle', { name: t(`exam.scopes.${exam.scope}`) })}
       </AppText>
       <StatTiles variant="tinted" stats={stats} />
       <Button
