@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { USER_TABLES } from '../src/database/userTables';
 import { getText, openApp, openSettings, openTab, press, queryRows } from './support/app';
 import { expect, PHONE, TABLET_LANDSCAPE, test } from './support/fixtures';
+import { createNote, createPointers, interpolatePoints } from './support/notes';
 import { chooseBackup, confirmRestore, exportBackup, resetAllData } from './support/settings';
 
 const BACKUP_PATH = 'test/fixtures/backup-v1.json';
@@ -79,3 +80,26 @@ for (const [deviceName, device] of Object.entries({ phone: PHONE, tablet: TABLET
     });
   });
 }
+
+test.describe('with the note editor open in another tab', () => {
+  test.use(TABLET_LANDSCAPE);
+
+  test.beforeEach(async ({ page }) => {
+    await openApp(page);
+    await createNote(page);
+    const { pen } = await createPointers(page);
+    await pen.draw(interpolatePoints([100, 100], [400, 300]));
+    await openSettings(page);
+  });
+
+  test('an export includes the stroke that was just drawn', async ({ page }) => {
+    const { strokes } = JSON.parse(readFileSync(await exportBackup(page), 'utf8'));
+    expect(strokes).toHaveLength(1);
+  });
+
+  test('the editor writes nothing back after a reset', async ({ page }) => {
+    await resetAllData(page);
+    await openApp(page);
+    expect(Object.values(await dumpTables(page)).flat()).toEqual([]);
+  });
+});

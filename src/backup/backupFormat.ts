@@ -9,7 +9,7 @@ import { SESSION_MODES } from '../domain/studyModels';
 export const BACKUP_FORMAT = 'cuspid-backup';
 export const BACKUP_FORMAT_VERSION = 1;
 
-/** Above ten years of daily study together with 80 notes of 5,000 strokes. */
+/** Holds ten years of daily study (96 MB) and 95 notes of 5,000 strokes (4.1 MB each). */
 export const MAX_BACKUP_MEGABYTES = 500;
 export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1_000_000;
 

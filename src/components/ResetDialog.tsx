@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
 import { t } from '../localization/translate';
 import { AppText } from './ui/AppText';
 import { Button } from './ui/Button';
@@ -32,6 +33,7 @@ function ResetForm({ onReset }: ResetFormProps) {
         autoCorrect={false}
         errorMessage={status === 'failed' ? t('errors.save') : undefined}
       />
+      {status === 'running' && <ActivityIndicator aria-label={t('common.loading')} />}
       <Button
         variant="danger"
         label={t(status === 'failed' ? 'common.retry' : 'reset.confirm')}

@@ -76,6 +76,14 @@ describe('reset', () => {
     expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
   });
 
+  test('shows a spinner and cannot be closed while it runs', async () => {
+    const { databaseFile } = await openSettings();
+    databaseFile.beforeStatement = () => new Promise(() => {});
+    await confirmReset();
+    await press('Cancel');
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
   test('restarts with empty screens and a notice', async () => {
     await openSettings();
     await confirmReset();
