@@ -131,7 +131,12 @@ export async function createPointers(page) {
     },
     release: (point) => dispatchPen('mouseReleased', point, 0),
     async draw(points, pressure = 0.5) {
-      await pen.press(points[0], pressure);
+      toWindowPoint = await createPointConverter(page);
+      await pen.trace(points, pressure);
+    },
+    /** Draws where the page lay at the last press, without running a locator in the page. */
+    async trace(points, pressure = 0.5) {
+      await dispatchPen('mousePressed', points[0], pressure);
       await pen.move(points.slice(1), pressure);
       await pen.release(points.at(-1));
     },
@@ -196,4 +201,39 @@ export function sendToBackground(page) {
     Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
     document.dispatchEvent(new Event('visibilitychange'));
   });
+}
+
+/** Returns the points of `strokeCount` short horizontal strokes, in rows from the top of the page. */
+export function buildDashes(strokeCount) {
+  return Array.from({ length: strokeCount }, (_, index) => {
+    const x = 20 + (index % 100) * 8;
+    const y = 20 + Math.floor(index / 100) * 8;
+    return [x, y, 0.5, x + 4, y, 0.5];
+  });
+}
+
+/** Returns the page point of each stored stroke's first and last sample, in whole units. */
+export async function readStrokeEnds(page) {
+  const strokes = await readStrokes(page);
+  return strokes.map(({ points }) =>
+    [points.slice(0, 2), points.slice(-3, -1)].flat().map(Math.round),
+  );
+}
+
+/** Returns the `#RRGGBB` colours of the pixels in the screenshot `image`, each with its count. */
+export function countPixelColors(page, image) {
+  return page.evaluate(async (base64) => {
+    const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+    const bitmap = await createImageBitmap(new Blob([bytes]));
+    const context = new OffscreenCanvas(bitmap.width, bitmap.height).getContext('2d');
+    context.drawImage(bitmap, 0, 0);
+    const { data } = context.getImageData(0, 0, bitmap.width, bitmap.height);
+    const counts = {};
+    for (let offset = 0; offset < data.length; offset += 4) {
+      const rgb = (data[offset] << 16) | (data[offset + 1] << 8) | data[offset + 2];
+      const color = `#${rgb.toString(16).padStart(6, '0').toUpperCase()}`;
+      counts[color] = (counts[color] ?? 0) + 1;
+    }
+    return counts;
+  }, image.toString('base64'));
 }

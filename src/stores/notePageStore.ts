@@ -79,11 +79,16 @@ export function createNotePageStore(
       void scheduleSave();
     }
 
-    function commitEdit(edit: PageEdit) {
+    function recordEdit(edit: PageEdit) {
       applyAndSave(edit, {
         undoStack: [...get().undoStack, edit].slice(-MAX_UNDO_STEPS),
         redoStack: [],
       });
+    }
+
+    function commitEdit(edit: PageEdit) {
+      get().commitDraft();
+      recordEdit(edit);
     }
 
     async function readContent() {
@@ -150,7 +155,7 @@ export function createNotePageStore(
       },
 
       commitDraft() {
-        if (draft) commitEdit(draft.edit);
+        if (draft) recordEdit(draft.edit);
       },
 
       discardDraft() {

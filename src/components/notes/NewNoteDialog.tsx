@@ -1,6 +1,4 @@
-import once from 'lodash/once';
 import { useState } from 'react';
-import type { NoteSettings } from '../../domain/noteModels';
 import { useActions, useAppStore } from '../../hooks/useRuntime';
 import { formatDate } from '../../localization/format';
 import { t } from '../../localization/translate';
@@ -22,20 +20,18 @@ export function NewNoteDialog({ onCreated, onClose }: NewNoteDialogProps) {
     paper: 'lined',
     background: 'white',
   });
-  // The Portal unmounts one render after `onClose`, so a double tap can submit twice.
-  const [submitSettings] = useState(() =>
-    once((settings: NoteSettings) => {
-      onClose();
-      onCreated(createNote(settings));
-    }),
-  );
+
+  function submitTitle(title: string) {
+    onClose();
+    onCreated(createNote({ ...paperSettings, title }));
+  }
 
   return (
     <Dialog title={t('notes.newNote')} onClose={onClose} isDismissable={false}>
       <NoteTitleForm
         initialTitle={formatDate(today, 'long')}
         submitLabel={t('notes.create')}
-        onSubmit={(title) => submitSettings({ ...paperSettings, title })}
+        onSubmit={submitTitle}
       >
         <PaperFields settings={paperSettings} onChange={setPaperSettings} />
       </NoteTitleForm>

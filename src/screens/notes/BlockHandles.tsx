@@ -83,5 +83,6 @@ const useStyles = createThemedStyles((colors) => ({
     transform: [{ rotate: '90deg' }],
     pointerEvents: 'none',
   },
-  removeButton: { position: 'absolute', top: -TOUCH_TARGET / 4, right: -TOUCH_TARGET / 4 },
+  // On the left, away from the resize handle of the block above.
+  removeButton: { position: 'absolute', top: -TOUCH_TARGET / 2, left: -TOUCH_TARGET / 2 },
 }));

@@ -54,6 +54,9 @@ export function PageSurface({ paper, background, content, canvas, size }: PageSu
     left: settled.x,
     top: settled.y,
     backgroundColor: PAGE_PALETTES[background].page,
+    borderColor: PAGE_PALETTES[background].pattern,
+    // A zoomed page is several screens large, too large to blur a shadow for.
+    boxShadow: settledViewport.zoom === 1 ? RAISED_SHADOW : undefined,
   };
 
   return (
@@ -96,6 +99,6 @@ export function PageSurface({ paper, background, content, canvas, size }: PageSu
 
 const styles = StyleSheet.create({
   layers: { position: 'absolute', inset: 0, transformOrigin: 'top left', pointerEvents: 'none' },
-  page: { position: 'absolute', borderRadius: 2, boxShadow: RAISED_SHADOW },
+  page: { position: 'absolute', borderWidth: 1 },
   hidden: { display: 'none' },
 });

@@ -18,13 +18,16 @@ interface PageSvgProps {
 
 /** One layer of the page, with `children` in page units. Android holds a bitmap of its full size. */
 export function PageSvg({ frame: { region, left, top, scale }, testID, children }: PageSvgProps) {
+  // react-native-svg truncates a fractional size, which would shift the ink against the blocks.
+  const width = Math.ceil(region.width * scale);
+  const height = Math.ceil(region.height * scale);
   return (
     <Svg
       testID={testID}
       aria-hidden
-      width={region.width * scale}
-      height={region.height * scale}
-      viewBox={`${region.x} ${region.y} ${region.width} ${region.height}`}
+      width={width}
+      height={height}
+      viewBox={`${region.x} ${region.y} ${width / scale} ${height / scale}`}
       preserveAspectRatio="none"
       style={{ position: 'absolute', left, top }}
     >

@@ -1,0 +1,214 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import maxBy from 'lodash/maxBy';
+import { PAGE_PALETTES } from '../src/constants/noteStyles';
+import { getText, openApp, openTab, press, queryRows } from './support/app';
+import { CARDS, openConcept } from './support/concepts';
+import { waitForRowCount } from './support/database';
+import { expect, TABLET_LANDSCAPE, test } from './support/fixtures';
+import {
+  buildDashes,
+  changePageSetting,
+  countPixelColors,
+  createNote,
+  createPointers,
+  getBlocks,
+  getInkPaths,
+  getNoteCard,
+  insertBlock,
+  interpolatePoints,
+  reopenNote,
+  seedNote,
+  submitNewNote,
+  waitUntilSaved,
+} from './support/notes';
+import { QUESTIONS } from './support/practice';
+
+const [CARD] = CARDS;
+const LINE_OVER_BLOCK = interpolatePoints([100, 120], [700, 120]);
+
+test.use(TABLET_LANDSCAPE);
+test.beforeEach(({ page }) => openApp(page));
+
+function readBlockFrames(page) {
+  return queryRows(page, 'SELECT x, y, w, h FROM insertedBlocks');
+}
+
+/** Returns the height by which each block's text is shorter than the block. */
+function measureSpareHeights(page) {
+  return getBlocks(page).evaluateAll((blocks) =>
+    blocks.map((block) => block.offsetHeight - block.lastElementChild.offsetHeight),
+  );
+}
+
+function listThumbnailFiles(page) {
+  return page.evaluate(() =>
+    Object.keys(localStorage).filter((key) => key.startsWith('thumbnails/')),
+  );
+}
+
+test('acceptance 11: a concept sent to a new grid, cream note keeps its block, ink and paper', async ({
+  page,
+}) => {
+  await openConcept(page, CARD);
+  await press(page, 'Send to note');
+  await press(page, 'New note');
+  await submitNewNote(page, { paper: 'Grid', background: 'Cream' });
+  await expect(getBlocks(page)).toContainText(CARD.definition);
+  const { pen } = await createPointers(page);
+  await pen.draw(LINE_OVER_BLOCK);
+
+  await press(page, 'Back');
+  await waitForRowCount(page, 'strokes', 1);
+  await openApp(page);
+  await openTab(page, 'Notes');
+  await getNoteCard(page).click();
+  await expect(getInkPaths(page)).toHaveCount(1);
+  await expect(getBlocks(page)).toContainText(CARD.definition);
+  await expect(page.getByTestId('note-canvas').getByTestId('grid-paper')).toBeVisible();
+  await expect(page.getByTestId('note-page')).toHaveCSS('background-color', 'rgb(251, 245, 225)');
+});
+
+test('the longest concept and question start large enough for their text', async ({ page }) => {
+  const card = maxBy(CARDS, (record) => JSON.stringify({ ...record, tables: [] }).length);
+  const question = maxBy(QUESTIONS, (record) => JSON.stringify(record).length);
+  await createNote(page);
+  await insertBlock(page, 'Concepts', card.title);
+  await insertBlock(page, 'Questions', question.stem);
+  await expect(getBlocks(page).last()).toContainText(question.explanation);
+  expect(Math.min(...(await measureSpareHeights(page)))).toBeGreaterThanOrEqual(0);
+});
+
+test('a block is moved, resized and removed, and each step is undone', async ({ page }) => {
+  await createNote(page);
+  await insertBlock(page, 'Concepts', CARD.title);
+  await waitUntilSaved(page);
+  const [frame] = await readBlockFrames(page);
+  const { pen, fingers } = await createPointers(page);
+  await press(page, 'Move blocks', 'radio');
+
+  await fingers.draw(interpolatePoints([300, 120], [280, 220]));
+  const corner = [frame.x - 20 + frame.w, frame.y + 100 + frame.h];
+  await pen.draw(interpolatePoints(corner, [corner[0] - 300, corner[1]]));
+  await expect
+    .poll(() => readBlockFrames(page))
+    .toEqual([{ ...frame, x: frame.x - 20, y: frame.y + 100, w: frame.w - 300 }]);
+  expect((await measureSpareHeights(page))[0]).toBeGreaterThanOrEqual(0);
+
+  await press(page, /^Remove block/);
+  await expect(getBlocks(page)).toHaveCount(0);
+  for (let stepIndex = 0; stepIndex < 3; stepIndex += 1) await press(page, 'Undo');
+  await reopenNote(page);
+  await expect.poll(() => readBlockFrames(page)).toEqual([frame]);
+});
+
+test.describe('on a high-density screen', () => {
+  test.use({ deviceScaleFactor: 3 });
+
+  async function countBlockColors(page) {
+    return countPixelColors(page, await getBlocks(page).screenshot());
+  }
+
+  async function annotateBlock(page) {
+    await createNote(page);
+    await insertBlock(page, 'Concepts', CARD.title);
+    const { pen } = await createPointers(page);
+    await press(page, 'Blue ink', 'radio');
+    await pen.draw(LINE_OVER_BLOCK);
+    const colorsBefore = await countBlockColors(page);
+    await press(page, 'Highlighter', 'radio');
+    await pen.draw(LINE_OVER_BLOCK);
+    return colorsBefore;
+  }
+
+  test('a highlighter leaves the text and ink under it in their own colours', async ({ page }) => {
+    const { ink, highlighter } = PAGE_PALETTES.white;
+    const colorsBefore = await annotateBlock(page);
+    const colorsAfter = await countBlockColors(page);
+    expect(colorsAfter[highlighter]).toBeGreaterThan(1000);
+    expect(colorsAfter[ink.blue]).toBeGreaterThan(0.99 * colorsBefore[ink.blue]);
+    expect(colorsAfter[ink.black]).toBeGreaterThan(0.99 * colorsBefore[ink.black]);
+  });
+
+  test('scenario 14: ink, highlighter, block and thumbnail follow a change to black', async ({
+    page,
+  }) => {
+    const { ink, highlighter, block } = PAGE_PALETTES.black;
+    await annotateBlock(page);
+    await changePageSetting(page, 'Black');
+    const colors = await countBlockColors(page);
+    for (const color of [ink.black, ink.blue, highlighter, block]) {
+      expect(colors[color]).toBeGreaterThan(1000);
+    }
+
+    await press(page, 'Back');
+    const thumbnail = page.getByTestId('note-thumbnail');
+    await expect(thumbnail.locator('img')).toBeAttached();
+    await expect(page.getByTestId('note-canvas')).toHaveCount(0);
+    const counts = Object.entries(await countPixelColors(page, await thumbnail.screenshot()));
+    const getGreen = ([color]) => parseInt(color.slice(3, 5), 16);
+    expect(getGreen(maxBy(counts, ([, count]) => count))).toBeLessThan(48);
+    const isBlueInk = (entry) =>
+      getGreen(entry) > 160 && parseInt(entry[0].slice(5), 16) > getGreen(entry) + 30;
+    expect(counts.filter(isBlueInk).length).toBeGreaterThan(0);
+  });
+});
+
+test('scenario 15: Hangul syllables compose in a title', async ({ page }) => {
+  await openTab(page, 'Notes');
+  await press(page, 'New note');
+  await page.getByRole('textbox', { name: 'Title' }).fill('');
+  const session = await page.context().newCDPSession(page);
+  for (const steps of [
+    ['ㅅ', '서', '석'],
+    ['ㄱ', '고'],
+  ]) {
+    for (const text of steps) {
+      await session.send('Input.imeSetComposition', { text, selectionStart: 1, selectionEnd: 1 });
+    }
+    await session.send('Input.insertText', { text: steps.at(-1) });
+  }
+  await press(page, 'Create note');
+  await expect.poll(() => queryRows(page, 'SELECT title FROM notes')).toEqual([{ title: '석고' }]);
+});
+
+test('regenerates a thumbnail whose file is missing, and deletes it with the note', async ({
+  page,
+}) => {
+  await seedNote(page, 'Gypsum', buildDashes(3));
+  await queryRows(page, "UPDATE notes SET thumbnailPath = 'thumbnails/missing-0.png'");
+  await openTab(page, 'Notes');
+  await expect.poll(() => listThumbnailFiles(page)).toHaveLength(1);
+
+  await press(page, 'Options for Gypsum');
+  await press(page, 'Delete note');
+  await press(page, 'Delete');
+  await expect(getText(page, 'No notes yet')).toBeVisible();
+  expect(await listThumbnailFiles(page)).toEqual([]);
+});
+
+test('the grid, the editor and its dialogs have no accessibility violations', async ({ page }) => {
+  async function listViolations() {
+    const { violations } = await new AxeBuilder({ page })
+      .exclude('[aria-hidden="true"]')
+      .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
+      .analyze();
+    return violations.map(({ id, nodes }) => [id, nodes[0].html]);
+  }
+  // Polls, because contrast is low while a dialog fades in.
+  const expectNoViolations = () => expect.poll(listViolations).toEqual([]);
+  await createNote(page);
+  await insertBlock(page, 'Concepts', CARD.title);
+  await press(page, 'Move blocks', 'radio');
+  await expectNoViolations();
+  for (const [name, closeLabel] of [
+    ['Page settings', 'Done'],
+    ['Insert a concept or question', 'Cancel'],
+  ]) {
+    await press(page, name);
+    await expectNoViolations();
+    await press(page, closeLabel);
+  }
+  await press(page, 'Back');
+  await expect(page.getByTestId('note-canvas')).toHaveCount(0);
+  await expectNoViolations();
+});

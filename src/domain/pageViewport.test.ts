@@ -1,0 +1,43 @@
+import {
+  applyPinch,
+  calculateTransform,
+  FITTED_VIEWPORT,
+  getVisibleRegion,
+  MAX_ZOOM,
+  toPagePoint,
+  WHOLE_PAGE,
+} from './pageViewport';
+
+const CANVAS = { width: 960, height: 750 };
+const buildFingers = (x, y, span) => [
+  { x: x - span / 2, y },
+  { x: x + span / 2, y },
+];
+const pinchPage = (start, end) => applyPinch(FITTED_VIEWPORT, CANVAS, start, end);
+
+test.each([CANVAS, { width: 320, height: 1000 }])('fits the whole page in %j', (canvas) => {
+  expect(getVisibleRegion(calculateTransform(FITTED_VIEWPORT, canvas), canvas)).toEqual(WHOLE_PAGE);
+});
+
+test('a pinch keeps the same page point between the fingers', () => {
+  const anchor = toPagePoint({ x: 500, y: 300 }, calculateTransform(FITTED_VIEWPORT, CANVAS));
+  const viewport = pinchPage(buildFingers(500, 300, 100), buildFingers(450, 350, 400));
+  expect(toPagePoint({ x: 450, y: 350 }, calculateTransform(viewport, CANVAS))).toEqual({
+    x: expect.closeTo(anchor.x),
+    y: expect.closeTo(anchor.y),
+  });
+});
+
+test.each([
+  [1, 1],
+  [10_000, MAX_ZOOM],
+])('a pinch to a span of %d stops at zoom %d', (span, expectedZoom) => {
+  expect(pinchPage(buildFingers(500, 300, 100), buildFingers(500, 300, span)).zoom).toBe(
+    expectedZoom,
+  );
+});
+
+test('the page cannot be panned out of the canvas', () => {
+  const viewport = pinchPage(buildFingers(500, 300, 100), buildFingers(9000, 9000, 400));
+  expect(calculateTransform(viewport, CANVAS)).toMatchObject({ x: 12, y: 12 });
+});

@@ -1,0 +1,155 @@
+import { screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { layOutCanvas, openStoredNote, openStoredNotes } from '../../../test/noteSteps';
+import { answerQuestion, startSubjectSession } from '../../../test/practiceSteps';
+import {
+  advanceTime,
+  changeAppState,
+  killAndRestartApp,
+  openTab,
+  press,
+  TABLET_LANDSCAPE_WINDOW,
+  typeText,
+} from '../../../test/renderApp';
+
+// The sidebar keeps the tabs reachable from the editor and from a session.
+const WITH_SIDEBAR = { window: TABLET_LANDSCAPE_WINDOW };
+const STYLUS_BEGIN = { x: 112, y: 212, stylusData: { pressure: 0.8 } };
+
+async function dispatchStylusEvents(dispatch) {
+  const stateManager = { fail: jest.fn(), end: jest.fn() };
+  dispatch(getByGestureTestId('stylus').handlers, stateManager);
+  await advanceTime(0);
+  return stateManager;
+}
+
+const buildTouchEvent = (id, x) => ({ changedTouches: [{ id, x, y: 212 }] });
+
+function readNewStrokePoints(databaseFile) {
+  return databaseFile
+    .queryRows('SELECT points FROM strokes WHERE z > 1')
+    .map(({ points }) => JSON.parse(points));
+}
+
+async function sendQuestionToNote() {
+  await openTab('Practice');
+  await startSubjectSession();
+  await answerQuestion(true);
+  await press('Send to note');
+}
+
+describe('with the event order of the native recognizers', () => {
+  test.each([
+    ['Android', ['onBegin', 'onTouchesDown']],
+    ['iOS', ['onTouchesDown', 'onBegin']],
+  ])('%s: follows the stylus pointer and not a later palm', async (_platform, callbackNames) => {
+    const { databaseFile } = await openStoredNotes();
+    await openStoredNote();
+    await dispatchStylusEvents((handlers, stateManager) => {
+      const events = { onBegin: STYLUS_BEGIN, onTouchesDown: buildTouchEvent(1, 112) };
+      callbackNames.forEach((name) => handlers[name](events[name], stateManager));
+      handlers.onTouchesDown(buildTouchEvent(0, 700), stateManager);
+      handlers.onTouchesMove(buildTouchEvent(0, 720), stateManager);
+      handlers.onUpdate({ stylusData: { pressure: NaN } });
+      handlers.onTouchesMove(buildTouchEvent(1, 212), stateManager);
+      handlers.onFinalize();
+    });
+    await advanceTime(2000);
+    expect(readNewStrokePoints(databaseFile)).toEqual([[100, 200, 0.8, 200, 200, 0.8]]);
+  });
+
+  test('iOS: a palm fails the stylus recognizer at its first move', async () => {
+    await openStoredNotes();
+    await openStoredNote();
+    const { fail } = await dispatchStylusEvents((handlers, stateManager) => {
+      handlers.onTouchesDown(buildTouchEvent(0, 700), stateManager);
+      handlers.onBegin({ x: 700, y: 212 });
+      handlers.onTouchesMove(buildTouchEvent(0, 701), stateManager);
+    });
+    expect(fail).toHaveBeenCalledTimes(1);
+  });
+});
+
+test.each([
+  ['scenario 8: going to the background', () => changeAppState('background')],
+  ['switching tabs', () => openTab('Stats')],
+  ['going back', () => press('Back')],
+])('%s stores the stroke in progress at once', async (_name, leaveEditor) => {
+  const { databaseFile } = await openStoredNotes(WITH_SIDEBAR);
+  await openStoredNote();
+  await dispatchStylusEvents((handlers) => handlers.onBegin(STYLUS_BEGIN));
+  await leaveEditor();
+  expect(readNewStrokePoints(databaseFile)).toEqual([[100, 200, 0.8]]);
+});
+
+test('offers Retry when the page cannot be read', async () => {
+  const { databaseFile } = await openStoredNotes();
+  databaseFile.beforeStatement = () => Promise.reject(new Error('disk I/O error'));
+  await press(/^Stored, edited/);
+  databaseFile.freeDisk();
+  await press('Retry');
+  await layOutCanvas();
+  expect(screen.getByLabelText('Page with 2 strokes')).toBeOnTheScreen();
+});
+
+test('inserts a question found by search, with its answer and explanation', async () => {
+  await openStoredNotes();
+  await openStoredNote();
+  await press('Insert a concept or question');
+  await press('Questions', 'radio');
+  await typeText('Search questions', 'stem 2');
+  await press('Stem 2?');
+  expect(screen.getByText('Answer: 2. Right')).toBeOnTheScreen();
+  expect(screen.getByText('Explanation 2.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['concept', 'Concept no longer available'],
+  ['question', 'Question no longer available'],
+])('a block says that its %s is gone', async (kind, expectedText) => {
+  const { databaseFile } = await openStoredNotes();
+  databaseFile.execute(
+    `INSERT INTO insertedBlocks VALUES ('b', 'note-1', '${kind}', 'gone', 0, 0, 400, 200, 0)`,
+  );
+  await openStoredNote();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('sending during a session leaves the session open and resumable', async () => {
+  const services = await openStoredNotes(WITH_SIDEBAR);
+  await sendQuestionToNote();
+  await openStoredNote();
+  expect(screen.getByText('Answer: 2. Right')).toBeOnTheScreen();
+  await openTab('Practice');
+  expect(screen.getByRole('button', { name: 'Next' })).toBeOnTheScreen();
+  await killAndRestartApp(services);
+  expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+});
+
+test('sending to another note replaces the open editor, with the list beneath it', async () => {
+  const { databaseFile } = await openStoredNotes(WITH_SIDEBAR);
+  await openStoredNote();
+  await sendQuestionToNote();
+  await press('New note');
+  await press('Create note');
+  await layOutCanvas();
+  expect(screen.getByLabelText('Page with no handwriting')).toBeOnTheScreen();
+  await press('Back');
+  expect(screen.getByText('2 notes')).toBeOnTheScreen();
+  expect(
+    databaseFile.queryRows('SELECT title FROM notes JOIN insertedBlocks ON noteId = notes.id'),
+  ).toEqual([{ title: '11 January 2027' }]);
+});
+
+test('sends a wrong item to a note', async () => {
+  await openStoredNotes(WITH_SIDEBAR);
+  await openTab('Practice');
+  await startSubjectSession();
+  await answerQuestion(false);
+  await openTab('Wrong Notes');
+  await press(/1 unresolved/);
+  await press(/^Stem 1\?/);
+  await press('Send to note');
+  await openStoredNote();
+  expect(screen.getByText('Answer: 2. Right')).toBeOnTheScreen();
+});
