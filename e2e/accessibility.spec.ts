@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, PHONE, TABLET_LANDSCAPE, test } from './support/fixtures';
 import { defineTourTests } from './tours/defineTourTests';
 

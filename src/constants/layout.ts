@@ -12,3 +12,6 @@ export const GRID_MAX_WIDTH = 1200;
 
 export const TRANSITION_DURATION_MS = 250;
 export const RAISED_SHADOW = '0 4px 10px rgba(45, 34, 112, 0.25)';
+
+/** The rows that a list renders at first when its header fills most of the screen. */
+export const ROWS_BELOW_HEADER_COUNT = 4;

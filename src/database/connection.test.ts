@@ -2,7 +2,7 @@ import { createTestDatabaseFile } from '../../test/testDatabase';
 import { insertBookmark, listBookmarkedQuestionIds } from './bookmarkRepository';
 import { openDatabase } from './connection';
 import { NewerSchemaError } from './migrations';
-import { USER_TABLES } from './userTables';
+import { DERIVED_TABLES, USER_TABLES } from './userTables';
 
 async function openTestDatabase() {
   const file = await createTestDatabaseFile();
@@ -15,9 +15,9 @@ function listTableNames(file) {
     .map((row) => row.name);
 }
 
-test('USER_TABLES lists every table but the derived one', async () => {
+test('USER_TABLES and DERIVED_TABLES list every table', async () => {
   const { file } = await openTestDatabase();
-  expect(listTableNames(file).sort()).toEqual([...USER_TABLES, 'questionTotals'].sort());
+  expect(listTableNames(file).sort()).toEqual([...USER_TABLES, ...DERIVED_TABLES].sort());
 });
 
 test('keeps the data when it is opened again', async () => {

@@ -3,6 +3,9 @@ import type { ExamResult, SubjectScore } from '../domain/examScoring';
 import type { SqlConnection } from '../services/services';
 import { selectJson } from './selectJson';
 
+// CROSS JOIN fixes the join order, so that SQLite starts from the partial index `examSessions`.
+const EXAM_SESSIONS = `sessions CROSS JOIN exams ON sessionId = sessions.id AND mode = 'exam'`;
+
 const SUBJECT_SCORES_JSON = `json_group_array(json_object(
   'subjectId', examScores.subjectId, 'questionCount', questionCount, 'correctCount', examScores.correctCount
 ))`;
@@ -24,10 +27,8 @@ export async function getExam(sql: SqlConnection, sessionId: string): Promise<Ex
 }
 
 export async function findUnfinishedExamId(sql: SqlConnection): Promise<string | null> {
-  // CROSS JOIN makes SQLite scan the few exams instead of all sessions.
   const [row] = await sql.getAllAsync<{ id: string }>(
-    `SELECT id FROM exams CROSS JOIN sessions ON id = sessionId
-     WHERE finishedAt IS NULL ORDER BY startedAt DESC LIMIT 1`,
+    `SELECT id FROM ${EXAM_SESSIONS} WHERE finishedAt IS NULL ORDER BY startedAt DESC LIMIT 1`,
     [],
   );
   return row?.id ?? null;
@@ -91,7 +92,7 @@ export async function listExamResults(sql: SqlConnection, limit = -1): Promise<E
   const rows = await sql.getAllAsync<Omit<ExamResult, 'subjectScores'> & { subjectScores: string }>(
     `SELECT sessionId, scope, finishedAt,
             (SELECT ${SUBJECT_SCORES_JSON} FROM examScores WHERE sessionId = exams.sessionId) AS subjectScores
-     FROM exams CROSS JOIN sessions ON id = sessionId
+     FROM ${EXAM_SESSIONS}
      WHERE finishedAt IS NOT NULL ORDER BY finishedAt DESC LIMIT ?`,
     [limit],
   );
@@ -110,7 +111,7 @@ export function getLastSeenTimes(sql: SqlConnection): Promise<Record<string, num
          SELECT questionId, lastReviewedAt AS seenAt FROM reviewCards
          UNION ALL
          SELECT question.value, finishedAt
-         FROM exams CROSS JOIN sessions ON sessions.id = sessionId, json_each(questionIds) AS question
+         FROM ${EXAM_SESSIONS}, json_each(questionIds) AS question
          WHERE finishedAt IS NOT NULL
        ) GROUP BY questionId
      )`,

@@ -16,7 +16,7 @@ CREATE TABLE wrongItems (
   resolvedAt INTEGER,
   UNIQUE (folderId, questionId)
 ) STRICT;
-CREATE INDEX wrongItemsByStatus ON wrongItems (folderId, status);
+CREATE INDEX wrongItemsByStatus ON wrongItems (status, folderId);
 
 CREATE TABLE sessions (
   id TEXT PRIMARY KEY,
@@ -31,6 +31,7 @@ CREATE TABLE sessions (
   questionIds TEXT NOT NULL -- JSON array
 ) STRICT;
 CREATE INDEX sessionsByFolder ON sessions (folderId) WHERE folderId IS NOT NULL;
+CREATE INDEX examSessions ON sessions (finishedAt) WHERE mode = 'exam';
 CREATE INDEX resumableSessions ON sessions (startedAt) WHERE finishedAt IS NULL AND isDismissed = 0;
 
 CREATE TABLE attempts (
@@ -57,6 +58,14 @@ CREATE TRIGGER updateQuestionTotals AFTER INSERT ON attempts BEGIN
   INSERT INTO questionTotals VALUES (NEW.questionId, NEW.subjectId, 1, NEW.correct)
   ON CONFLICT (questionId) DO UPDATE
   SET attemptCount = attemptCount + 1, correctCount = correctCount + NEW.correct;
+END;
+
+-- Derived from attempts. One row per day bounds the cost of the streak.
+CREATE TABLE studyDays (
+  localDate TEXT PRIMARY KEY
+) STRICT, WITHOUT ROWID;
+CREATE TRIGGER updateStudyDays AFTER INSERT ON attempts BEGIN
+  INSERT INTO studyDays VALUES (NEW.localDate) ON CONFLICT DO NOTHING;
 END;
 
 CREATE TABLE bookmarks (

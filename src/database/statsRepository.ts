@@ -26,10 +26,9 @@ export async function countAttemptsOnDate(sql: SqlConnection, date: LocalDate): 
 export async function countStreakDays(sql: SqlConnection, today: LocalDate): Promise<number> {
   const [row] = await sql.getAllAsync<{ dayCount: number }>(
     `WITH RECURSIVE streak (day) AS (
-       SELECT max(localDate) FROM attempts WHERE localDate BETWEEN date(?, '-1 day') AND ?
+       SELECT max(localDate) FROM studyDays WHERE localDate BETWEEN date(?, '-1 day') AND ?
        UNION ALL
-       SELECT date(day, '-1 day') FROM streak
-       WHERE EXISTS (SELECT 1 FROM attempts WHERE localDate = date(day, '-1 day'))
+       SELECT localDate FROM streak JOIN studyDays ON localDate = date(day, '-1 day')
      )
      SELECT count(day) AS dayCount FROM streak`,
     [today, today],

@@ -17,8 +17,11 @@ export const USER_TABLES = [
 ] as const;
 export type UserTable = (typeof USER_TABLES)[number];
 
+/** Triggers fill these from `attempts`, so a backup omits them. */
+export const DERIVED_TABLES = ['questionTotals', 'studyDays'] as const;
+
 export async function deleteAllUserData(sql: SqlConnection): Promise<void> {
-  for (const table of ['questionTotals', ...USER_TABLES].reverse()) {
+  for (const table of [...DERIVED_TABLES, ...USER_TABLES].reverse()) {
     await sql.execAsync(`DELETE FROM ${table}`);
   }
 }

@@ -4,6 +4,7 @@ import type {
   WrongItem,
   WrongItemStatus,
 } from '../domain/studyModels';
+import type { FolderFilter } from '../domain/wrongNotes';
 import type { SqlConnection } from '../services/services';
 
 /** Files `attempt` in the folder of its local date, which is created if it does not exist. */
@@ -52,15 +53,37 @@ export async function deleteWrongFolder(sql: SqlConnection, folderId: string): P
   await sql.runAsync('DELETE FROM wrongFolders WHERE id = ?', [folderId]);
 }
 
-/** Returns every folder, newest first. */
-export function listWrongFolders(sql: SqlConnection): Promise<WrongFolderSummary[]> {
+const UNRESOLVED_ITEMS = `wrongItems WHERE status = 'unresolved' AND folderId = folder.id`;
+
+const FILTER_CONDITIONS: Record<FolderFilter, string> = {
+  all: 'TRUE',
+  unresolved: `EXISTS (SELECT 1 FROM ${UNRESOLVED_ITEMS})`,
+  resolved: `NOT EXISTS (SELECT 1 FROM ${UNRESOLVED_ITEMS})`,
+};
+
+/** Returns the newest `limit` folders that match `filter`, newest first. */
+export function listWrongFolders(
+  sql: SqlConnection,
+  filter: FolderFilter,
+  limit: number,
+): Promise<WrongFolderSummary[]> {
   return sql.getAllAsync(
-    `SELECT folder.id, date, createdAt,
-            count(*) AS itemCount, sum(status = 'unresolved') AS unresolvedCount
-     FROM wrongFolders AS folder JOIN wrongItems ON folderId = folder.id
-     GROUP BY date ORDER BY date DESC`,
+    `SELECT id, date, createdAt,
+            (SELECT count(*) FROM wrongItems WHERE folderId = folder.id) AS itemCount,
+            (SELECT count(*) FROM ${UNRESOLVED_ITEMS}) AS unresolvedCount
+     FROM wrongFolders AS folder WHERE ${FILTER_CONDITIONS[filter]} ORDER BY date DESC LIMIT ?`,
+    [limit],
+  );
+}
+
+/** Returns the number of unresolved items in all folders, or null when there is no folder. */
+export async function countUnresolvedItems(sql: SqlConnection): Promise<number | null> {
+  const [row] = await sql.getAllAsync<{ unresolvedCount: number }>(
+    `SELECT (SELECT count(*) FROM wrongItems WHERE status = 'unresolved') AS unresolvedCount
+     FROM wrongFolders LIMIT 1`,
     [],
   );
+  return row?.unresolvedCount ?? null;
 }
 
 /** Returns the items in the order in which they were first filed. */

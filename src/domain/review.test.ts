@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildReviewQueue, scheduleReview } from './review';
 
 const DAY_MS = 86_400_000;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import countBy from 'lodash/countBy';
 import times from 'lodash/times';
 import { createSeededRandom } from '../../test/testServices';

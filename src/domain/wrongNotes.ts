@@ -1,17 +1,7 @@
-import type { WrongFolderSummary, WrongItem } from './studyModels';
+import type { WrongItem } from './studyModels';
 
 export const FOLDER_FILTERS = ['all', 'unresolved', 'resolved'] as const;
 export type FolderFilter = (typeof FOLDER_FILTERS)[number];
-
-const FOLDER_PREDICATES: Record<FolderFilter, (folder: WrongFolderSummary) => boolean> = {
-  all: () => true,
-  unresolved: (folder) => folder.unresolvedCount > 0,
-  resolved: (folder) => folder.unresolvedCount === 0,
-};
-
-export function filterFolders(folders: readonly WrongFolderSummary[], filter: FolderFilter) {
-  return folders.filter(FOLDER_PREDICATES[filter]);
-}
 
 export function isUnresolved(item: WrongItem): boolean {
   return item.status === 'unresolved';

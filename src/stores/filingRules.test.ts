@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { completeSession, flushPromises, startRuntime } from '../../test/startRuntime';
 import { createTestServices } from '../../test/testServices';
 

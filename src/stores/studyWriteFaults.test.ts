@@ -1,10 +1,10 @@
 import { completeSession, flushPromises, startRuntime } from '../../test/startRuntime';
 import { createTestServices } from '../../test/testServices';
-import { USER_TABLES } from '../database/userTables';
+import { DERIVED_TABLES, USER_TABLES } from '../database/userTables';
 
 /** Returns every row. Generated IDs are masked, because a retry draws new ones. */
 function dumpDatabase(databaseFile) {
-  const tables = [...USER_TABLES, 'questionTotals'].map((table) =>
+  const tables = [...USER_TABLES, ...DERIVED_TABLES].map((table) =>
     databaseFile.queryRows(`SELECT * FROM ${table}`),
   );
   return JSON.stringify(tables).replaceAll(/id-\d+/g, 'id');

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import {
+  countUnresolvedItems,
   deleteWrongFolder,
   deleteWrongItem,
   listWrongFolders,
@@ -7,15 +8,23 @@ import {
   updateWrongItemStatus,
 } from '../database/wrongNoteRepository';
 import type { WrongFolderSummary, WrongItem } from '../domain/studyModels';
-import { isUnresolved } from '../domain/wrongNotes';
+import { isUnresolved, type FolderFilter } from '../domain/wrongNotes';
 import type { StoreContext } from './storeContext';
 
+export interface FolderListing {
+  filter: FolderFilter;
+  /** Newest first. */
+  folders: WrongFolderSummary[];
+  /** In all folders, whatever the filter. Null when there is no folder at all. */
+  unresolvedCount: number | null;
+}
+
 interface WrongNoteState {
-  /** Newest first; null until first loaded. */
-  folders: WrongFolderSummary[] | null;
+  /** Null until first loaded. */
+  listing: FolderListing | null;
   /** The items of the loaded folders, by folder ID. A deleted folder has an empty array. */
   itemsByFolder: Partial<Record<string, WrongItem[]>>;
-  loadFolders(): Promise<void>;
+  loadFolders(filter: FolderFilter, limit: number): Promise<void>;
   loadItems(folderId: string): Promise<void>;
   toggleItem(item: WrongItem): void;
   deleteItem(item: WrongItem): void;
@@ -26,7 +35,7 @@ export function createWrongNoteStore({ services, read, save }: StoreContext) {
   return createStore<WrongNoteState>()((set, get) => {
     /** Applies a change to memory, where it stays visible even if its write fails. */
     function updateItems(folderId: string, transform: (items: WrongItem[]) => WrongItem[]) {
-      const { folders, itemsByFolder } = get();
+      const { listing, itemsByFolder } = get();
       const items = transform(itemsByFolder[folderId] ?? []);
       const counts = {
         itemCount: items.length,
@@ -34,20 +43,26 @@ export function createWrongNoteStore({ services, read, save }: StoreContext) {
       };
       set({
         itemsByFolder: { ...itemsByFolder, [folderId]: items },
-        folders:
-          folders &&
-          folders
+        listing: listing && {
+          ...listing,
+          folders: listing.folders
             .map((folder) => (folder.id === folderId ? { ...folder, ...counts } : folder))
             .filter((folder) => folder.itemCount > 0),
+        },
       });
     }
 
     return {
-      folders: null,
+      listing: null,
       itemsByFolder: {},
 
-      async loadFolders() {
-        set({ folders: await read(listWrongFolders) });
+      async loadFolders(filter, limit) {
+        const listing = await read(async (sql) => ({
+          filter,
+          folders: await listWrongFolders(sql, filter, limit),
+          unresolvedCount: await countUnresolvedItems(sql),
+        }));
+        set({ listing });
       },
 
       async loadItems(folderId) {

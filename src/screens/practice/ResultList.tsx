@@ -4,7 +4,7 @@ import { ExpandableQuestion } from '../../components/question/ExpandableQuestion
 import { Button } from '../../components/ui/Button';
 import { ScreenFooter, screenStyles } from '../../components/ui/Screen';
 import { Column } from '../../components/ui/Stack';
-import { GUTTER } from '../../constants/layout';
+import { GUTTER, ROWS_BELOW_HEADER_COUNT } from '../../constants/layout';
 import type { Question } from '../../domain/contentModels';
 import { listMissedQuestions, type OpenSession } from '../../domain/openSession';
 import { useActions } from '../../hooks/useRuntime';
@@ -46,6 +46,7 @@ export function ResultList({
     <>
       <FlatList
         data={questions}
+        initialNumToRender={ROWS_BELOW_HEADER_COUNT}
         contentContainerStyle={[
           screenStyles.content,
           styles.content,

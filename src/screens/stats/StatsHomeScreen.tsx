@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView } from 'react-native';
 import { LoadingState } from '../../components/LoadingState';
 import { NothingPractisedState } from '../../components/NothingPractisedState';
@@ -19,7 +20,11 @@ import { WeakTopicsCard } from './WeakTopicsCard';
 
 const TWO_COLUMN_GRID = { minCellWidth: 360, columnCounts: [2] };
 
-function StatsContent({ stats: { subjectTotals, dailyTotals, weakTopics } }: { stats: Stats }) {
+const StatsContent = memo(function StatsContent({
+  stats: { subjectTotals, dailyTotals, weakTopics },
+}: {
+  stats: Stats;
+}) {
   const { subjects } = useContent();
   const totals = sumTotals(Object.values(subjectTotals));
   if (totals.attemptCount === 0) {
@@ -55,7 +60,7 @@ function StatsContent({ stats: { subjectTotals, dailyTotals, weakTopics } }: { s
       </Grid>
     </ScrollView>
   );
-}
+});
 
 export function StatsHomeScreen() {
   const loader = useLoader(useActions('stats').loadStats);

@@ -1,26 +1,56 @@
-import sumBy from 'lodash/sumBy';
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
 import { LoadingState } from '../../components/LoadingState';
 import { NothingPractisedState } from '../../components/NothingPractisedState';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Screen } from '../../components/ui/Screen';
+import { Screen, screenStyles } from '../../components/ui/Screen';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { FOLDER_FILTERS } from '../../domain/wrongNotes';
 import { useLoader } from '../../hooks/useLoader';
 import { useActions, useAppStore } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
 import { FolderList } from './FolderList';
 
+const FOLDERS_PER_PAGE = 30;
+
 export function WrongNotesHomeScreen() {
-  const loader = useLoader(useActions('wrongNote').loadFolders);
-  const folders = useAppStore('wrongNote', (state) => state.folders);
-  const unresolvedCount = sumBy(folders, (folder) => folder.unresolvedCount);
+  const { loadFolders } = useActions('wrongNote');
+  const { setPreference } = useActions('preference');
+  const filter = useAppStore('preference', (state) => state.preferences.folderFilter);
+  const listing = useAppStore('wrongNote', (state) => state.listing);
+  const [limit, setLimit] = useState(FOLDERS_PER_PAGE);
+  const loader = useLoader(
+    useCallback(() => loadFolders(filter, limit), [loadFolders, filter, limit]),
+  );
+  const unresolvedCount = listing?.unresolvedCount ?? null;
+
+  function loadNextPage() {
+    if (listing?.folders.length === limit) setLimit(limit + FOLDERS_PER_PAGE);
+  }
 
   function renderContent() {
-    if (!folders || loader.hasFailed) return <LoadingState loader={loader} />;
-    if (folders.length > 0) return <FolderList folders={folders} />;
+    if (!listing || loader.hasFailed) return <LoadingState loader={loader} />;
+    if (unresolvedCount === null) {
+      return (
+        <NothingPractisedState
+          title={t('wrongNotes.emptyTitle')}
+          message={t('wrongNotes.emptyMessage')}
+        />
+      );
+    }
     return (
-      <NothingPractisedState
-        title={t('wrongNotes.emptyTitle')}
-        message={t('wrongNotes.emptyMessage')}
-      />
+      <>
+        <View style={screenStyles.toolbar}>
+          <SegmentedControl
+            label={t('wrongNotes.filterLabel')}
+            values={FOLDER_FILTERS}
+            selectedValue={filter}
+            getLabel={(value) => t(`wrongNotes.filters.${value}`)}
+            onSelect={(value) => setPreference('folderFilter', value)}
+          />
+        </View>
+        <FolderList key={listing.filter} listing={listing} onEndReached={loadNextPage} />
+      </>
     );
   }
 
@@ -30,7 +60,9 @@ export function WrongNotesHomeScreen() {
         isRoot
         title={t('tabs.WrongNotesTab')}
         subtitle={
-          folders?.length ? t('wrongNotes.remaining', { count: unresolvedCount }) : undefined
+          unresolvedCount === null
+            ? undefined
+            : t('wrongNotes.remaining', { count: unresolvedCount })
         }
       />
       {renderContent()}

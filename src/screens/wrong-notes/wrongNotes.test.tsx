@@ -1,12 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import range from 'lodash/range';
 import {
   answerQuestion,
   answerRemainingQuestions,
   startSubjectSession,
 } from '../../../test/practiceSteps';
-import { killAndRestartApp, openTab, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, killAndRestartApp, openTab, press, renderApp } from '../../../test/renderApp';
 import { createServicesWithHistory } from '../../../test/seedHistory';
 import { buildContentFiles, buildQuestion } from '../../../test/testContent';
+import { addCalendarDays } from '../../domain/localDate';
 
 const ONE_MISS = { 'q-dm-0001': false };
 const THREE_MISSES = { 'q-dm-0001': false, 'q-dm-0002': false, 'q-dm-0003': false };
@@ -84,6 +86,15 @@ test('lists the newest folder first', async () => {
     'Yesterday, 3 questions, 3 unresolved',
     '1 Dec 2026, 1 question, 1 unresolved',
   ]);
+});
+
+test('reaching the end of the list loads older folders', async () => {
+  const dates = range(40).map((dayCount) => addCalendarDays('2026-11-01', dayCount));
+  await openWrongNotes(Object.fromEntries(dates.map((date) => [date, ONE_MISS])));
+  expect(screen.getByTestId('folder-list').props.data).toHaveLength(30);
+  fireEvent(screen.getByTestId('folder-list'), 'endReached');
+  await advanceTime();
+  expect(screen.getByTestId('folder-list').props.data).toHaveLength(40);
 });
 
 test.each([

@@ -6,6 +6,7 @@ import { Card } from '../../../components/ui/Card';
 import { Mascot } from '../../../components/ui/Mascot';
 import { Screen, screenStyles } from '../../../components/ui/Screen';
 import { Column, Row } from '../../../components/ui/Stack';
+import { ROWS_BELOW_HEADER_COUNT } from '../../../constants/layout';
 import { useLoader } from '../../../hooks/useLoader';
 import { useActions, useAppStore } from '../../../hooks/useRuntime';
 import { t } from '../../../localization/translate';
@@ -37,6 +38,7 @@ export function ExamHomeScreen() {
       ) : (
         <FlatList
           data={history.results}
+          initialNumToRender={ROWS_BELOW_HEADER_COUNT}
           keyExtractor={(result) => result.sessionId}
           contentContainerStyle={screenStyles.content}
           ListHeaderComponent={

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Badge } from '../../../components/ui/Badge';
@@ -13,7 +14,7 @@ import { useColors } from '../../../hooks/useTheme';
 import { formatDate, formatScorePercent } from '../../../localization/format';
 import { t } from '../../../localization/translate';
 
-export function ExamResultRow({ result }: { result: ExamResult }) {
+export const ExamResultRow = memo(function ExamResultRow({ result }: { result: ExamResult }) {
   const colors = useColors();
   const navigation = useStackNavigation();
   const grade = gradeExam(result, useContent().subjects);
@@ -49,6 +50,6 @@ export function ExamResultRow({ result }: { result: ExamResult }) {
       </Row>
     </PressableCard>
   );
-}
+});
 
 const styles = StyleSheet.create({ row: { paddingVertical: SPACING.md } });
