@@ -6,7 +6,6 @@ import {
   TABLET_PORTRAIT,
   test,
 } from './support/fixtures';
-import { scaleFonts } from './support/fontScale';
 import { defineTourTests } from './tours/defineTourTests';
 
 const DEVICES = {
@@ -17,20 +16,13 @@ const DEVICES = {
   'tablet-landscape': TABLET_LANDSCAPE,
 };
 
-function defineCaptures(directoryName, device) {
-  defineTourTests(device, (page, stateName) =>
-    page.screenshot({ path: `screenshots/${directoryName}/${stateName}.png` }),
-  );
-}
-
 for (const [deviceName, device] of Object.entries(DEVICES)) {
   for (const colorScheme of ['light', 'dark']) {
     const directoryName = `${deviceName}-${colorScheme}`;
-    test.describe(directoryName, () => defineCaptures(directoryName, { ...device, colorScheme }));
+    test.describe(directoryName, () => {
+      defineTourTests({ ...device, colorScheme }, (page, stateName) =>
+        page.screenshot({ path: `screenshots/${directoryName}/${stateName}.png` }),
+      );
+    });
   }
 }
-
-test.describe('phone-390-large-text', () => {
-  test.beforeEach(({ page }) => scaleFonts(page, 2));
-  defineCaptures('phone-390-large-text', PHONE);
-});

@@ -1,4 +1,7 @@
-/** Imitates the system font size setting, which a browser lacks, by scaling the preview's text. */
+/**
+ * Imitates the system font size setting, which a browser lacks, by scaling the preview's text. It is
+ * stricter than a device: it ignores `maxFontSizeMultiplier`, and `fontScale` stays 1.
+ */
 export function scaleFonts(page, scale) {
   return page.addInitScript((factor) => {
     const ICON_GLYPHS = /^[\p{Co}\s]*$/u;

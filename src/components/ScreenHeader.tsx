@@ -8,8 +8,9 @@ import { AppText } from './ui/AppText';
 import { IconButton } from './ui/IconButton';
 import { Column, Row } from './ui/Stack';
 
-// Headers do not scroll, so unlimited scaling would leave no room for the content.
-const MAX_FONT_SCALE = 1.4;
+// Headers do not scroll, so unlimited scaling would leave no room for the content. The title of
+// a root screen is already larger than the others at their maximum.
+const MAX_FONT_SCALE = 1.35;
 
 interface ScreenHeaderProps {
   title: string | undefined;
@@ -34,7 +35,7 @@ export function ScreenHeader({ title, subtitle, isRoot, children }: ScreenHeader
             role="heading"
             variant={isRoot ? 'display' : 'title'}
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={isRoot ? 1 : MAX_FONT_SCALE}
           >
             {title}
           </AppText>

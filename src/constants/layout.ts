@@ -5,6 +5,7 @@ export const RADIUS = { control: 15, card: 20, questionCard: 24, round: 999 } as
 export const GUTTER = SPACING.lg;
 export const TOUCH_TARGET = 44;
 export const WIDE_WINDOW_MIN_WIDTH = 900;
+export const SHORT_WINDOW_MAX_HEIGHT = 480;
 export const SIDEBAR_WIDTH = 220;
 export const LIST_PANE_WIDTH = 340;
 export const READING_MAX_WIDTH = 720;

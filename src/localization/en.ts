@@ -57,7 +57,7 @@ export const en = {
     },
     streakLabel: 'Study streak: %{streak}',
     randomTitle: 'A bit of everything',
-    randomSummary: '%{questions}, %{subjectCount} subjects',
+    randomSummary: '%{questions}, %{subjectCount}\u00a0subjects',
     randomAll: 'Random all',
     subjects: 'Subjects',
     subjectLabel: '%{name}, %{questions}, accuracy %{accuracy}',

@@ -4,6 +4,7 @@ import { AppText } from '../components/ui/AppText';
 import { Icon } from '../components/ui/Icon';
 import { SpringPressable } from '../components/ui/SpringPressable';
 import { RADIUS, SPACING } from '../constants/layout';
+import { useIsShort } from '../hooks/useDeviceLayout';
 import { createThemedStyles, useColors } from '../hooks/useTheme';
 import { t } from '../localization/translate';
 import { listTabItems } from './tabs';
@@ -11,6 +12,7 @@ import { listTabItems } from './tabs';
 export function TabBar(props: BottomTabBarProps) {
   const styles = useStyles();
   const colors = useColors();
+  const isShort = useIsShort();
   const { insets } = props;
 
   // Practice home has the Settings button on a narrow window.
@@ -36,7 +38,7 @@ export function TabBar(props: BottomTabBarProps) {
             label={label}
             aria-selected={isSelected}
             onPress={select}
-            style={styles.tab}
+            style={[styles.tab, isShort && styles.shortTab]}
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
               <Icon name={icon} color={colors[color]} size={18} />
@@ -55,6 +57,7 @@ export function TabBar(props: BottomTabBarProps) {
 const useStyles = createThemedStyles((colors) => ({
   bar: { flexDirection: 'row', backgroundColor: colors.surface },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
+  shortTab: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs, paddingVertical: 6 },
   indicator: {
     width: 56,
     height: 32,

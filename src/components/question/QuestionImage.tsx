@@ -3,6 +3,7 @@ import { Image, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { DIAGRAM_ASSETS } from '../../content/diagramAssets';
 import type { Question } from '../../domain/contentModels';
+import { useIsShort } from '../../hooks/useDeviceLayout';
 import { createThemedStyles, useColors } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
 import { AppText } from '../ui/AppText';
@@ -12,6 +13,7 @@ import { Icon } from '../ui/Icon';
 export function QuestionImage({ question: { imageAsset, imageAlt } }: { question: Question }) {
   const styles = useStyles();
   const colors = useColors();
+  const isShort = useIsShort();
   const [failedAsset, setFailedAsset] = useState<string>();
   if (!imageAsset) return null;
 
@@ -30,7 +32,7 @@ export function QuestionImage({ question: { imageAsset, imageAlt } }: { question
     );
   }
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, isShort && styles.shortFrame]}>
       <Image
         source={source}
         accessible
@@ -53,6 +55,7 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.diagram,
   },
+  shortFrame: { maxWidth: 320 },
   image: { width: '100%', height: '100%' },
   placeholder: {
     alignItems: 'center',

@@ -1,15 +1,26 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS } from '../../constants/layout';
 import type { Question } from '../../domain/contentModels';
 import { SubjectBadge } from '../SubjectBadge';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Row } from '../ui/Stack';
 import { QuestionImage } from './QuestionImage';
 
-export function StemCard({ question }: { question: Question }) {
+interface StemCardProps {
+  question: Question;
+  /** Shown opposite the subject. */
+  accessory?: ReactNode;
+}
+
+export function StemCard({ question, accessory }: StemCardProps) {
   return (
     <Card style={styles.card}>
-      <SubjectBadge subjectId={question.subjectId} />
+      <Row shouldSpread>
+        <SubjectBadge subjectId={question.subjectId} />
+        {accessory}
+      </Row>
       <AppText role="heading" variant="stem" testID="question-stem">
         {question.stem}
       </AppText>

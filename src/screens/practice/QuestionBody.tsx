@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import Animated, { FadeIn, useReducedMotion } from 'react-native-reanimated';
 import { ChoiceList } from '../../components/question/ChoiceList';
@@ -14,10 +14,11 @@ interface QuestionBodyProps {
   chosen: number | null;
   /** Undefined locks the choices and shows the explanation. */
   onChoose?(index: number): void;
+  stemAccessory?: ReactNode;
 }
 
 /** Give it the question's ID as `key`, so that each question starts scrolled to the top. */
-export function QuestionBody({ question, chosen, onChoose }: QuestionBodyProps) {
+export function QuestionBody({ question, chosen, onChoose, stemAccessory }: QuestionBodyProps) {
   const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
   const viewportHeight = useRef(0);
@@ -41,7 +42,7 @@ export function QuestionBody({ question, chosen, onChoose }: QuestionBodyProps) 
         viewportHeight.current = nativeEvent.layout.height;
       }}
     >
-      <StemCard question={question} />
+      <StemCard question={question} accessory={stemAccessory} />
       <ChoiceList question={question} chosen={chosen} onChoose={onChoose} />
       {!onChoose && (
         <View onLayout={revealExplanation}>

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { ExpandableQuestion } from '../../components/question/ExpandableQuestion';
 import { Button } from '../../components/ui/Button';
 import { ScreenFooter, screenStyles } from '../../components/ui/Screen';
-import { Column } from '../../components/ui/Stack';
+import { Column, Row } from '../../components/ui/Stack';
 import { GUTTER, ROWS_BELOW_HEADER_COUNT } from '../../constants/layout';
 import type { Question } from '../../domain/contentModels';
 import { listMissedQuestions, type OpenSession } from '../../domain/openSession';
@@ -63,15 +63,22 @@ export function ResultList({
         )}
       />
       <ScreenFooter>
-        {hasMisses && (
-          <Button variant="action" label={t('result.retryMissed')} onPress={retryMissed} />
-        )}
-        <Button
-          variant={hasMisses ? 'subtle' : 'action'}
-          isCompact={hasMisses}
-          label={closeLabel}
-          onPress={closeScreen}
-        />
+        <Row shouldSpread>
+          {hasMisses && (
+            <Button
+              variant="action"
+              label={t('result.retryMissed')}
+              onPress={retryMissed}
+              style={styles.button}
+            />
+          )}
+          <Button
+            variant={hasMisses ? 'subtle' : 'action'}
+            label={closeLabel}
+            onPress={closeScreen}
+            style={styles.button}
+          />
+        </Row>
       </ScreenFooter>
     </>
   );
@@ -79,5 +86,7 @@ export function ResultList({
 
 const styles = StyleSheet.create({
   content: { paddingTop: GUTTER },
+  // Two buttons share a row only where each gets this width.
+  button: { flexGrow: 1, flexBasis: 240 },
   centered: { flexGrow: 1, justifyContent: 'center' },
 });

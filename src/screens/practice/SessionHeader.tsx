@@ -4,6 +4,7 @@ import { AppText } from '../../components/ui/AppText';
 import { IconButton } from '../../components/ui/IconButton';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Column, Row } from '../../components/ui/Stack';
+import type { ColorName } from '../../constants/colors';
 import { GUTTER, SPACING } from '../../constants/layout';
 import type { OpenSession } from '../../domain/openSession';
 import { useCloseScreen } from '../../hooks/useStackNavigation';
@@ -20,13 +21,13 @@ export function LeaveButton() {
   );
 }
 
-export function QuestionCounter({ open }: { open: OpenSession }) {
+export function QuestionCounter({ open, color }: { open: OpenSession; color: ColorName }) {
   const number = open.questionIndex + 1;
   const total = open.questions.length;
   return (
     <AppText
       variant="heading"
-      color="onQuestion"
+      color={color}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       accessibilityLabel={t('question.progress', { number, total })}
     >
@@ -54,7 +55,7 @@ export function SessionHeader({ open, children }: SessionHeaderProps) {
           trackColor={colors.questionControl}
         />
       </Column>
-      <QuestionCounter open={open} />
+      <QuestionCounter open={open} color="onQuestion" />
       {children}
     </Row>
   );

@@ -92,6 +92,6 @@ export function WeakTopicsCard({ topics }: { topics: readonly TopicTotals[] }) {
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   // The buttons wrap below the summary only when it would get less than this width.
-  summary: { flexGrow: 1, flexBasis: 200 },
+  summary: { flexGrow: 1, flexBasis: 150 },
   actions: { marginLeft: 'auto' },
 });

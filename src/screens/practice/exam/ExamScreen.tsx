@@ -33,6 +33,7 @@ function ExamQuestion({ open, exam, onFinish }: ExamProps & { onFinish(): void }
         key={question.id}
         question={question}
         chosen={chosen}
+        stemAccessory={<QuestionCounter open={open} color="textSecondary" />}
         onChoose={(index) => updateDraft(sessionId, question.id, { chosen: index })}
       />
       <ScreenFooter>
@@ -101,12 +102,9 @@ function RunningExam(props: ExamProps) {
 
   return (
     <>
-      <Row style={styles.header}>
+      <Row shouldSpread style={styles.header}>
         <LeaveButton />
         <ExamCountdown {...props} />
-        <Column shouldFill style={styles.counter}>
-          <QuestionCounter open={props.open} />
-        </Column>
         <IconButton
           icon="table-cells"
           variant={isOverviewOpen ? 'action' : 'question'}
@@ -143,5 +141,4 @@ export function ExamScreen({ route, navigation }: ScreenProps<'Exam'>) {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: GUTTER, paddingVertical: SPACING.md },
-  counter: { alignItems: 'flex-end' },
 });
