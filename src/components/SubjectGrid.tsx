@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SUBJECT_STYLES } from '../constants/subjectStyles';
 import type { Subject } from '../domain/contentModels';
+import { useIsTablet } from '../hooks/useDeviceLayout';
 import { useContent } from '../hooks/useRuntime';
 import { AppText } from './ui/AppText';
 import { PressableCard } from './ui/Card';
@@ -28,9 +29,10 @@ interface SubjectGridProps {
 }
 
 export function SubjectGrid({ describeSubject, onSelect }: SubjectGridProps) {
+  const isTablet = useIsTablet();
   const { subjects } = useContent();
   return (
-    <Grid minCellWidth={136} columnCounts={[2, 3, 4, 5]}>
+    <Grid minCellWidth={isTablet ? 170 : 136} columnCounts={[2, 3, 5]}>
       {subjects.map((subject) => {
         const { label, caption, description, score } = describeSubject(subject);
         const { color, onColor, icon } = SUBJECT_STYLES[subject.id];
