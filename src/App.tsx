@@ -33,7 +33,7 @@ function RunningApp() {
 
 export function App({ services }: { services: Services }) {
   const [startupStore] = useState(() => createStartupStore(services));
-  const { startup, start, deleteUnreadableData } = useStore(startupStore);
+  const { startup, startCount, start, deleteUnreadableData } = useStore(startupStore);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isLoading = startup.status === 'loading' || (!areFontsLoaded && !fontError);
 
@@ -57,7 +57,7 @@ export function App({ services }: { services: Services }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <RuntimeContext value={startup.status === 'ready' ? startup.runtime : null}>
-          <ThemeProvider key={startup.status}>{renderContent()}</ThemeProvider>
+          <ThemeProvider key={startCount}>{renderContent()}</ThemeProvider>
         </RuntimeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SPACING } from '../constants/layout';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useActions, useAppStore } from '../hooks/useRuntime';
 import { useColors } from '../hooks/useTheme';
 import { t } from '../localization/translate';
@@ -13,6 +14,7 @@ import { Column, Row } from './ui/Stack';
 export function SaveFailureBoundary({ children }: { children: ReactNode }) {
   const hasFailed = useAppStore('write', (state) => state.hasFailed);
   const { retryWrites } = useActions('write');
+  useAnnouncement(hasFailed ? t('errors.save') : undefined);
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const childInsets = useMemo(
@@ -32,12 +34,7 @@ export function SaveFailureBoundary({ children }: { children: ReactNode }) {
         <Row gap="md" style={bannerStyle}>
           <Icon name="triangle-exclamation" color={colors.onWrongContainer} size={18} />
           <Column shouldFill>
-            <AppText
-              role="alert"
-              aria-live="assertive"
-              variant="smallBold"
-              color="onWrongContainer"
-            >
+            <AppText role="alert" variant="smallBold" color="onWrongContainer">
               {t('errors.save')}
             </AppText>
           </Column>

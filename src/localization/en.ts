@@ -399,7 +399,7 @@ export const en = {
       'The questions and concepts were written and checked by AI models. They have not been reviewed by a licensed dental technician or by the exam body, and may contain mistakes. Check anything doubtful against your textbooks and the current law.',
     storageTitle: 'What is stored, and where',
     storage:
-      'Your study records and settings are stored only on this device. Cuspid has no account, ads or tracking, and never connects to the internet. Removing the app deletes your records, so export a backup first. A backup is not encrypted.',
+      'Your study records and settings are stored only on this device and, on an iPhone or iPad, in the device backups that you turn on. Cuspid has no account, ads or tracking, and never connects to the internet. Removing the app deletes your records, so export a backup first. An exported file is not encrypted.',
   },
   licences: {
     title: 'Licences',

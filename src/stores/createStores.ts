@@ -32,6 +32,7 @@ export async function createStores(services: Services, content: ContentIndex, da
     content,
     read: database.read,
     save: (task) => write.getState().enqueueWrite(() => database.runInTransaction(task)),
+    hasUnsavedChanges: () => write.getState().hasFailed,
   };
   const session = createSessionStore(context);
   const preference = createPreferenceStore(services.preferenceStorage, write, preferences);

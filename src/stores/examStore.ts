@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import { createStore } from 'zustand/vanilla';
 import {
   deleteUnfinishedExam,
@@ -57,7 +58,7 @@ interface ExamState {
 }
 
 export function createExamStore(
-  { services, content, read, save }: StoreContext,
+  { services, content, read, save, hasUnsavedChanges }: StoreContext,
   sessionStore: SessionStore,
 ) {
   const { startSession, loadSession, showQuestion, submitChoices } = sessionStore.getState();
@@ -83,6 +84,7 @@ export function createExamStore(
       openExams: {},
 
       async loadHistory() {
+        if (hasUnsavedChanges() && get().history) return;
         const history = await read(async (sql) => ({
           unfinishedId: await findUnfinishedExamId(sql),
           results: await listExamResults(sql),
@@ -152,6 +154,8 @@ export function createExamStore(
       },
 
       discardExam(sessionId) {
+        // Closing the exam stops draft writes, which would violate a foreign key.
+        set({ openExams: omit(get().openExams, sessionId) });
         setUnfinishedId(null);
         void save((sql) => deleteUnfinishedExam(sql, sessionId));
       },

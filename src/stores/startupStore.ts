@@ -25,6 +25,8 @@ type Startup =
 
 interface StartupState {
   startup: Startup;
+  /** Distinguishes one runtime from the next, even when React skips the loading state between them. */
+  startCount: number;
   start(notice?: string): Promise<void>;
   /** Deletes a database file that cannot be opened, with all other user data, and starts again. */
   deleteUnreadableData(): Promise<void>;
@@ -50,9 +52,10 @@ export function createStartupStore(services: Services) {
 
   return createStore<StartupState>()((set, get) => ({
     startup: { status: 'loading' },
+    startCount: 0,
 
     async start(notice) {
-      set({ startup: { status: 'loading' } });
+      set({ startup: { status: 'loading' }, startCount: get().startCount + 1 });
       try {
         database ??= await openDatabase(services.databaseFile);
         content ??= loadContent(services.readContentFiles());

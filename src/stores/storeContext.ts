@@ -9,4 +9,6 @@ export interface StoreContext {
   read: Database['read'];
   /** Queues `task` as one transaction. See `WriteState.enqueueWrite` for failure handling. */
   save(task: DatabaseTask<unknown>): Promise<void>;
+  /** True while a failed write makes the database older than memory, so a reload would lose state. */
+  hasUnsavedChanges(): boolean;
 }

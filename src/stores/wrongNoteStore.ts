@@ -31,7 +31,7 @@ interface WrongNoteState {
   deleteFolder(folderId: string): void;
 }
 
-export function createWrongNoteStore({ services, read, save }: StoreContext) {
+export function createWrongNoteStore({ services, read, save, hasUnsavedChanges }: StoreContext) {
   return createStore<WrongNoteState>()((set, get) => {
     /** Applies a change to memory, where it stays visible even if its write fails. */
     function updateItems(folderId: string, transform: (items: WrongItem[]) => WrongItem[]) {
@@ -57,6 +57,7 @@ export function createWrongNoteStore({ services, read, save }: StoreContext) {
       itemsByFolder: {},
 
       async loadFolders(filter, limit) {
+        if (hasUnsavedChanges() && get().listing?.filter === filter) return;
         const listing = await read(async (sql) => ({
           filter,
           folders: await listWrongFolders(sql, filter, limit),
@@ -66,6 +67,7 @@ export function createWrongNoteStore({ services, read, save }: StoreContext) {
       },
 
       async loadItems(folderId) {
+        if (hasUnsavedChanges() && get().itemsByFolder[folderId]) return;
         const items = await read((sql) => listWrongItems(sql, folderId));
         set({ itemsByFolder: { ...get().itemsByFolder, [folderId]: items } });
       },

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_TARGET } from '../../constants/layout';
 import type { Question } from '../../domain/contentModels';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useContent } from '../../hooks/useRuntime';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useColors } from '../../hooks/useTheme';
@@ -30,10 +31,11 @@ export function Explanation({ question, chosen }: ExplanationProps) {
   const card = useContent().findCard(question.conceptId);
   const verdict = describeVerdict({ question, chosen });
   const linkLabel = card && t('question.readConcept', { title: card.title });
+  useAnnouncement(verdict.text);
 
   return (
     <View style={styles.explanation}>
-      <AppText role="alert" aria-live="polite" variant="heading" color={verdict.color}>
+      <AppText role="alert" variant="heading" color={verdict.color}>
         {verdict.text}
       </AppText>
       <AppText>{question.explanation}</AppText>

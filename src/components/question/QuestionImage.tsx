@@ -33,14 +33,16 @@ export function QuestionImage({ question: { imageAsset, imageAlt } }: { question
   }
   return (
     <View style={[styles.frame, isShort && styles.shortFrame]}>
-      <Image
-        source={source}
-        accessible
-        accessibilityLabel={imageAlt}
-        resizeMode="contain"
-        onError={() => setFailedAsset(imageAsset)}
-        style={styles.image}
-      />
+      <View style={styles.ratio}>
+        <Image
+          source={source}
+          accessible
+          accessibilityLabel={imageAlt}
+          resizeMode="contain"
+          onError={() => setFailedAsset(imageAsset)}
+          style={styles.image}
+        />
+      </View>
     </View>
   );
 }
@@ -50,12 +52,13 @@ const useStyles = createThemedStyles((colors) => ({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 420,
-    aspectRatio: 3 / 2,
     borderRadius: RADIUS.control,
     overflow: 'hidden',
     backgroundColor: colors.diagram,
   },
   shortFrame: { maxWidth: 320 },
+  // Yoga applies `aspectRatio` before `maxWidth`, so they cannot be on the same view.
+  ratio: { width: '100%', aspectRatio: 3 / 2 },
   image: { width: '100%', height: '100%' },
   placeholder: {
     alignItems: 'center',

@@ -1,11 +1,21 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Button as PaperButton, Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../constants/layout';
 import { TEXT_STYLES } from '../../constants/typography';
 import { createThemedStyles, useColors } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
 import { AppText } from './AppText';
+import { useDialogRegistration } from './DialogBackground';
+
+const MAX_WIDTH = 460;
 
 interface DialogProps {
   title: string;
@@ -17,6 +27,39 @@ interface DialogProps {
   /** False lets `children` scroll by themselves, as a virtualized list must. */
   isScrollable?: boolean;
   children: ReactNode;
+}
+
+type DialogFrameProps = Pick<DialogProps, 'title' | 'onClose' | 'isDismissable' | 'children'>;
+
+/** Fills the space above the keyboard, and centres the dialog in it. */
+function DialogFrame({ title, onClose, isDismissable, children }: DialogFrameProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
+  const [viewport, setViewport] = useState({ width: windowSize.width, height: windowSize.height });
+  // On iOS, Paper applies these to different nested views, where percentages resolve wrongly.
+  const size = {
+    width: Math.min(MAX_WIDTH, viewport.width - 2 * SPACING.md),
+    maxHeight: viewport.height - insets.top - insets.bottom - 2 * SPACING.md,
+  };
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={styles.viewport}
+      onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+    >
+      <PaperDialog
+        visible
+        onDismiss={onClose}
+        dismissable={isDismissable}
+        style={[styles.dialog, size]}
+      >
+        {children}
+      </PaperDialog>
+    </View>
+  );
 }
 
 /**
@@ -34,6 +77,7 @@ export function Dialog({
 }: DialogProps) {
   const styles = useStyles();
   const colors = useColors();
+  useDialogRegistration();
   const body = (
     <>
       <AppText role="heading" variant="title" style={styles.title}>
@@ -54,26 +98,19 @@ export function Dialog({
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <View role="dialog" aria-modal aria-label={title} style={styles.viewport}>
-          <PaperDialog
-            visible
-            onDismiss={onClose}
-            dismissable={isDismissable}
-            style={styles.dialog}
-          >
-            {isScrollable ? (
-              <ScrollView
-                style={styles.frame}
-                contentContainerStyle={styles.body}
-                keyboardShouldPersistTaps="handled"
-              >
-                {body}
-              </ScrollView>
-            ) : (
-              <View style={[styles.frame, styles.body]}>{body}</View>
-            )}
-          </PaperDialog>
-        </View>
+        <DialogFrame title={title} onClose={onClose} isDismissable={isDismissable}>
+          {isScrollable ? (
+            <ScrollView
+              style={styles.frame}
+              contentContainerStyle={styles.body}
+              keyboardShouldPersistTaps="handled"
+            >
+              {body}
+            </ScrollView>
+          ) : (
+            <View style={[styles.frame, styles.body]}>{body}</View>
+          )}
+        </DialogFrame>
       </KeyboardAvoidingView>
     </Portal>
   );
@@ -83,9 +120,6 @@ const useStyles = createThemedStyles((colors) => ({
   viewport: { flex: 1 },
   dialog: {
     alignSelf: 'center',
-    width: '92%',
-    maxWidth: 460,
-    maxHeight: '92%',
     marginHorizontal: 0,
     marginVertical: 0,
     borderRadius: RADIUS.questionCard,

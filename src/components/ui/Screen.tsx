@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GRID_MAX_WIDTH, GUTTER, READING_MAX_WIDTH, SPACING } from '../../constants/layout';
+import { useIsWide } from '../../hooks/useDeviceLayout';
 import { useIsScreenVisible } from '../../hooks/useScreenPlacement';
 import { useColors } from '../../hooks/useTheme';
 
@@ -20,6 +21,8 @@ export function Screen({ background = 'background', width = 'reading', children 
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isVisible = useIsScreenVisible();
+  // The sidebar or the save error's banner otherwise lies behind the status bar's clock.
+  const isBehindStatusBar = !useIsWide() && insets.top > 0;
   const padding = {
     paddingTop: insets.top,
     paddingRight: insets.right,
@@ -28,7 +31,7 @@ export function Screen({ background = 'background', width = 'reading', children 
   };
   return (
     <View style={[styles.screen, padding, { backgroundColor: colors[background] }]}>
-      {isVisible && background === 'question' && <StatusBar style="light" />}
+      {isVisible && isBehindStatusBar && background === 'question' && <StatusBar style="light" />}
       <View style={[styles.column, { maxWidth: MAX_WIDTHS[width] }]}>{children}</View>
     </View>
   );

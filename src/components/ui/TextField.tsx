@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/layout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 
@@ -11,6 +12,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'theme
 
 export function TextField({ label, errorMessage, ...props }: TextFieldProps) {
   const styles = useStyles();
+  useAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       <AppText variant="smallBold">{label}</AppText>

@@ -12,6 +12,7 @@ import {
 import type { Colors } from '../../constants/colors';
 import { FONT_FAMILIES } from '../../constants/typography';
 import { COLORS_BY_SCHEME, ColorSchemeContext } from '../../hooks/useTheme';
+import { DialogBackground } from './DialogBackground';
 import { Icon } from './Icon';
 
 function createPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
@@ -66,7 +67,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
     <ColorSchemeContext value={scheme}>
       <PaperProvider theme={PAPER_THEMES[scheme]} settings={PAPER_SETTINGS}>
         <StatusBar style="auto" />
-        {children}
+        <DialogBackground>{children}</DialogBackground>
       </PaperProvider>
     </ColorSchemeContext>
   );

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { answerQuestion, startSubjectSession } from '../../../test/practiceSteps';
 import { advanceTime, press, renderApp } from '../../../test/renderApp';
 import { buildQuestion } from '../../../test/testContent';
@@ -22,6 +23,12 @@ test('marks the chosen and the correct choice after a wrong answer', async () =>
   await answerQuestion(false);
   expect(screen.getByRole('radio', { name: '1. Wrong, your answer, wrong' })).toBeChecked();
   expect(screen.getByRole('radio', { name: '2. Right, correct answer' })).toBeOnTheScreen();
+});
+
+test('announces the verdict to screen readers', async () => {
+  await openQuestion();
+  await answerQuestion(true);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Correct!');
 });
 
 test('locks every choice after an answer', async () => {

@@ -164,6 +164,21 @@ test('scenario 19: a toggle stays on screen while the disk is full', async () =>
   expect(screen.getByRole('checkbox')).toBeChecked();
 });
 
+test('scenario 19: an unsaved toggle is kept when its folder is reopened', async () => {
+  const { databaseFile } = await openTodaysFolder(ONE_MISS);
+  databaseFile.fillDisk();
+  await press('Resolved: Stem 1?', 'checkbox');
+  await press('Back');
+  await press(/^Today/);
+  expect(screen.getByRole('checkbox')).toBeChecked();
+});
+
+test('a dialog hides the screen behind it from screen readers', async () => {
+  await openTodaysFolder(ONE_MISS);
+  await press('Delete folder');
+  expect(screen.queryByText('Re-solve folder')).toBeNull();
+});
+
 describe('after a content update removes question 1', () => {
   const remainingQuestions = [buildQuestion(2), buildQuestion(3)];
 

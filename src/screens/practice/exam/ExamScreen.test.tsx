@@ -174,3 +174,30 @@ test('discarding an exam deletes its session', async () => {
   await press('Discard');
   expect(databaseFile.queryRows('SELECT * FROM sessions')).toEqual([]);
 });
+
+describe('scenario 19: reopening Mock exam while the disk is full', () => {
+  async function reopenMockExam() {
+    await press('Back');
+    await press(/^Mock exam/);
+  }
+
+  test('still offers an exam whose start was not saved', async () => {
+    const { databaseFile } = await renderApp();
+    await press(/^Mock exam/);
+    databaseFile.fillDisk();
+    await startExam();
+    await press('Leave session');
+    await reopenMockExam();
+    expect(screen.getByText('Resume exam')).toBeOnTheScreen();
+  });
+
+  test('does not offer an exam whose discard was not saved', async () => {
+    const { databaseFile } = await renderExam();
+    await press('Leave session');
+    databaseFile.fillDisk();
+    await press('Discard exam');
+    await press('Discard');
+    await reopenMockExam();
+    expect(screen.getByText('Start exam')).toBeOnTheScreen();
+  });
+});
