@@ -10,7 +10,7 @@ const MIN_BLOCK_WIDTH = 200;
 
 type BlockFrame = Pick<InsertedBlock, 'x' | 'y' | 'w' | 'h'>;
 
-export function getBlockBounds({ x, y, w, h }: BlockFrame): Bounds {
+function getBlockBounds({ x, y, w, h }: BlockFrame): Bounds {
   return { left: x, top: y, right: x + w, bottom: y + h };
 }
 

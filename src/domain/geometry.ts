@@ -28,6 +28,16 @@ export function areBoundsOverlapping(first: Bounds, second: Bounds): boolean {
   );
 }
 
+/** Returns the smallest bounds that contain `first` and `second`. */
+export function mergeBounds(first: Bounds, second: Bounds): Bounds {
+  return {
+    left: Math.min(first.left, second.left),
+    top: Math.min(first.top, second.top),
+    right: Math.max(first.right, second.right),
+    bottom: Math.max(first.bottom, second.bottom),
+  };
+}
+
 type Segment = readonly [start: Point, end: Point];
 
 function measurePointToSegment(point: Point, [start, end]: Segment): number {

@@ -34,7 +34,7 @@ export interface PageEdit {
 
 export const EMPTY_CONTENT: PageContent = { batches: [], strokeCount: 0, blocks: [] };
 
-export function getBatchKey({ z }: { z: number }): number {
+function getBatchKey({ z }: { z: number }): number {
   return Math.floor(z / BATCH_Z_RANGE);
 }
 

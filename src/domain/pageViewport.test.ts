@@ -1,6 +1,7 @@
 import {
   applyPinch,
   calculateTransform,
+  cropRegion,
   FITTED_VIEWPORT,
   getVisibleRegion,
   MAX_ZOOM,
@@ -40,4 +41,21 @@ test.each([
 test('the page cannot be panned out of the canvas', () => {
   const viewport = pinchPage(buildFingers(500, 300, 100), buildFingers(9000, 9000, 400));
   expect(calculateTransform(viewport, CANVAS)).toMatchObject({ x: 12, y: 12 });
+});
+
+test.each([
+  [
+    'inside',
+    { left: 30, top: 95, right: 60, bottom: 100 },
+    { x: 10, y: 70, width: 50, height: 50 },
+  ],
+  [
+    'around',
+    { left: -9, top: -9, right: 900, bottom: 900 },
+    { x: 10, y: 20, width: 220, height: 330 },
+  ],
+  ['left of', { left: 0, top: 30, right: 5, bottom: 40 }, null],
+  ['below', { left: 30, top: 400, right: 60, bottom: 450 }, null],
+])('cropRegion keeps the tiles under bounds %s the region', (_position, bounds, expectedRegion) => {
+  expect(cropRegion({ x: 10, y: 20, width: 220, height: 330 }, bounds, 50)).toEqual(expectedRegion);
 });

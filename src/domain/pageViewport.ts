@@ -1,6 +1,7 @@
 import clamp from 'lodash/clamp';
-import { measureDistance, type Point, type Size } from './geometry';
+import { measureDistance, type Bounds, type Point, type Size } from './geometry';
 import { PAGE_HEIGHT, PAGE_WIDTH } from './noteModels';
+import { calculateFitScale } from './zoom';
 
 /** The space around the page, in dp. */
 const PAGE_MARGIN = 12;
@@ -28,9 +29,11 @@ export const FITTED_VIEWPORT: Viewport = {
   center: { x: PAGE_WIDTH / 2, y: PAGE_HEIGHT / 2 },
 };
 
-function calculateFitScale({ width, height }: Size): number {
-  const fitLength = (length: number) => Math.max(1, length - 2 * PAGE_MARGIN);
-  return Math.min(fitLength(width) / PAGE_WIDTH, fitLength(height) / PAGE_HEIGHT);
+/** Returns the dp per page unit at zoom 1. */
+function calculateBaseScale({ width, height }: Size): number {
+  const subtractMargins = (length: number) => Math.max(1, length - 2 * PAGE_MARGIN);
+  const innerSize = { width: subtractMargins(width), height: subtractMargins(height) };
+  return calculateFitScale(WHOLE_PAGE, innerSize);
 }
 
 /** Centres a page that fits along this axis, and keeps a larger one against the canvas edges. */
@@ -41,7 +44,7 @@ function calculateOffset(canvasLength: number, pageLength: number, centerOffset:
 }
 
 export function calculateTransform({ zoom, center }: Viewport, canvas: Size): PageTransform {
-  const scale = calculateFitScale(canvas) * zoom;
+  const scale = calculateBaseScale(canvas) * zoom;
   return {
     scale,
     x: calculateOffset(canvas.width, PAGE_WIDTH * scale, center.x * scale),
@@ -65,9 +68,27 @@ export function getVisibleRegion(transform: PageTransform, canvas: Size): PageRe
   return { x, y, width: Math.min(PAGE_WIDTH, end.x) - x, height: Math.min(PAGE_HEIGHT, end.y) - y };
 }
 
+/**
+ * Returns the part of `region` that covers `bounds`, in whole tiles of `tileSize` counted from the
+ * corner of `region`. Returns null when they do not overlap.
+ */
+export function cropRegion(
+  region: PageRegion,
+  bounds: Bounds,
+  tileSize: number,
+): PageRegion | null {
+  const roundDown = (offset: number) => Math.max(0, Math.floor(offset / tileSize) * tileSize);
+  const roundUp = (offset: number) => Math.ceil(offset / tileSize) * tileSize;
+  const left = roundDown(bounds.left - region.x);
+  const top = roundDown(bounds.top - region.y);
+  const width = Math.min(region.width, roundUp(bounds.right - region.x)) - left;
+  const height = Math.min(region.height, roundUp(bounds.bottom - region.y)) - top;
+  return width > 0 && height > 0 ? { x: region.x + left, y: region.y + top, width, height } : null;
+}
+
 /** Returns a view of the page's top left corner that fills the canvas width, at least 1.5 times the fit. */
 export function getWritingViewport(canvas: Size): Viewport {
-  const widthZoom = (canvas.width - 2 * PAGE_MARGIN) / PAGE_WIDTH / calculateFitScale(canvas);
+  const widthZoom = (canvas.width - 2 * PAGE_MARGIN) / PAGE_WIDTH / calculateBaseScale(canvas);
   return { zoom: clamp(widthZoom, 1.5, MAX_ZOOM), center: { x: 0, y: 0 } };
 }
 
@@ -87,7 +108,7 @@ export function applyPinch(
   const anchor = toPagePoint(getMidpoint(start), calculateTransform(viewport, canvas));
   const spanRatio = measureDistance(...end) / Math.max(1, measureDistance(...start));
   const zoom = clamp(viewport.zoom * spanRatio, 1, MAX_ZOOM);
-  const scale = calculateFitScale(canvas) * zoom;
+  const scale = calculateBaseScale(canvas) * zoom;
   const focus = getMidpoint(end);
   return {
     zoom,

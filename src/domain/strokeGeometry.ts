@@ -11,7 +11,7 @@ export interface StrokePoint extends Point {
   pressure: number;
 }
 
-export type StrokeShape = Pick<Stroke, 'width' | 'points'>;
+type StrokeShape = Pick<Stroke, 'width' | 'points'>;
 
 export interface BoundedStroke extends Stroke {
   bounds: Bounds;
@@ -31,7 +31,7 @@ export function encodePoint({ x, y, pressure }: StrokePoint): number[] {
   return [round(x, 1), round(y, 1), round(pressure, 2)];
 }
 
-export function decodePoints(values: readonly number[]): StrokePoint[] {
+function decodePoints(values: readonly number[]): StrokePoint[] {
   const points: StrokePoint[] = [];
   for (let index = 0; index < values.length; index += VALUES_PER_POINT) {
     points.push({
@@ -43,7 +43,7 @@ export function decodePoints(values: readonly number[]): StrokePoint[] {
   return points;
 }
 
-function calculateBounds(points: readonly Point[], margin: number): Bounds {
+export function calculateBounds(points: readonly Point[], margin: number): Bounds {
   const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
   for (const { x, y } of points) {
     bounds.left = Math.min(bounds.left, x - margin);

@@ -1,16 +1,9 @@
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Point, Size } from './geometry';
 
-/** Relative to the centre of the viewport. */
-export interface Offset {
-  x: number;
-  y: number;
-}
+// Every point in this file is relative to the centre of the viewport.
 
 /** `x` and `y` are the offset of the content's centre. A `zoom` of 1 fits the viewport. */
-export interface ZoomTransform extends Offset {
+interface ZoomTransform extends Point {
   zoom: number;
 }
 
@@ -49,7 +42,7 @@ export function clampTransform({ zoom, x, y }: ZoomTransform, bounds: ZoomBounds
 export function zoomAboutPoint(
   transform: ZoomTransform,
   factor: number,
-  focalPoint: Offset,
+  focalPoint: Point,
   bounds: ZoomBounds,
 ): ZoomTransform {
   'worklet';

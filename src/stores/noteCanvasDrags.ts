@@ -1,9 +1,11 @@
+import isEqual from 'lodash/isEqual';
 import { findBlockAt, moveBlock, resizeBlock } from '../domain/blockPlacement';
 import type { Paragraph } from '../domain/blockText';
-import { measureDistance, type Point } from '../domain/geometry';
+import { measureDistance, mergeBounds, type Bounds, type Point } from '../domain/geometry';
 import type { BlockReference, Stroke } from '../domain/noteModels';
 import type { Drag } from '../domain/pointerArbiter';
 import {
+  calculateBounds,
   createSweepTest,
   encodePoint,
   VALUES_PER_POINT,
@@ -22,39 +24,48 @@ const SEGMENT_OVERLAP_VALUE_COUNT = 6 * VALUES_PER_POINT;
 
 export type StrokeSegment = Omit<Stroke, 'id' | 'z'>;
 
-/** `showSegments` receives the stroke in progress; only its last segment changes between calls. */
+export interface ActiveStroke {
+  /** Only the last one changes from one sample to the next. */
+  segments: readonly StrokeSegment[];
+  /** Contains all of the ink, at any pressure. */
+  bounds: Bounds;
+}
+
+/** `showStroke` receives the stroke in progress, and null when the drag ends. */
 export function startStrokeDrag(
-  page: NotePageStore,
   start: StrokePoint,
   style: Omit<StrokeSegment, 'points'>,
-  showSegments: (segments: readonly StrokeSegment[]) => void,
+  showStroke: (stroke: ActiveStroke | null) => void,
+  addStroke: (stroke: StrokeSegment) => void,
 ): Drag {
   const points = encodePoint(start);
   const completedSegments: StrokeSegment[] = [];
   let segmentStartIndex = 0;
   let lastPoint = start;
+  let bounds = calculateBounds([start], style.width);
 
-  function showStroke() {
+  function showPoints() {
     const segment = { ...style, points: points.slice(segmentStartIndex) };
-    showSegments([...completedSegments, segment]);
+    showStroke({ segments: [...completedSegments, segment], bounds });
     if (segment.points.length < SEGMENT_VALUE_COUNT) return;
     completedSegments.push(segment);
     segmentStartIndex = points.length - SEGMENT_OVERLAP_VALUE_COUNT;
   }
 
-  showStroke();
+  showPoints();
   return {
     move(point) {
       if (measureDistance(lastPoint, point) < MIN_POINT_DISTANCE) return;
       lastPoint = point;
       points.push(...encodePoint(point));
-      showStroke();
+      bounds = mergeBounds(bounds, calculateBounds([point], style.width));
+      showPoints();
     },
     commit() {
-      page.getState().addStroke({ ...style, points });
-      showSegments([]);
+      addStroke({ ...style, points });
+      showStroke(null);
     },
-    cancel: () => showSegments([]),
+    cancel: () => showStroke(null),
   };
 }
 
@@ -112,7 +123,9 @@ export function startBlockDrag(
       const changedBlock = isOnHandle
         ? resizeBlock(block, offset, paragraphs)
         : moveBlock(block, offset);
-      showDraft({ blocks: { removed: [block], added: [changedBlock] } });
+      // A tap reports small movements, which must not become an undo step that changes nothing.
+      if (isEqual(changedBlock, block)) discardDraft();
+      else showDraft({ blocks: { removed: [block], added: [changedBlock] } });
     },
     commit: commitDraft,
     cancel: discardDraft,

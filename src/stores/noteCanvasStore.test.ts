@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import { listStrokes, seedNote } from '../../test/noteFixtures';
+import { CARD_REFERENCE, listStrokes, seedNote } from '../../test/noteFixtures';
 import { startRuntime } from '../../test/startRuntime';
 import { createTestServices } from '../../test/testServices';
 import { createNoteCanvasStore } from './noteCanvasStore';
@@ -41,11 +41,11 @@ test('a sample of a long stroke replaces only its last segment', async () => {
   const { canvas, pressStylus, moveStylus } = await openCanvas();
   pressStylus(buildPoint(0));
   range(1, 500).forEach((x) => moveStylus(buildPoint(x)));
-  const previousSegments = canvas.getState().activeSegments;
+  const previousSegments = canvas.getState().activeStroke.segments;
   moveStylus(buildPoint(500));
   const changedSegments = canvas
     .getState()
-    .activeSegments.filter((segment) => !previousSegments.includes(segment));
+    .activeStroke.segments.filter((segment) => !previousSegments.includes(segment));
   expect(changedSegments).toHaveLength(1);
   expect(changedSegments[0].points.length).toBeLessThanOrEqual(240);
 });
@@ -67,4 +67,25 @@ test('accepts stroke 5,000 and refuses the next with a notice', async () => {
   }
   expect(page.getState().content.strokeCount).toBe(5000);
   expect(stores.notice.getState().notice).toBe('No room for another stroke on this page');
+});
+
+test('refuses a stroke when an undo fills the page while it is drawn', async () => {
+  const { page, pressStylus, releaseStylus } = await openCanvas(5000);
+  const { content, showDraft, commitDraft, undo } = page.getState();
+  showDraft({ strokes: { removed: listStrokes(content).slice(0, 1), added: [] } });
+  commitDraft();
+  pressStylus(buildPoint(10));
+  undo();
+  releaseStylus();
+  expect(page.getState().content.strokeCount).toBe(5000);
+});
+
+test('a tap on a block with the move tool adds no undo step', async () => {
+  const { stores, page, pressStylus, moveStylus, releaseStylus } = await openCanvas();
+  page.getState().insertBlock(CARD_REFERENCE);
+  stores.noteTool.getState().selectTool('move');
+  pressStylus(buildPoint(100));
+  moveStylus(buildPoint(100.2));
+  releaseStylus();
+  expect(page.getState().undoStack).toHaveLength(1);
 });

@@ -20,7 +20,7 @@ import {
   startBlockDrag,
   startEraserDrag,
   startStrokeDrag,
-  type StrokeSegment,
+  type ActiveStroke,
 } from './noteCanvasDrags';
 import type { NotePageStore } from './notePageStore';
 import type { Runtime } from './startupStore';
@@ -33,8 +33,8 @@ interface NoteCanvasState {
   /** Null before the first layout. */
   size: Size | null;
   viewport: Viewport;
-  /** The stroke in progress; empty between strokes. */
-  activeSegments: readonly StrokeSegment[];
+  /** The stroke in progress; null between strokes. */
+  activeStroke: ActiveStroke | null;
   /** In page units; null unless the eraser is down. */
   eraserPosition: Point | null;
   arbiter: PointerArbiter;
@@ -46,6 +46,13 @@ interface NoteCanvasState {
 /** Holds the transient state of one mounted editor, and turns its pointer input into edits of `page`. */
 export function createNoteCanvasStore({ stores, content }: Runtime, page: NotePageStore) {
   return createStore<NoteCanvasState>()((set, get) => {
+    /** Returns false, and shows a notice, when the page cannot take another stroke. */
+    function checkStrokeLimit(): boolean {
+      const isBelowLimit = (page.getState().content?.strokeCount ?? 0) < MAX_STROKE_COUNT;
+      if (!isBelowLimit) stores.notice.getState().showNotice(t('notes.strokeRefused'));
+      return isBelowLimit;
+    }
+
     function startToolDrag(point: StrokePoint, scale: number): Drag | null {
       const { tool, penColor, penSize } = stores.noteTool.getState();
       if (tool === 'eraser') {
@@ -58,14 +65,18 @@ export function createNoteCanvasStore({ stores, content }: Runtime, page: NotePa
           listBlockParagraphs(content, reference),
         );
       }
-      if (!isOnPage(point)) return null;
-      if ((page.getState().content?.strokeCount ?? 0) >= MAX_STROKE_COUNT) {
-        stores.notice.getState().showNotice(t('notes.strokeRefused'));
-        return null;
-      }
+      if (!isOnPage(point) || !checkStrokeLimit()) return null;
       const color = STORED_COLORS[tool === 'pen' ? penColor : tool];
       const style = { tool, color, width: STROKE_WIDTHS[tool][penSize] };
-      return startStrokeDrag(page, point, style, (activeSegments) => set({ activeSegments }));
+      return startStrokeDrag(
+        point,
+        style,
+        (activeStroke) => set({ activeStroke }),
+        (stroke) => {
+          // An undo can fill the page during the stroke, and a restore refuses a note above the limit.
+          if (checkStrokeLimit()) page.getState().addStroke(stroke);
+        },
+      );
     }
 
     const arbiter = createPointerArbiter({
@@ -98,7 +109,7 @@ export function createNoteCanvasStore({ stores, content }: Runtime, page: NotePa
     return {
       size: null,
       viewport: FITTED_VIEWPORT,
-      activeSegments: [],
+      activeStroke: null,
       eraserPosition: null,
       arbiter,
       resizeCanvas(size) {

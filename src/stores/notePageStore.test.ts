@@ -1,4 +1,5 @@
 import times from 'lodash/times';
+import { BACKUP_V1_TEXT, dumpTables, restoreBackup } from '../../test/backupSteps';
 import { buildLine, CARD_REFERENCE, listStrokes, seedNote } from '../../test/noteFixtures';
 import { flushPromises, startRuntime } from '../../test/startRuntime';
 import { createTestServices } from '../../test/testServices';
@@ -13,7 +14,7 @@ async function retainPage(strokeCount = 0) {
   const page = stores.note.getState().getPageStore('note-1');
   const releasePage = page.getState().retainContent();
   const countRows = (table) => databaseFile.queryRows(`SELECT * FROM ${table}`).length;
-  return { ...page.getState(), page, stores, databaseFile, releasePage, countRows };
+  return { ...page.getState(), page, services, stores, databaseFile, releasePage, countRows };
 }
 
 async function openPage(strokeCount = 0) {
@@ -55,12 +56,19 @@ test('writes nothing for a page that is opened and closed', async () => {
   expect(databaseFile.beforeStatement).not.toHaveBeenCalled();
 });
 
-test('saves on release without waiting, and then frees the content', async () => {
-  const { page, addStroke, releasePage, countRows } = await openPage();
+test('saves on release without waiting for the autosave', async () => {
+  const { addStroke, releasePage, countRows } = await openPage();
   addStroke(buildLine());
   releasePage();
   await flushPromises();
   expect(countRows('strokes')).toBe(1);
+});
+
+test('unloads the content of a released page once it is saved', async () => {
+  const { page, addStroke, releasePage } = await openPage();
+  addStroke(buildLine());
+  releasePage();
+  await flushPromises();
   expect(page.getState().content).toBeNull();
 });
 
@@ -142,4 +150,13 @@ test('an autosave that follows the deletion of its note stores nothing', async (
   await advanceTimers(AUTOSAVE_INTERVAL_MS);
   expect([countRows('notes'), countRows('strokes')]).toEqual([0, 0]);
   expect(stores.write.getState().hasFailed).toBe(false);
+});
+
+test('an autosave that follows a restore leaves the restored notes unchanged', async () => {
+  const { services, stores, addStroke } = await openPage();
+  addStroke(buildLine());
+  expect(await restoreBackup({ services, stores }, BACKUP_V1_TEXT)).toBe(true);
+  const restoredTables = dumpTables(services);
+  await advanceTimers(AUTOSAVE_INTERVAL_MS);
+  expect(dumpTables(services)).toEqual(restoredTables);
 });

@@ -17,7 +17,7 @@ import { listBlockParagraphs } from '../localization/blockParagraphs';
 import type { StoreContext } from './storeContext';
 
 export const AUTOSAVE_INTERVAL_MS = 2000;
-export const MAX_UNDO_STEPS = 50;
+const MAX_UNDO_STEPS = 50;
 
 interface NotePageState {
   /** Null until loaded, and again once the page is unused and saved. */
@@ -56,7 +56,7 @@ export function createNotePageStore(
   let draft: { base: PageContent; edit: PageEdit } | null = null;
 
   return createStore<NotePageState>()((set, get) => {
-    function unloadIfUnused() {
+    function unloadUnusedContent() {
       if (retainCount === 0 && get().isSaved) set({ content: null, undoStack: [], redoStack: [] });
     }
 
@@ -65,7 +65,7 @@ export function createNotePageStore(
       await saveChanges(mergeEdits(unsavedEdits.splice(0)));
       pendingWriteCount -= 1;
       set({ isSaved: pendingWriteCount === 0 && unsavedEdits.length === 0 });
-      unloadIfUnused();
+      unloadUnusedContent();
     }
 
     const scheduleSave = throttle(saveEdits, AUTOSAVE_INTERVAL_MS, { leading: false });
@@ -95,7 +95,7 @@ export function createNotePageStore(
       set({ content: await read((sql) => readPageContent(sql, noteId)) });
       deferredReferences.splice(0).forEach(get().insertBlock);
       get().flushEdits();
-      unloadIfUnused();
+      unloadUnusedContent();
     }
 
     return {
@@ -111,7 +111,7 @@ export function createNotePageStore(
           get().commitDraft();
           get().flushEdits();
           // Deferred, so that a component that retains the page in the same commit finds it loaded.
-          void Promise.resolve().then(unloadIfUnused);
+          void Promise.resolve().then(unloadUnusedContent);
         };
       },
 

@@ -46,7 +46,7 @@ export function TableCard({ table, width, onOpen }: TableCardProps) {
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const columns = useMemo(() => estimateColumnWidths(table), [table]);
-  const hasRoomForGrid =
+  const doesGridFit =
     calculateGridWidth(columns, 'minWidth', fontScale) <= width - 2 * TABLE_MARGIN;
 
   return (
@@ -59,7 +59,7 @@ export function TableCard({ table, width, onOpen }: TableCardProps) {
         <Icon name="expand" color={colors.accent} />
       </Row>
       <Column gap="sm" style={styles.table}>
-        {hasRoomForGrid ? (
+        {doesGridFit ? (
           <TableGrid table={table} columns={columns} scale={fontScale} />
         ) : (
           <StackedTable table={table} />

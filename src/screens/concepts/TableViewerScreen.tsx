@@ -23,7 +23,7 @@ function TableViewer({ table }: { table: TableBlock }) {
   const closeScreen = useCloseScreen();
   const [viewport, setViewport] = useState(UNMEASURED_LAYOUT);
   const [sheet, setSheet] = useState(UNMEASURED_LAYOUT);
-  const { gesture, contentStyle, isFitted, zoomAboutCentre } = useZoomGestures(viewport, sheet);
+  const { gesture, contentStyle, isFitted, zoomAboutCenter } = useZoomGestures(viewport, sheet);
   const sheetPlacement = {
     left: (viewport.width - sheet.width) / 2,
     top: (viewport.height - sheet.height) / 2,
@@ -45,13 +45,13 @@ function TableViewer({ table }: { table: TableBlock }) {
           variant="primary"
           label={t('concepts.table.zoomOut')}
           disabled={isFitted}
-          onPress={() => zoomAboutCentre(1 / ZOOM_BUTTON_FACTOR)}
+          onPress={() => zoomAboutCenter(1 / ZOOM_BUTTON_FACTOR)}
         />
         <IconButton
           icon="magnifying-glass-plus"
           variant="primary"
           label={t('concepts.table.zoomIn')}
-          onPress={() => zoomAboutCentre(ZOOM_BUTTON_FACTOR)}
+          onPress={() => zoomAboutCenter(ZOOM_BUTTON_FACTOR)}
         />
       </Row>
       <GestureDetector gesture={gesture}>

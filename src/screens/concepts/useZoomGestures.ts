@@ -9,12 +9,12 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { TRANSITION_DURATION_MS } from '../../constants/layout';
+import type { Size } from '../../domain/geometry';
 import {
   calculateFitScale,
   clampTransform,
   FITTED_TRANSFORM,
   zoomAboutPoint,
-  type Size,
   type ZoomBounds,
 } from '../../domain/zoom';
 
@@ -35,8 +35,8 @@ export function useZoomGestures(viewport: LayoutRectangle, content: Size) {
     // Content that was shrunk a lot to fit can still reach its own size.
     maxZoom: Math.max(MIN_ZOOM_RANGE, 1 / fitScale),
   };
-  const centreX = viewport.x + viewport.width / 2;
-  const centreY = viewport.y + viewport.height / 2;
+  const centerX = viewport.x + viewport.width / 2;
+  const centerY = viewport.y + viewport.height / 2;
 
   const transform = useSharedValue(FITTED_TRANSFORM);
   // A rotation changes the bounds, so the content is fitted again.
@@ -53,7 +53,7 @@ export function useZoomGestures(viewport: LayoutRectangle, content: Size) {
   const pinch = Gesture.Pinch()
     .withTestId('table-pinch')
     .onChange(({ scaleChange, focalX, focalY }) => {
-      const focalPoint = { x: focalX - centreX, y: focalY - centreY };
+      const focalPoint = { x: focalX - centerX, y: focalY - centerY };
       transform.set(zoomAboutPoint(transform.get(), scaleChange, focalPoint, bounds));
     });
 
@@ -72,7 +72,7 @@ export function useZoomGestures(viewport: LayoutRectangle, content: Size) {
     .maxDistance(TAP_MAX_DISTANCE)
     .onStart(({ x, y }) => {
       const current = transform.get();
-      const focalPoint = { x: x - centreX, y: y - centreY };
+      const focalPoint = { x: x - centerX, y: y - centerY };
       const target =
         current.zoom > 1
           ? FITTED_TRANSFORM
@@ -80,7 +80,7 @@ export function useZoomGestures(viewport: LayoutRectangle, content: Size) {
       transform.set(withTiming({ ...target }, TIMING));
     });
 
-  function zoomAboutCentre(factor: number) {
+  function zoomAboutCenter(factor: number) {
     const target = zoomAboutPoint(transform.get(), factor, { x: 0, y: 0 }, bounds);
     transform.set(withTiming({ ...target }, TIMING));
   }
@@ -91,5 +91,5 @@ export function useZoomGestures(viewport: LayoutRectangle, content: Size) {
   });
 
   const gesture = Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan));
-  return { gesture, contentStyle, isFitted, zoomAboutCentre };
+  return { gesture, contentStyle, isFitted, zoomAboutCenter };
 }

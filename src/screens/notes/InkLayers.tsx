@@ -4,7 +4,7 @@ import type { PagePalette } from '../../constants/noteStyles';
 import type { StrokeTool } from '../../domain/noteModels';
 import type { StrokeBatch } from '../../domain/pageContent';
 import type { NoteCanvasStore } from '../../stores/noteCanvasStore';
-import { PageSvg, type PageSvgFrame } from './PageSvg';
+import { cropFrame, PageSvg, type PageSvgFrame } from './PageSvg';
 import { BatchPaths, StrokePath } from './StrokePaths';
 
 interface LayerProps {
@@ -13,15 +13,19 @@ interface LayerProps {
   palette: PagePalette;
 }
 
-/** The only component that renders for each sample of a stroke. */
+/**
+ * The only component that renders for each sample of a stroke. It is cropped to the stroke, because
+ * Android allocates a new bitmap of the `<Svg>`'s size for each change.
+ */
 function ActiveLayer({ tool, frame, palette, canvas }: LayerProps & { canvas: NoteCanvasStore }) {
-  const segments = useStore(canvas, ({ activeSegments }) =>
-    activeSegments[0]?.tool === tool ? activeSegments : null,
+  const stroke = useStore(canvas, ({ activeStroke }) =>
+    activeStroke?.segments[0]?.tool === tool ? activeStroke : null,
   );
-  if (!segments) return null;
+  const strokeFrame = stroke && cropFrame(frame, stroke.bounds);
+  if (!strokeFrame) return null;
   return (
-    <PageSvg frame={frame} testID="active-stroke">
-      {segments.map((segment, index) => (
+    <PageSvg frame={strokeFrame} testID="active-stroke">
+      {stroke.segments.map((segment, index) => (
         <StrokePath key={index} stroke={segment} palette={palette} />
       ))}
     </PageSvg>

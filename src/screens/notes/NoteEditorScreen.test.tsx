@@ -82,6 +82,22 @@ test.each([
   expect(readNewStrokePoints(databaseFile)).toEqual([[100, 200, 0.8]]);
 });
 
+test('draws the stroke in progress in a layer that covers only its tiles', async () => {
+  await openStoredNotes();
+  await openStoredNote();
+  await dispatchStylusEvents((handlers, stateManager) => {
+    handlers.onBegin(STYLUS_BEGIN);
+    handlers.onTouchesDown(buildTouchEvent(0, 112), stateManager);
+    handlers.onTouchesMove(buildTouchEvent(0, 162), stateManager);
+  });
+  expect(screen.getByTestId('active-stroke', { includeHiddenElements: true })).toHaveStyle({
+    left: 12 + 64,
+    top: 12 + 192,
+    width: 128,
+    height: 64,
+  });
+});
+
 test('offers Retry when the page cannot be read', async () => {
   const { databaseFile } = await openStoredNotes();
   databaseFile.beforeStatement = () => Promise.reject(new Error('disk I/O error'));
@@ -139,6 +155,17 @@ test('sending to another note replaces the open editor, with the list beneath it
   expect(
     databaseFile.queryRows('SELECT title FROM notes JOIN insertedBlocks ON noteId = notes.id'),
   ).toEqual([{ title: '11 January 2027' }]);
+});
+
+test('sending to the note that is open stores the block beside its new ink', async () => {
+  const { databaseFile } = await openStoredNotes(WITH_SIDEBAR);
+  await openStoredNote();
+  await dispatchStylusEvents((handlers) => handlers.onBegin(STYLUS_BEGIN));
+  await sendQuestionToNote();
+  await openStoredNote();
+  await advanceTime(2000);
+  expect(readNewStrokePoints(databaseFile)).toHaveLength(1);
+  expect(databaseFile.queryRows('SELECT kind FROM insertedBlocks')).toEqual([{ kind: 'question' }]);
 });
 
 test('sends a wrong item to a note', async () => {

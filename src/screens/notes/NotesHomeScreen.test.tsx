@@ -4,6 +4,7 @@ import { openStoredNotes, TABLET_OPTIONS } from '../../../test/noteSteps';
 import { startSubjectSession } from '../../../test/practiceSteps';
 import {
   advanceTime,
+  changeAppState,
   killAndRestartApp,
   openTab,
   press,
@@ -94,6 +95,18 @@ test('replaces the thumbnail file after a change', async () => {
   await renameStoredNote('Waxes');
   await advanceTime();
   expect([...thumbnailStorage.paths]).toEqual([expect.not.stringContaining(originalPath)]);
+});
+
+test('defers a capture until the app is in the foreground', async () => {
+  const { thumbnailStorage } = await openStoredNotes();
+  const originalPaths = [...thumbnailStorage.paths];
+  await changeAppState('background');
+  await renameStoredNote('Waxes');
+  await advanceTime();
+  expect([...thumbnailStorage.paths]).toEqual(originalPaths);
+  await changeAppState('active');
+  await advanceTime();
+  expect([...thumbnailStorage.paths]).not.toEqual(originalPaths);
 });
 
 test('a failed capture is not repeated and leaves the note usable', async () => {

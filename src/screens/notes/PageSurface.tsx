@@ -82,6 +82,7 @@ export function PageSurface({ paper, background, content, canvas, size }: PageSu
             collapsable={false}
             testID="note-input"
             style={StyleSheet.absoluteFill}
+            accessible
             role="img"
             aria-label={t('notes.pageLabel', { count: content.strokeCount })}
           />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg from 'react-native-svg';
-import type { PageRegion } from '../../domain/pageViewport';
+import type { Bounds } from '../../domain/geometry';
+import { cropRegion, type PageRegion } from '../../domain/pageViewport';
 
 export interface PageSvgFrame {
   region: PageRegion;
@@ -8,6 +9,19 @@ export interface PageSvgFrame {
   left: number;
   top: number;
   scale: number;
+}
+
+// In dp. A whole number of pixels at the usual screen densities, so that cropping shifts no ink.
+const TILE_SIZE = 64;
+
+/** Returns the part of `frame` that displays `bounds`, or null when they are outside it. */
+export function cropFrame(frame: PageSvgFrame, bounds: Bounds): PageSvgFrame | null {
+  const { scale } = frame;
+  const region = cropRegion(frame.region, bounds, TILE_SIZE / scale);
+  if (!region) return null;
+  const left = frame.left + (region.x - frame.region.x) * scale;
+  const top = frame.top + (region.y - frame.region.y) * scale;
+  return { region, left, top, scale };
 }
 
 interface PageSvgProps {

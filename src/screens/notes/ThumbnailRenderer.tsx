@@ -8,6 +8,7 @@ import { PAGE_HEIGHT, PAGE_WIDTH, type Note, type StrokeTool } from '../../domai
 import { hasCurrentThumbnail } from '../../domain/noteThumbnail';
 import type { PageContent } from '../../domain/pageContent';
 import { WHOLE_PAGE } from '../../domain/pageViewport';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import { useActions, useRuntime } from '../../hooks/useRuntime';
 import { useIsScreenVisible } from '../../hooks/useScreenPlacement';
 import { useColors } from '../../hooks/useTheme';
@@ -105,12 +106,14 @@ function getVersionKey({ id, updatedAt }: Note): string {
 export function ThumbnailRenderer({ notes }: { notes: readonly Note[] }) {
   const colors = useColors();
   const isVisible = useIsScreenVisible();
+  // iOS does not render an app in the background, and a blank capture would count as current.
+  const isForeground = useIsForeground();
   // One attempt per version, so that a full disk does not cause an endless loop.
   const [attemptedKeys, setAttemptedKeys] = useState<ReadonlySet<string>>(new Set());
   const note = notes.find(
     (other) => !hasCurrentThumbnail(other) && !attemptedKeys.has(getVersionKey(other)),
   );
-  if (!isVisible || !note) return null;
+  if (!isVisible || !isForeground || !note) return null;
 
   const versionKey = getVersionKey(note);
   return (
