@@ -1,4 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { expectNoAxeViolations } from './support/accessibility';
 import { excludeCovered, getText, openApp, openTab, press } from './support/app';
 import {
   CARDS,
@@ -104,11 +104,7 @@ test.describe('on a phone', () => {
     for (const runStep of steps) {
       await runStep();
       await page.getByRole('button').last().click({ trial: true });
-      const { violations } = await new AxeBuilder({ page })
-        .withTags(['wcag2a', 'wcag2aa'])
-        .exclude('[aria-hidden="true"]')
-        .analyze();
-      expect(violations).toEqual([]);
+      await expectNoAxeViolations(page);
     }
   });
 });

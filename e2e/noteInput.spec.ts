@@ -1,12 +1,12 @@
+import mapValues from 'lodash/mapValues';
 import { getText, openApp, openTab, press } from './support/app';
 import { expect, TABLET_LANDSCAPE, TABLET_PORTRAIT, test } from './support/fixtures';
+import { createPointers, interpolatePoints } from './support/notePointers';
 import {
   changePageSetting,
   createNote,
-  createPointers,
   getCanvas,
   getInkPaths,
-  interpolatePoints,
   openNote,
   readStrokeEnds,
   readStrokes,
@@ -157,4 +157,17 @@ test('scenario 11: two eraser samples 200 units apart erase the line between the
     [300, 300],
   ]);
   await expectStrokeEnds(page, [[100, 500, 500, 500]]);
+});
+
+test('a stroke stays in position on a zoomed page when the pen is lifted', async ({ page }) => {
+  const { pen } = await createPointers(page);
+  await press(page, 'Zoom in');
+  await pen.press(LINE[0]);
+  await pen.move(LINE.slice(1));
+  const activePath = page.getByTestId('active-stroke').locator('path');
+  await expect.poll(() => activePath.evaluate((path) => path.getBBox().width)).toBeGreaterThan(400);
+  const activeBox = await activePath.boundingBox();
+  await pen.release(LINE.at(-1));
+  const finishedBox = await getInkPaths(page).boundingBox();
+  expect(finishedBox).toEqual(mapValues(activeBox, (value) => expect.closeTo(value, 0)));
 });

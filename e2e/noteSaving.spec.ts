@@ -1,14 +1,13 @@
 import { getText, openApp, openTab, press } from './support/app';
 import { fillDisk, freeDisk } from './support/database';
 import { expect, TABLET_LANDSCAPE, test } from './support/fixtures';
+import { createPointers, interpolatePoints } from './support/notePointers';
 import {
   buildDashes,
   createNote,
-  createPointers,
   getCanvas,
   getInkPaths,
   getNoteCard,
-  interpolatePoints,
   openNote,
   readStrokes,
   recordWrites,

@@ -1,21 +1,20 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import maxBy from 'lodash/maxBy';
 import { PAGE_PALETTES } from '../src/constants/noteStyles';
+import { expectNoAxeViolations } from './support/accessibility';
 import { getText, openApp, openTab, press, queryRows } from './support/app';
 import { CARDS, openConcept } from './support/concepts';
 import { waitForRowCount } from './support/database';
 import { expect, TABLET_LANDSCAPE, test } from './support/fixtures';
+import { createPointers, interpolatePoints } from './support/notePointers';
 import {
   buildDashes,
   changePageSetting,
   countPixelColors,
   createNote,
-  createPointers,
   getBlocks,
   getInkPaths,
   getNoteCard,
   insertBlock,
-  interpolatePoints,
   reopenNote,
   seedNote,
   submitNewNote,
@@ -187,28 +186,19 @@ test('regenerates a thumbnail whose file is missing, and deletes it with the not
 });
 
 test('the grid, the editor and its dialogs have no accessibility violations', async ({ page }) => {
-  async function listViolations() {
-    const { violations } = await new AxeBuilder({ page })
-      .exclude('[aria-hidden="true"]')
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
-      .analyze();
-    return violations.map(({ id, nodes }) => [id, nodes[0].html]);
-  }
-  // Polls, because contrast is low while a dialog fades in.
-  const expectNoViolations = () => expect.poll(listViolations).toEqual([]);
   await createNote(page);
   await insertBlock(page, 'Concepts', CARD.title);
   await press(page, 'Move blocks', 'radio');
-  await expectNoViolations();
+  await expectNoAxeViolations(page);
   for (const [name, closeLabel] of [
     ['Page settings', 'Done'],
     ['Insert a concept or question', 'Cancel'],
   ]) {
     await press(page, name);
-    await expectNoViolations();
+    await expectNoAxeViolations(page);
     await press(page, closeLabel);
   }
   await press(page, 'Back');
   await expect(page.getByTestId('note-canvas')).toHaveCount(0);
-  await expectNoViolations();
+  await expectNoAxeViolations(page);
 });

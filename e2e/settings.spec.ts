@@ -1,9 +1,10 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { readFileSync } from 'node:fs';
 import { USER_TABLES } from '../src/database/userTables';
+import { expectNoAxeViolations } from './support/accessibility';
 import { getText, openApp, openSettings, openTab, press, queryRows } from './support/app';
 import { expect, PHONE, TABLET_LANDSCAPE, test } from './support/fixtures';
-import { createNote, createPointers, interpolatePoints } from './support/notes';
+import { createPointers, interpolatePoints } from './support/notePointers';
+import { createNote } from './support/notes';
 import { chooseBackup, confirmRestore, exportBackup, resetAllData } from './support/settings';
 
 const BACKUP_PATH = 'test/fixtures/backup-v1.json';
@@ -14,19 +15,6 @@ async function dumpTables(page) {
     tables[table] = await queryRows(page, `SELECT * FROM ${table} ORDER BY rowid`);
   }
   return tables;
-}
-
-async function expectNoAxeViolations(page) {
-  // The preview keeps covered tabs in the DOM; a device detaches them.
-  const scanPage = async () =>
-    (
-      await new AxeBuilder({ page })
-        .exclude('[aria-hidden="true"]')
-        .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
-        .analyze()
-    ).violations;
-  // Polls, because contrast is low while a dialog fades in.
-  await expect.poll(scanPage).toEqual([]);
 }
 
 for (const [deviceName, device] of Object.entries({ phone: PHONE, tablet: TABLET_LANDSCAPE })) {
