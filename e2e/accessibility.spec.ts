@@ -1,13 +1,9 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { scanAccessibility } from './support/accessibility';
 import { expect, PHONE, TABLET_LANDSCAPE, test } from './support/fixtures';
 import { defineTourTests } from './tours/defineTourTests';
 
 async function expectNoViolations(page, stateName) {
-  const { violations, passes } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-    // Covered screens stay mounted, hidden from screen readers.
-    .exclude('[aria-hidden="true"]')
-    .analyze();
+  const { violations, passes } = await scanAccessibility(page);
   const descriptions = violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html}`),
   );

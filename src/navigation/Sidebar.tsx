@@ -33,30 +33,24 @@ export function Sidebar(props: BottomTabBarProps) {
           </AppText>
         </Row>
         <View role="tablist" aria-label={t('tabs.label')} style={styles.items}>
-          {listTabItems(props).map(({ name, label, icon, isSelected, select }) => {
-            const color = isSelected ? 'onPrimaryContainer' : 'textSecondary';
-            return (
-              <SpringPressable
-                key={name}
-                role="tab"
-                label={label}
-                aria-selected={isSelected}
-                onPress={select}
-                style={[
-                  styles.item,
-                  isSelected && styles.selectedItem,
-                  name === 'SettingsTab' && styles.lastItem,
-                ]}
-              >
-                <View style={styles.icon}>
-                  <Icon name={icon} color={colors[color]} />
-                </View>
-                <AppText variant="bodyBold" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                  {label}
-                </AppText>
-              </SpringPressable>
-            );
-          })}
+          {listTabItems(props).map(({ name, icon, color, isSelected, pressableProps }) => (
+            <SpringPressable
+              key={name}
+              {...pressableProps}
+              style={[
+                styles.item,
+                isSelected && styles.selectedItem,
+                name === 'SettingsTab' && styles.lastItem,
+              ]}
+            >
+              <View style={styles.icon}>
+                <Icon name={icon} color={colors[color]} />
+              </View>
+              <AppText variant="bodyBold" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                {pressableProps.label}
+              </AppText>
+            </SpringPressable>
+          ))}
         </View>
       </ScrollView>
     </View>

@@ -29,27 +29,21 @@ export function TabBar(props: BottomTabBarProps) {
       testID="tab-bar"
       style={[styles.bar, padding]}
     >
-      {items.map(({ name, label, icon, isSelected, select }) => {
-        const color = isSelected ? 'onPrimaryContainer' : 'textSecondary';
-        return (
-          <SpringPressable
-            key={name}
-            role="tab"
-            label={label}
-            aria-selected={isSelected}
-            onPress={select}
-            style={[styles.tab, isShort && styles.shortTab]}
-          >
-            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-              <Icon name={icon} color={colors[color]} size={18} />
-            </View>
-            {/* Like the platforms' own tab bars, the labels keep their size. */}
-            <AppText variant="captionBold" color={color} numberOfLines={1} allowFontScaling={false}>
-              {label}
-            </AppText>
-          </SpringPressable>
-        );
-      })}
+      {items.map(({ name, icon, color, isSelected, pressableProps }) => (
+        <SpringPressable
+          key={name}
+          {...pressableProps}
+          style={[styles.tab, isShort && styles.shortTab]}
+        >
+          <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+            <Icon name={icon} color={colors[color]} size={18} />
+          </View>
+          {/* Like the platforms' own tab bars, the labels keep their size. */}
+          <AppText variant="captionBold" color={color} numberOfLines={1} allowFontScaling={false}>
+            {pressableProps.label}
+          </AppText>
+        </SpringPressable>
+      ))}
     </View>
   );
 }

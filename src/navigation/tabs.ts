@@ -1,5 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StackActions } from '@react-navigation/native';
+import type { SpringPressableProps } from '../components/ui/SpringPressable';
+import type { ColorName } from '../constants/colors';
 import { t } from '../localization/translate';
 import type { StackParamList, TabName } from './routes';
 
@@ -14,27 +16,36 @@ export const TABS: Record<TabName, { icon: string; rootRouteName: keyof StackPar
 
 export interface TabItem {
   name: TabName;
-  label: string;
   icon: string;
+  color: ColorName;
   isSelected: boolean;
-  /** Switches to the tab, or returns to its first screen when it is already selected. */
-  select(): void;
+  /** A press switches to the tab, or returns to its first screen when it is already selected. */
+  pressableProps: SpringPressableProps;
 }
 
 export function listTabItems({ state, navigation }: BottomTabBarProps): TabItem[] {
   return state.routes.map((route, index) => {
     const name = route.name as TabName;
     const isSelected = index === state.index;
+
+    function selectTab() {
+      if (!isSelected) {
+        navigation.navigate(name);
+      } else if (route.state?.index) {
+        navigation.dispatch({ ...StackActions.popToTop(), target: route.state.key });
+      }
+    }
+
     return {
       name,
-      label: t(`tabs.${name}`),
       icon: TABS[name].icon,
+      color: isSelected ? 'onPrimaryContainer' : 'textSecondary',
       isSelected,
-      select() {
-        if (!isSelected) navigation.navigate(name);
-        else if (route.state?.index) {
-          navigation.dispatch({ ...StackActions.popToTop(), target: route.state.key });
-        }
+      pressableProps: {
+        role: 'tab',
+        label: t(`tabs.${name}`),
+        'aria-selected': isSelected,
+        onPress: selectTab,
       },
     };
   });
