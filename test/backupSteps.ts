@@ -5,7 +5,7 @@ import { flushPromises, startRuntime } from './startRuntime';
 import { createTestServices } from './testServices';
 
 /** The two fixtures hold the same records. */
-export const SCHEMA_V1_SQL = readFileSync(`${__dirname}/fixtures/schema-v1.sql`, 'utf8');
+const SCHEMA_V1_SQL = readFileSync(`${__dirname}/fixtures/schema-v1.sql`, 'utf8');
 export const BACKUP_V1_TEXT = readFileSync(`${__dirname}/fixtures/backup-v1.json`, 'utf8');
 
 /** Returns the text of the backup fixture after `mutate` has changed its parsed form. */

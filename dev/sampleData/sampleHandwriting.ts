@@ -27,7 +27,7 @@ export function traceLine(startX: number, startY: number, endX: number, endY: nu
 }
 
 /** Returns one stroke of slanted loops that resembles a cursive word. */
-export function traceWord(x: number, baseline: number, letterCount: number, random: RandomSource) {
+function traceWord(x: number, baseline: number, letterCount: number, random: RandomSource) {
   const heights = Array.from({ length: letterCount }, () => pickElement(LETTER_HEIGHTS, random));
   return traceCurve(letterCount * POINTS_PER_LETTER + 1, (fraction) => {
     const position = fraction * letterCount;

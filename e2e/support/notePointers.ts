@@ -11,7 +11,7 @@ export function interpolatePoints([startX, startY], [endX, endY], pointCount = 6
 }
 
 /** Returns a function that converts a page point to window coordinates, as the page now lies. */
-export async function createPointConverter(page) {
+async function createPointConverter(page) {
   const box = await page.getByTestId('note-page').boundingBox();
   const scale = box.width / PAGE_WIDTH;
   return ([x, y]) => ({ x: box.x + x * scale, y: box.y + y * scale });

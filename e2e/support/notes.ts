@@ -6,7 +6,7 @@ export function getCanvas(page) {
 }
 
 /** Resolves once the editor has loaded its page and finished sliding in. */
-export async function waitForEditor(page) {
+async function waitForEditor(page) {
   await getCanvas(page).click({ trial: true });
 }
 

@@ -14,7 +14,7 @@ export async function startSession(page, source = 'Dental Materials', length = '
   await press(page, /^Start/);
 }
 
-export function getStem(page) {
+function getStem(page) {
   return excludeCovered(page.getByTestId('question-stem'));
 }
 

@@ -4,7 +4,7 @@ const MOVE_COUNT = 12;
  * Moves one finger per element of `paths` ({ from, to }) at the same time, as touch input of the
  * browser itself, which also scrolls natively.
  */
-export async function dragFingers(page, paths) {
+async function dragFingers(page, paths) {
   const session = await page.context().newCDPSession(page);
   const listTouchPoints = (progress) =>
     paths.map(({ from, to }, id) => ({

@@ -25,6 +25,7 @@ export function AboutCard() {
         <Mascot size={64} />
         <Column shouldFill>
           <AppText variant="title">{t('app.name')}</AppText>
+          <AppText variant="smallBold">{t('app.subtitle')}</AppText>
           <AppText variant="small">
             {t('settings.appVersion', { version: services.appVersion })}
           </AppText>
