@@ -1,7 +1,8 @@
 import { State } from 'ts-fsrs';
 import { z } from 'zod';
 import type { UserTable } from '../database/userTables';
-import { EXAM_PAPERS, SUBJECT_IDS } from '../domain/contentModels';
+import { SUBJECT_IDS } from '../domain/contentModels';
+import { EXAM_SCOPES } from '../domain/exam';
 import { NOTE_BACKGROUNDS, NOTE_PAPERS, PAGE_HEIGHT } from '../domain/noteModels';
 import { validateTitle } from '../domain/noteTitle';
 import { SESSION_MODES } from '../domain/studyModels';
@@ -116,7 +117,7 @@ export const ROW_SCHEMAS = {
   }),
   exams: z.object({
     sessionId: id,
-    scope: z.enum(['full', ...EXAM_PAPERS]),
+    scope: z.enum(EXAM_SCOPES),
     timeLimitMs: count.min(1),
   }),
   examDrafts: z.object({

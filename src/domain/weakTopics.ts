@@ -5,7 +5,7 @@ import type { SubjectId } from './contentModels';
 import type { AttemptTotals } from './studyModels';
 
 export const WEAK_TOPIC_DAY_COUNT = 30;
-/** With fewer attempts, one slip moves a topic's accuracy by 25 points or more. */
+/** With fewer attempts, one wrong answer moves a topic's accuracy by 25 points or more. */
 export const WEAK_TOPIC_MIN_ATTEMPTS = 5;
 const MAX_WEAK_TOPIC_COUNT = 5;
 

@@ -147,7 +147,10 @@ export function createSessionStore({ services, content, read, save }: StoreConte
 
       saveActiveTime(sessionId) {
         const open = findUnfinishedSession(sessionId);
-        if (open) recordChoices(open, [], false);
+        if (!open) return;
+        const updated = accumulateActiveTime(open, services.getTime());
+        putSession(updated);
+        void save((sql) => updateSessionProgress(sql, updated.session));
       },
 
       pauseTimer(sessionId) {

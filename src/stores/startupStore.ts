@@ -12,7 +12,7 @@ export interface Runtime {
   services: Services;
   content: ContentIndex;
   stores: Stores;
-  /** Discards all in-memory state and starts again from storage, then shows `notice`. */
+  /** Starts again from storage and shows `notice`. Call it once `supersedeWrites` has succeeded. */
   restart(notice?: string): Promise<void>;
 }
 
@@ -63,10 +63,7 @@ export function createStartupStore(services: Services) {
         announceContentUpdate(stores, content.meta.version);
         if (notice) stores.notice.getState().showNotice(notice);
 
-        const restart = (nextNotice?: string) => {
-          stores.write.getState().closeQueue();
-          return get().start(nextNotice);
-        };
+        const restart = get().start;
         set({ startup: { status: 'ready', runtime: { services, content, stores, restart } } });
       } catch (error) {
         set({

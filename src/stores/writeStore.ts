@@ -17,11 +17,10 @@ export interface WriteState {
   retryWrites(): Promise<void>;
   /**
    * Runs `replacement` once, after the write in progress and ahead of the queued ones. If it
-   * succeeds the queue is closed. If it rejects, so does this call, and the queue resumes.
+   * succeeds, the queued writes are dropped and later ones are ignored. If it rejects, so does this
+   * call, and the queue resumes.
    */
   supersedeWrites(replacement: Write): Promise<void>;
-  /** Drops the queued writes and ignores later ones. Call it once the stored data is replaced. */
-  closeQueue(): void;
 }
 
 export function createWriteStore() {
@@ -31,7 +30,7 @@ export function createWriteStore() {
   let isPaused = false;
   let isClosed = false;
 
-  return createStore<WriteState>()((set, get) => {
+  return createStore<WriteState>()((set) => {
     async function drainQueue() {
       isRunning = true;
       try {
@@ -68,15 +67,12 @@ export function createWriteStore() {
         await activeRun;
         try {
           await replacement();
-          get().closeQueue();
+          isClosed = true;
+          queue = [];
         } finally {
           isPaused = false;
           if (!isClosed) void runQueue();
         }
-      },
-      closeQueue() {
-        isClosed = true;
-        queue = [];
       },
     };
   });

@@ -5,10 +5,9 @@ import { useColors } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-type BadgeTone = 'primary' | 'correct' | 'wrong' | 'notice';
+type BadgeTone = 'correct' | 'wrong' | 'notice';
 
 const TONES: Record<BadgeTone, { fill: ColorName; text: ColorName }> = {
-  primary: { fill: 'primaryContainer', text: 'onPrimaryContainer' },
   correct: { fill: 'correctContainer', text: 'onCorrectContainer' },
   wrong: { fill: 'wrongContainer', text: 'onWrongContainer' },
   notice: { fill: 'noticeContainer', text: 'onNoticeContainer' },

@@ -1,16 +1,10 @@
-import { useCallback, useEffect } from 'react';
-import {
-  AccessibilityInfo,
-  FlatList,
-  Keyboard,
-  StyleSheet,
-  View,
-  type ListRenderItemInfo,
-} from 'react-native';
+import { useCallback } from 'react';
+import { FlatList, Keyboard, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { GUTTER, SPACING } from '../../constants/layout';
 import type { ConceptCard } from '../../domain/contentModels';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { t } from '../../localization/translate';
 import { ConceptRow } from './ConceptRow';
@@ -37,9 +31,7 @@ export function ConceptList({ cards, query, selectedId, hasSubjectBadges }: Conc
   const isSearching = query !== '';
   const resultCount = t('concepts.resultCount', { count: cards.length });
 
-  useEffect(() => {
-    if (isSearching) AccessibilityInfo.announceForAccessibility(resultCount);
-  }, [isSearching, resultCount]);
+  useAnnouncement(isSearching ? resultCount : undefined);
 
   const openCard = useCallback(
     (conceptId: string) => {
