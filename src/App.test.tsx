@@ -43,6 +43,15 @@ test('a database that cannot be opened is deleted only after the typed confirmat
   expect(screen.getByText('Random all')).toBeOnTheScreen();
 });
 
+test('resetting a database that cannot be opened deletes the cached backup copies', async () => {
+  const { backupFiles } = await renderWithNewerSchema();
+  backupFiles.cachedCopies.add('export').add('import');
+  await press('Reset all data');
+  await typeText('Type RESET to confirm', 'RESET');
+  await press('Delete everything');
+  expect([...backupFiles.cachedCopies]).toEqual([]);
+});
+
 test('malformed content shows an error that names the record', async () => {
   await renderApp({ content: { questions: [buildQuestion(1, { answer: 9 })] } });
   expect(screen.getByText(/record q-dm-0001, field answer/)).toBeOnTheScreen();

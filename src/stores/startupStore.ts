@@ -81,6 +81,7 @@ export function createStartupStore(services: Services) {
       database = undefined;
       await services.thumbnailStorage.deleteAll();
       await services.backupFiles.deleteExport();
+      await services.backupFiles.deleteImport();
       await deletePreferences(services.preferenceStorage);
       await services.databaseFile.delete();
       await get().start(t('reset.done'));
