@@ -3,6 +3,7 @@ import { AppText } from '../../components/ui/AppText';
 import { GUTTER, RADIUS, SPACING } from '../../constants/layout';
 import { MAX_STROKE_COUNT, WARNING_STROKE_COUNT } from '../../domain/noteModels';
 import type { PageContent } from '../../domain/pageContent';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { formatInteger, t } from '../../localization/translate';
 import type { NoteTool } from '../../stores/noteToolStore';
@@ -18,11 +19,12 @@ function getMessage({ strokeCount, blocks }: PageContent, tool: NoteTool): strin
 export function CanvasMessage({ content, tool }: { content: PageContent; tool: NoteTool }) {
   const styles = useStyles();
   const message = getMessage(content, tool);
+  useAnnouncement(message ?? undefined);
   if (message === null) return null;
   return (
     <View style={styles.footer}>
       <View style={styles.message}>
-        <AppText role="status" aria-live="polite" variant="smallBold" color="onNoticeContainer">
+        <AppText role="status" variant="smallBold" color="onNoticeContainer">
           {message}
         </AppText>
       </View>
