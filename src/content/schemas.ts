@@ -67,7 +67,7 @@ export const conceptCardSchema: z.ZodType<ConceptCard> = z
     title: text,
     koreanTerm: text,
     definition: text,
-    characteristics: z.array(text).min(3).max(6),
+    characteristics: z.array(text).min(3).max(7),
     example: text,
     simplyPut: text,
     tables: z.array(tableSchema),
