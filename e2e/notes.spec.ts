@@ -1,5 +1,5 @@
 import maxBy from 'lodash/maxBy';
-import { PAGE_PALETTES } from '../src/constants/noteStyles';
+import { PAGE_PALETTES } from '../src/domain/notes/noteStyles';
 import { expectNoAxeViolations } from './support/accessibility';
 import { getText, openApp, openTab, press, queryRows } from './support/app';
 import { CARDS, openConcept } from './support/concepts';

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { USER_TABLES } from '../src/database/userTables';
-import { readPreferences } from '../src/stores/preferenceStore';
+import { readPreferences } from '../src/stores/settings/preferenceStore';
 import { flushPromises, startRuntime } from './startRuntime';
 import { createTestServices } from './testServices';
 

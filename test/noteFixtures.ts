@@ -1,4 +1,4 @@
-import { attachBounds } from '../src/domain/strokeGeometry';
+import { attachBounds } from '../src/domain/notes/strokeGeometry';
 
 export const NOTE_SETTINGS = { title: 'Gypsum', paper: 'grid', background: 'cream' };
 export const CARD_REFERENCE = { kind: 'concept', refId: 'c-dm-0001' };

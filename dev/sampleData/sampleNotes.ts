@@ -1,5 +1,5 @@
 import type { ConceptCard } from '../../src/domain/contentModels';
-import type { NoteSettings, Stroke } from '../../src/domain/noteModels';
+import type { NoteSettings, Stroke } from '../../src/domain/notes/noteModels';
 import { pickElement, type SampleContext } from './sampleContext';
 import { traceCurve, traceLine, traceTextLine } from './sampleHandwriting';
 

@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import { scheduleReview, type ReviewCard } from '../../src/domain/review';
+import { scheduleReview, type ReviewCard } from '../../src/domain/practice/review';
 import { sampleWithoutRepetition } from '../../src/domain/sampling';
 import type { Attempt } from '../../src/domain/studyModels';
 import type { SampleContext } from './sampleContext';

@@ -1,4 +1,4 @@
-import { PAGE_WIDTH } from '../../src/domain/noteModels';
+import { PAGE_WIDTH } from '../../src/domain/notes/noteModels';
 
 // Points are [x, y] in page units.
 

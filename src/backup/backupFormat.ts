@@ -2,9 +2,9 @@ import { State } from 'ts-fsrs';
 import { z } from 'zod';
 import type { UserTable } from '../database/userTables';
 import { SUBJECT_IDS } from '../domain/contentModels';
-import { EXAM_SCOPES } from '../domain/exam';
-import { NOTE_BACKGROUNDS, NOTE_PAPERS, PAGE_HEIGHT } from '../domain/noteModels';
-import { validateTitle } from '../domain/noteTitle';
+import { EXAM_SCOPES } from '../domain/exam/exam';
+import { NOTE_BACKGROUNDS, NOTE_PAPERS, PAGE_HEIGHT } from '../domain/notes/noteModels';
+import { validateTitle } from '../domain/notes/noteTitle';
 import { SESSION_MODES } from '../domain/studyModels';
 
 export const BACKUP_FORMAT = 'cuspid-backup';

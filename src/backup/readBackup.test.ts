@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { BACKUP_V1_TEXT, editBackup } from '../../test/backupSteps';
 import { createReadableFile } from '../../test/testBackupFiles';
-import { scheduleReview } from '../domain/review';
+import { scheduleReview } from '../domain/practice/review';
 import { MAX_BACKUP_BYTE_COUNT, ROW_SCHEMAS } from './backupFormat';
 import { readBackup } from './readBackup';
 

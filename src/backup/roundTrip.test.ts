@@ -3,8 +3,8 @@ import { dumpUserData, exportBackup, restoreBackup } from '../../test/backupStep
 import { completeSession, flushPromises, startRuntime } from '../../test/startRuntime';
 import { createTestServices } from '../../test/testServices';
 import { insertRows } from '../database/bulkRepository';
-import { NOTE_BACKGROUNDS, NOTE_PAPERS } from '../domain/noteModels';
-import { validateTitle } from '../domain/noteTitle';
+import { NOTE_BACKGROUNDS, NOTE_PAPERS } from '../domain/notes/noteModels';
+import { validateTitle } from '../domain/notes/noteTitle';
 import { SESSION_LENGTHS } from '../domain/studyModels';
 
 const questionId = fc.constantFrom('q-dm-0001', 'q-dm-0002', 'q-dm-0003');

@@ -1,6 +1,6 @@
 import type { TableRow } from '../database/bulkRepository';
 import { USER_TABLES, type UserTable } from '../database/userTables';
-import { MAX_STROKE_COUNT } from '../domain/noteModels';
+import { MAX_STROKE_COUNT } from '../domain/notes/noteModels';
 import { BackupError } from './backupError';
 import { ROW_SCHEMAS } from './backupFormat';
 

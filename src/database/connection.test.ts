@@ -1,7 +1,7 @@
 import { createTestDatabaseFile } from '../../test/testDatabase';
-import { insertBookmark, listBookmarkedQuestionIds } from './bookmarkRepository';
+import { insertBookmark, listBookmarkedQuestionIds } from './practice/bookmarkRepository';
 import { openDatabase } from './connection';
-import { NewerSchemaError } from './migrations';
+import { NewerSchemaError } from './migrations/migrations';
 import { DERIVED_TABLES, USER_TABLES } from './userTables';
 
 async function openTestDatabase() {

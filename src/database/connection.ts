@@ -1,6 +1,6 @@
 import noop from 'lodash/noop';
 import type { DatabaseFile, SqlConnection } from '../services/services';
-import { listPendingMigrations } from './migrations';
+import { listPendingMigrations } from './migrations/migrations';
 
 export type DatabaseTask<T> = (sql: SqlConnection) => Promise<T>;
 

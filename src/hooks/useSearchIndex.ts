@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import type { SearchIndexes } from '../stores/searchStore';
+import type { SearchIndexes } from '../stores/concepts/searchStore';
 import { useAppStore } from './useRuntime';
 
 /** Returns the shared index `name`, and fills it one slice per frame ahead of the first search. */

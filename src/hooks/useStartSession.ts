@@ -1,5 +1,5 @@
 import { sampleWithoutRepetition } from '../domain/sampling';
-import type { SessionRequest } from '../stores/sessionStore';
+import type { SessionRequest } from '../stores/practice/sessionStore';
 import { useActions, useRuntime } from './useRuntime';
 import { useStackNavigation } from './useStackNavigation';
 

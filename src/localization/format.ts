@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
-import { calculateAccuracy } from '../domain/accuracy';
-import type { Score } from '../domain/examScoring';
+import { calculateAccuracy } from '../domain/stats/accuracy';
+import type { Score } from '../domain/exam/examScoring';
 import { countDaysBetween, parseLocalDate, type LocalDate } from '../domain/localDate';
 import type { AttemptTotals } from '../domain/studyModels';
 import { formatInteger, t } from './translate';

@@ -1,25 +1,25 @@
 import type { ContentIndex } from '../content/contentIndex';
-import { listBookmarkedQuestionIds } from '../database/bookmarkRepository';
+import { listBookmarkedQuestionIds } from '../database/practice/bookmarkRepository';
 import type { Database } from '../database/connection';
 import type { Services } from '../services/services';
-import { createBookmarkStore } from './bookmarkStore';
+import { createBookmarkStore } from './practice/bookmarkStore';
 import { createCalendarStore } from './calendarStore';
-import { createExamStore } from './examStore';
-import { createNoteStore } from './noteStore';
-import { createNoteToolStore } from './noteToolStore';
-import { createExportStore } from './exportStore';
+import { createExamStore } from './exam/examStore';
+import { createNoteStore } from './notes/noteStore';
+import { createNoteToolStore } from './notes/noteToolStore';
+import { createExportStore } from './settings/exportStore';
 import { createNoticeStore } from './noticeStore';
-import { createPreferenceStore, readPreferences } from './preferenceStore';
-import { createProgressStore } from './progressStore';
-import { createSearchStore } from './searchStore';
-import { createResetStore } from './resetStore';
-import { createRestoreStore } from './restoreStore';
-import { createSessionStore } from './sessionStore';
-import { createStatsStore } from './statsStore';
+import { createPreferenceStore, readPreferences } from './settings/preferenceStore';
+import { createProgressStore } from './practice/progressStore';
+import { createSearchStore } from './concepts/searchStore';
+import { createResetStore } from './settings/resetStore';
+import { createRestoreStore } from './settings/restoreStore';
+import { createSessionStore } from './practice/sessionStore';
+import { createStatsStore } from './stats/statsStore';
 import type { StoreContext } from './storeContext';
-import { createUserDataReplacer } from './userDataReplacer';
+import { createUserDataReplacer } from './settings/userDataReplacer';
 import { createWriteStore } from './writeStore';
-import { createWrongNoteStore } from './wrongNoteStore';
+import { createWrongNoteStore } from './wrong-notes/wrongNoteStore';
 
 export async function createStores(services: Services, content: ContentIndex, database: Database) {
   const [preferences, bookmarkedIds] = await Promise.all([

@@ -2,11 +2,11 @@ import { createStore } from 'zustand/vanilla';
 import type { ContentIndex } from '../content/contentIndex';
 import { ContentError, loadContent } from '../content/loadContent';
 import { openDatabase, type Database } from '../database/connection';
-import { NewerSchemaError } from '../database/migrations';
+import { NewerSchemaError } from '../database/migrations/migrations';
 import { t } from '../localization/translate';
 import type { Services } from '../services/services';
 import { createStores, type Stores } from './createStores';
-import { deletePreferences } from './preferenceStore';
+import { deletePreferences } from './settings/preferenceStore';
 
 export interface Runtime {
   services: Services;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
-import type { Note } from '../../domain/noteModels';
+import type { Note } from '../../domain/notes/noteModels';
 import { useLoader } from '../../hooks/useLoader';
 import { useActions, useAppStore } from '../../hooks/useRuntime';
 import { useColors } from '../../hooks/useTheme';

@@ -1,7 +1,7 @@
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
-import { PAGE_PALETTES } from '../../constants/noteStyles';
-import { PAGE_HEIGHT, PAGE_WIDTH, type Note } from '../../domain/noteModels';
+import { PAGE_PALETTES } from '../../domain/notes/noteStyles';
+import { PAGE_HEIGHT, PAGE_WIDTH, type Note } from '../../domain/notes/noteModels';
 import { useActions, useRuntime } from '../../hooks/useRuntime';
 import { useColors } from '../../hooks/useTheme';
 import { PaperPattern } from './PaperPattern';

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { MAX_TITLE_LENGTH, validateTitle } from '../../domain/noteTitle';
+import { MAX_TITLE_LENGTH, validateTitle } from '../../domain/notes/noteTitle';
 import { t } from '../../localization/translate';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/TextField';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { RADIUS, SPACING } from '../../constants/layout';
-import { PAGE_PALETTES } from '../../constants/noteStyles';
-import { NOTE_BACKGROUNDS, NOTE_PAPERS, type NoteSettings } from '../../domain/noteModels';
+import { PAGE_PALETTES } from '../../domain/notes/noteStyles';
+import { NOTE_BACKGROUNDS, NOTE_PAPERS, type NoteSettings } from '../../domain/notes/noteModels';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
 import { AppText } from '../ui/AppText';

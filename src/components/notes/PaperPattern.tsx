@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
-import { PAGE_PALETTES } from '../../constants/noteStyles';
-import type { Note } from '../../domain/noteModels';
-import { PAPER_PATTERNS } from '../../domain/paperPattern';
+import { PAGE_PALETTES } from '../../domain/notes/noteStyles';
+import type { Note } from '../../domain/notes/noteModels';
+import { PAPER_PATTERNS } from '../../domain/notes/paperPattern';
 
 interface PaperPatternProps extends Pick<Note, 'paper' | 'background'> {
   /** Multiplies the line width, which keeps a miniature's pattern visible. */

@@ -5,7 +5,7 @@ import { SUBJECT_STYLES } from '../../constants/subjectStyles';
 import type { Question } from '../../domain/contentModels';
 import { useColors } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
-import { SendToNoteButton } from '../SendToNoteButton';
+import { SendToNoteButton } from '../notes/SendToNoteButton';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';

@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { splitAtMatches } from '../../domain/searchHighlights';
+import { splitAtMatches } from '../../domain/search/searchHighlights';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText, type AppTextProps } from './AppText';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SendToNoteButton } from '../../components/SendToNoteButton';
+import { SendToNoteButton } from '../../components/notes/SendToNoteButton';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { Column } from '../../components/ui/Stack';

@@ -9,8 +9,8 @@ import { HighlightedText } from '../../components/ui/HighlightedText';
 import { Row } from '../../components/ui/Stack';
 import { SPACING } from '../../constants/layout';
 import type { ConceptCard } from '../../domain/contentModels';
-import { getCardSearchFields } from '../../domain/searchFields';
-import { createSnippet } from '../../domain/searchHighlights';
+import { getCardSearchFields } from '../../domain/search/searchFields';
+import { createSnippet } from '../../domain/search/searchHighlights';
 import { useContent } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
 

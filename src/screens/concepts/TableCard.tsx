@@ -6,7 +6,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Column, Row } from '../../components/ui/Stack';
 import { SPACING } from '../../constants/layout';
 import type { TableBlock } from '../../domain/contentModels';
-import { estimateColumnWidths } from '../../domain/tableLayout';
+import { estimateColumnWidths } from '../../domain/concepts/tableLayout';
 import { createThemedStyles, useColors } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
 import { calculateGridWidth, CELL_PADDING, TableGrid } from './TableGrid';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { TEXT_STYLES } from '../../constants/typography';
 import type { TableBlock } from '../../domain/contentModels';
-import type { ColumnWidths } from '../../domain/tableLayout';
+import type { ColumnWidths } from '../../domain/concepts/tableLayout';
 import { createThemedStyles } from '../../hooks/useTheme';
 
 const { fontSize: FONT_SIZE, lineHeight: LINE_HEIGHT } = TEXT_STYLES.small;

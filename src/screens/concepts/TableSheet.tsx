@@ -5,7 +5,7 @@ import { AppText } from '../../components/ui/AppText';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { TEXT_STYLES } from '../../constants/typography';
 import type { TableBlock } from '../../domain/contentModels';
-import { estimateColumnWidths } from '../../domain/tableLayout';
+import { estimateColumnWidths } from '../../domain/concepts/tableLayout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { calculateGridWidth, CELL_PADDING, TableGrid } from './TableGrid';
 

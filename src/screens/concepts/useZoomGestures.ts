@@ -16,7 +16,7 @@ import {
   FITTED_TRANSFORM,
   zoomAboutPoint,
   type ZoomBounds,
-} from '../../domain/zoom';
+} from '../../domain/concepts/zoom';
 
 const MIN_ZOOM_RANGE = 3;
 const DOUBLE_TAP_FACTOR = 2;

@@ -4,13 +4,13 @@ import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
 import { RADIUS, TOUCH_TARGET } from '../../constants/layout';
 import type { Size } from '../../domain/geometry';
-import type { InsertedBlock } from '../../domain/noteModels';
-import { calculateTransform } from '../../domain/pageViewport';
+import type { InsertedBlock } from '../../domain/notes/noteModels';
+import { calculateTransform } from '../../domain/notes/pageViewport';
 import { useContent } from '../../hooks/useRuntime';
 import { createThemedStyles, useColors } from '../../hooks/useTheme';
-import { listBlockParagraphs } from '../../localization/blockParagraphs';
+import { listBlockParagraphs } from '../../stores/notes/blockParagraphs';
 import { t } from '../../localization/translate';
-import type { NoteCanvasStore } from '../../stores/noteCanvasStore';
+import type { NoteCanvasStore } from '../../stores/notes/noteCanvasStore';
 
 const HANDLE_SIZE = 30;
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PagePalette } from '../../constants/noteStyles';
-import { PAGE_HEIGHT, PAGE_WIDTH, type InsertedBlock } from '../../domain/noteModels';
-import type { PageTransform } from '../../domain/pageViewport';
+import type { PagePalette } from '../../domain/notes/noteStyles';
+import { PAGE_HEIGHT, PAGE_WIDTH, type InsertedBlock } from '../../domain/notes/noteModels';
+import type { PageTransform } from '../../domain/notes/pageViewport';
 import { BlockView } from './BlockView';
 import type { PageSvgFrame } from './PageSvg';
 

@@ -1,11 +1,16 @@
 import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import type { PagePalette } from '../../constants/noteStyles';
+import type { PagePalette } from '../../domain/notes/noteStyles';
 import { FONT_FAMILIES } from '../../constants/typography';
-import { BLOCK_METRICS, fitFontSize, getFontScale, type Paragraph } from '../../domain/blockText';
-import type { BlockReference, InsertedBlock } from '../../domain/noteModels';
+import {
+  BLOCK_METRICS,
+  fitFontSize,
+  getFontScale,
+  type Paragraph,
+} from '../../domain/notes/blockText';
+import type { BlockReference, InsertedBlock } from '../../domain/notes/noteModels';
 import { useContent } from '../../hooks/useRuntime';
-import { listBlockParagraphs } from '../../localization/blockParagraphs';
+import { listBlockParagraphs } from '../../stores/notes/blockParagraphs';
 import type { PageSvgFrame } from './PageSvg';
 
 const FONTS: Record<Paragraph['style'], string> = {

@@ -1,6 +1,6 @@
 import { render } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { EMPTY_CONTENT } from '../../domain/pageContent';
+import { EMPTY_CONTENT } from '../../domain/notes/pageContent';
 import { CanvasMessage } from './CanvasMessage';
 
 test('announces the stroke warning to screen readers', () => {

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { GUTTER, RADIUS, SPACING } from '../../constants/layout';
-import { MAX_STROKE_COUNT, WARNING_STROKE_COUNT } from '../../domain/noteModels';
-import type { PageContent } from '../../domain/pageContent';
+import { MAX_STROKE_COUNT, WARNING_STROKE_COUNT } from '../../domain/notes/noteModels';
+import type { PageContent } from '../../domain/notes/pageContent';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { formatInteger, t } from '../../localization/translate';
-import type { NoteTool } from '../../stores/noteToolStore';
+import type { NoteTool } from '../../stores/notes/noteToolStore';
 
 function getMessage({ strokeCount, blocks }: PageContent, tool: NoteTool): string | null {
   if (tool === 'move') return t(blocks.length > 0 ? 'notes.moveHint' : 'notes.noBlocksHint');

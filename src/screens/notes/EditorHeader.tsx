@@ -4,13 +4,13 @@ import { AppText } from '../../components/ui/AppText';
 import { IconButton } from '../../components/ui/IconButton';
 import { Column, Row } from '../../components/ui/Stack';
 import { GUTTER, SPACING } from '../../constants/layout';
-import type { Note } from '../../domain/noteModels';
+import type { Note } from '../../domain/notes/noteModels';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { useAppStore } from '../../hooks/useRuntime';
 import { useCloseScreen } from '../../hooks/useStackNavigation';
 import { t } from '../../localization/translate';
-import type { NoteCanvasStore } from '../../stores/noteCanvasStore';
-import type { NotePageStore } from '../../stores/notePageStore';
+import type { NoteCanvasStore } from '../../stores/notes/noteCanvasStore';
+import type { NotePageStore } from '../../stores/notes/notePageStore';
 import { NoteToolbar } from './NoteToolbar';
 
 /** In dp. A narrower header has the toolbar on a row of its own. */

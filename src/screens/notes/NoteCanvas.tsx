@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { PAGE_PALETTES } from '../../constants/noteStyles';
+import { PAGE_PALETTES } from '../../domain/notes/noteStyles';
 import type { Size } from '../../domain/geometry';
-import type { Note } from '../../domain/noteModels';
-import { calculateTransform } from '../../domain/pageViewport';
+import type { Note } from '../../domain/notes/noteModels';
+import { calculateTransform } from '../../domain/notes/pageViewport';
 import { useAppStore } from '../../hooks/useRuntime';
-import { ERASER_RADIUS, type NoteCanvasStore } from '../../stores/noteCanvasStore';
-import type { NotePageStore } from '../../stores/notePageStore';
+import { ERASER_RADIUS, type NoteCanvasStore } from '../../stores/notes/noteCanvasStore';
+import type { NotePageStore } from '../../stores/notes/notePageStore';
 import { BlockHandles } from './BlockHandles';
 import { CanvasMessage } from './CanvasMessage';
 import { PageSurface } from './PageSurface';

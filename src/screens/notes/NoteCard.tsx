@@ -5,7 +5,7 @@ import { AppText } from '../../components/ui/AppText';
 import { PressableCard } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { SPACING, TOUCH_TARGET } from '../../constants/layout';
-import type { Note } from '../../domain/noteModels';
+import type { Note } from '../../domain/notes/noteModels';
 import { useAppStore } from '../../hooks/useRuntime';
 import { formatEditTime } from '../../localization/formatEditTime';
 import { t } from '../../localization/translate';

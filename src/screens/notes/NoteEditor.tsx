@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { LoadingState } from '../../components/LoadingState';
-import type { BlockReference, Note } from '../../domain/noteModels';
+import type { BlockReference, Note } from '../../domain/notes/noteModels';
 import { useIsForeground } from '../../hooks/useIsForeground';
 import { useLoader } from '../../hooks/useLoader';
 import { useActions, useRuntime } from '../../hooks/useRuntime';
 import { useIsScreenVisible } from '../../hooks/useScreenPlacement';
-import { createNoteCanvasStore, type NoteCanvasStore } from '../../stores/noteCanvasStore';
-import type { NotePageStore } from '../../stores/notePageStore';
+import { createNoteCanvasStore, type NoteCanvasStore } from '../../stores/notes/noteCanvasStore';
+import type { NotePageStore } from '../../stores/notes/notePageStore';
 import { EditorHeader } from './EditorHeader';
 import { InsertBlockDialog } from './InsertBlockDialog';
 import { NoteCanvas } from './NoteCanvas';

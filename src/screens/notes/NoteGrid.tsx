@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { screenStyles } from '../../components/ui/Screen';
 import { GUTTER, SPACING } from '../../constants/layout';
-import type { Note } from '../../domain/noteModels';
+import type { Note } from '../../domain/notes/noteModels';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { NoteCard } from './NoteCard';
 

@@ -3,7 +3,7 @@ import { NoteTitleForm } from '../../components/notes/NoteTitleForm';
 import { Button } from '../../components/ui/Button';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { Dialog } from '../../components/ui/Dialog';
-import type { Note } from '../../domain/noteModels';
+import type { Note } from '../../domain/notes/noteModels';
 import { useActions } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
 

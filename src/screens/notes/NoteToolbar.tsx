@@ -4,13 +4,13 @@ import { useStore } from 'zustand';
 import { IconButton } from '../../components/ui/IconButton';
 import { SpringPressable } from '../../components/ui/SpringPressable';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../constants/layout';
-import { PAGE_PALETTES, PEN_COLORS, PEN_SIZES, type PenSize } from '../../constants/noteStyles';
-import type { NoteBackground } from '../../domain/noteModels';
+import { PAGE_PALETTES, PEN_COLORS, PEN_SIZES, type PenSize } from '../../domain/notes/noteStyles';
+import type { NoteBackground } from '../../domain/notes/noteModels';
 import { useAppStore } from '../../hooks/useRuntime';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
-import type { NotePageStore } from '../../stores/notePageStore';
-import { NOTE_TOOLS, type NoteTool } from '../../stores/noteToolStore';
+import type { NotePageStore } from '../../stores/notes/notePageStore';
+import { NOTE_TOOLS, type NoteTool } from '../../stores/notes/noteToolStore';
 
 const TOOL_ICONS: Record<NoteTool, string> = {
   pen: 'pen',

@@ -5,7 +5,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
-import type { Note } from '../../domain/noteModels';
+import type { Note } from '../../domain/notes/noteModels';
 import { useLoader } from '../../hooks/useLoader';
 import { useActions, useAppStore } from '../../hooks/useRuntime';
 import { useIsScreenVisible } from '../../hooks/useScreenPlacement';

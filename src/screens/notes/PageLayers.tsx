@@ -1,11 +1,15 @@
 import { memo, useMemo } from 'react';
 import { PaperPattern } from '../../components/notes/PaperPattern';
-import { PAGE_PALETTES } from '../../constants/noteStyles';
+import { PAGE_PALETTES } from '../../domain/notes/noteStyles';
 import type { Size } from '../../domain/geometry';
-import type { InsertedBlock, Note } from '../../domain/noteModels';
-import type { StrokeBatch } from '../../domain/pageContent';
-import { calculateTransform, getVisibleRegion, type Viewport } from '../../domain/pageViewport';
-import type { NoteCanvasStore } from '../../stores/noteCanvasStore';
+import type { InsertedBlock, Note } from '../../domain/notes/noteModels';
+import type { StrokeBatch } from '../../domain/notes/pageContent';
+import {
+  calculateTransform,
+  getVisibleRegion,
+  type Viewport,
+} from '../../domain/notes/pageViewport';
+import type { NoteCanvasStore } from '../../stores/notes/noteCanvasStore';
 import { BlockLayer } from './BlockLayer';
 import { InkLayers } from './InkLayers';
 import { PageSvg, type PageSvgFrame } from './PageSvg';

@@ -6,7 +6,7 @@ import { Icon } from '../../components/ui/Icon';
 import { SpringPressable } from '../../components/ui/SpringPressable';
 import { Column } from '../../components/ui/Stack';
 import { RADIUS, SPACING } from '../../constants/layout';
-import type { Note } from '../../domain/noteModels';
+import type { Note } from '../../domain/notes/noteModels';
 import { useActions, useAppStore } from '../../hooks/useRuntime';
 import { useColors } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';

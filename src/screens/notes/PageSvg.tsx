@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg from 'react-native-svg';
 import type { Bounds } from '../../domain/geometry';
-import { cropRegion, type PageRegion } from '../../domain/pageViewport';
+import { cropRegion, type PageRegion } from '../../domain/notes/pageViewport';
 
 export interface PageSvgFrame {
   region: PageRegion;

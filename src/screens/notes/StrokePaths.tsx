@@ -1,11 +1,11 @@
 import groupBy from 'lodash/groupBy';
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
-import { getDisplayColor, type PagePalette } from '../../constants/noteStyles';
-import type { StrokeTool } from '../../domain/noteModels';
-import type { StrokeBatch } from '../../domain/pageContent';
-import { buildCenterlinePath, buildOutlinePath } from '../../domain/strokeGeometry';
-import type { StrokeSegment } from '../../stores/noteCanvasDrags';
+import { getDisplayColor, type PagePalette } from '../../domain/notes/noteStyles';
+import type { StrokeTool } from '../../domain/notes/noteModels';
+import type { StrokeBatch } from '../../domain/notes/pageContent';
+import { buildCenterlinePath, buildOutlinePath } from '../../domain/notes/strokeGeometry';
+import type { StrokeSegment } from '../../stores/notes/noteCanvasDrags';
 
 function CenterlinePath({ path, color, width }: { path: string; color: string; width: number }) {
   return (

@@ -6,8 +6,8 @@ import {
 } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { PointerArbiter } from '../../domain/pointerArbiter';
-import { DEFAULT_PRESSURE } from '../../domain/strokeGeometry';
+import type { PointerArbiter } from '../../domain/notes/pointerArbiter';
+import { DEFAULT_PRESSURE } from '../../domain/notes/strokeGeometry';
 
 /** Some styluses report 0 or NaN instead of a pressure. */
 function readPressure({ stylusData }: PanGestureHandlerEventPayload, fallback: number): number {

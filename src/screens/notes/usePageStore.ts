@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useActions } from '../../hooks/useRuntime';
-import type { NotePageStore } from '../../stores/notePageStore';
+import type { NotePageStore } from '../../stores/notes/notePageStore';
 
 /** Returns the page store of `noteId`, whose content stays in memory while the caller is mounted. */
 export function usePageStore(noteId: string): NotePageStore {

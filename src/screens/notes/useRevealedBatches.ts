@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { StrokeBatch } from '../../domain/pageContent';
+import type { StrokeBatch } from '../../domain/notes/pageContent';
 
 /**
  * Returns one more of `batches` on each frame, so that mounting a full page never blocks input.

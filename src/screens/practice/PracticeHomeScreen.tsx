@@ -8,7 +8,7 @@ import { useLoader } from '../../hooks/useLoader';
 import { useActions, useAppStore } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
-import type { SessionRequest } from '../../stores/sessionStore';
+import type { SessionRequest } from '../../stores/practice/sessionStore';
 import { PracticeMenu } from './PracticeMenu';
 import { SessionLengthDialog } from './SessionLengthDialog';
 import { StreakPill } from './StreakPill';

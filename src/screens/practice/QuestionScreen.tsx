@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { BookmarkButton } from '../../components/question/BookmarkButton';
-import { SendToNoteButton } from '../../components/SendToNoteButton';
+import { SendToNoteButton } from '../../components/notes/SendToNoteButton';
 import { AppText } from '../../components/ui/AppText';
 import { Button, BUTTON_HEIGHT } from '../../components/ui/Button';
 import { ScreenFooter } from '../../components/ui/Screen';
-import type { OpenSession } from '../../domain/openSession';
+import type { OpenSession } from '../../domain/practice/openSession';
 import { useActions } from '../../hooks/useRuntime';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { t } from '../../localization/translate';

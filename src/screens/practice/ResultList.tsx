@@ -6,7 +6,7 @@ import { ScreenFooter, screenStyles } from '../../components/ui/Screen';
 import { Column, Row } from '../../components/ui/Stack';
 import { GUTTER, ROWS_BELOW_HEADER_COUNT } from '../../constants/layout';
 import type { Question } from '../../domain/contentModels';
-import { listMissedQuestions, type OpenSession } from '../../domain/openSession';
+import { listMissedQuestions, type OpenSession } from '../../domain/practice/openSession';
 import { useActions } from '../../hooks/useRuntime';
 import { useCloseScreen, useStackNavigation } from '../../hooks/useStackNavigation';
 import { t } from '../../localization/translate';

@@ -8,7 +8,7 @@ import { useActions } from '../../hooks/useRuntime';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useColors } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
-import type { ResumableSession } from '../../stores/progressStore';
+import type { ResumableSession } from '../../stores/practice/progressStore';
 import { useSessionName } from './useSessionName';
 
 export function ResumeCard({ resumable }: { resumable: ResumableSession }) {

@@ -6,7 +6,7 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Column, Row } from '../../components/ui/Stack';
 import type { ColorName } from '../../constants/colors';
 import { GUTTER, SPACING } from '../../constants/layout';
-import type { OpenSession } from '../../domain/openSession';
+import type { OpenSession } from '../../domain/practice/openSession';
 import { useCloseScreen } from '../../hooks/useStackNavigation';
 import { useColors } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';

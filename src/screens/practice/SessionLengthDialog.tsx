@@ -2,7 +2,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Dialog } from '../../components/ui/Dialog';
 import { useStartSession } from '../../hooks/useStartSession';
 import { t } from '../../localization/translate';
-import type { SessionRequest } from '../../stores/sessionStore';
+import type { SessionRequest } from '../../stores/practice/sessionStore';
 import { SessionLengthPicker } from './SessionLengthPicker';
 import { useSessionName } from './useSessionName';
 

@@ -1,6 +1,6 @@
 import { useNavigationState } from '@react-navigation/native';
 import { AppText } from '../../components/ui/AppText';
-import { listMissedQuestions, type OpenSession } from '../../domain/openSession';
+import { listMissedQuestions, type OpenSession } from '../../domain/practice/openSession';
 import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
 import { ResultList } from './ResultList';

@@ -4,13 +4,13 @@ import { PressableCard } from '../../components/ui/Card';
 import { Grid } from '../../components/ui/Grid';
 import { Icon } from '../../components/ui/Icon';
 import { SPACING } from '../../constants/layout';
-import { sumScores } from '../../domain/examScoring';
+import { sumScores } from '../../domain/exam/examScoring';
 import { useAppStore } from '../../hooks/useRuntime';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useColors } from '../../hooks/useTheme';
 import { formatScorePercent } from '../../localization/format';
 import { t } from '../../localization/translate';
-import type { Progress } from '../../stores/progressStore';
+import type { Progress } from '../../stores/practice/progressStore';
 
 function describeExamStatus({ hasUnfinishedExam, lastExamResult }: Progress): string {
   if (hasUnfinishedExam) return t('exam.inProgress');

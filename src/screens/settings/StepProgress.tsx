@@ -2,8 +2,8 @@ import { AppText } from '../../components/ui/AppText';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Column, Row } from '../../components/ui/Stack';
 import { t } from '../../localization/translate';
-import type { ExportStep } from '../../stores/exportStore';
-import type { RestoreStep } from '../../stores/restoreStore';
+import type { ExportStep } from '../../stores/settings/exportStore';
+import type { RestoreStep } from '../../stores/settings/restoreStore';
 
 export function StepProgress({
   step,

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { AppText } from '../../components/ui/AppText';
 import { TEXT_STYLES } from '../../constants/typography';
-import type { AccuracyPoint, ChartDayCount } from '../../domain/dailyAccuracy';
+import type { AccuracyPoint, ChartDayCount } from '../../domain/stats/dailyAccuracy';
 import { addCalendarDays, type LocalDate } from '../../domain/localDate';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { useColors } from '../../hooks/useTheme';

@@ -12,7 +12,7 @@ import {
   listAccuracyPoints,
   type ChartDayCount,
   type DailyTotals,
-} from '../../domain/dailyAccuracy';
+} from '../../domain/stats/dailyAccuracy';
 import { useAppStore } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
 import { ACCURACY_CHART_HEIGHT, AccuracyChart } from './AccuracyChart';

@@ -10,7 +10,7 @@ import {
   WEAK_TOPIC_DAY_COUNT,
   WEAK_TOPIC_MIN_ATTEMPTS,
   type TopicTotals,
-} from '../../domain/weakTopics';
+} from '../../domain/stats/weakTopics';
 import { useAppStore, useContent } from '../../hooks/useRuntime';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useStartSession } from '../../hooks/useStartSession';

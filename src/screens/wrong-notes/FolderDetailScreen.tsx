@@ -7,7 +7,7 @@ import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen, ScreenFooter, screenStyles } from '../../components/ui/Screen';
 import type { WrongItem } from '../../domain/studyModels';
-import { isUnresolved, selectItemsToResolve } from '../../domain/wrongNotes';
+import { isUnresolved, selectItemsToResolve } from '../../domain/wrong-notes/wrongNotes';
 import { useLoader } from '../../hooks/useLoader';
 import { useActions, useAppStore, useContent } from '../../hooks/useRuntime';
 import { useCloseScreen } from '../../hooks/useStackNavigation';

@@ -5,7 +5,7 @@ import { NothingPractisedState } from '../../components/NothingPractisedState';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Screen, screenStyles } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { FOLDER_FILTERS } from '../../domain/wrongNotes';
+import { FOLDER_FILTERS } from '../../domain/wrong-notes/wrongNotes';
 import { useLoader } from '../../hooks/useLoader';
 import { useActions, useAppStore } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';

@@ -1,0 +1,119 @@
+import type { Exam, ExamDraft, ExamDrafts } from '../../domain/exam/exam';
+import type { ExamResult, SubjectScore } from '../../domain/exam/examScoring';
+import type { SqlConnection } from '../../services/services';
+import { selectJson } from '../selectJson';
+
+// CROSS JOIN fixes the join order, so that SQLite starts from the partial index `examSessions`.
+const EXAM_SESSIONS = `sessions CROSS JOIN exams ON sessionId = sessions.id AND mode = 'exam'`;
+
+const SUBJECT_SCORES_JSON = `json_group_array(json_object(
+  'subjectId', examScores.subjectId, 'questionCount', questionCount, 'correctCount', examScores.correctCount
+))`;
+
+export async function insertExam(sql: SqlConnection, { sessionId, scope, timeLimitMs }: Exam) {
+  await sql.runAsync('INSERT INTO exams (sessionId, scope, timeLimitMs) VALUES (?, ?, ?)', [
+    sessionId,
+    scope,
+    timeLimitMs,
+  ]);
+}
+
+export async function getExam(sql: SqlConnection, sessionId: string): Promise<Exam> {
+  const [exam] = await sql.getAllAsync<Exam>('SELECT * FROM exams WHERE sessionId = ?', [
+    sessionId,
+  ]);
+  if (!exam) throw new Error(`No exam has the sessionId "${sessionId}"`);
+  return exam;
+}
+
+export async function findUnfinishedExamId(sql: SqlConnection): Promise<string | null> {
+  const [row] = await sql.getAllAsync<{ id: string }>(
+    `SELECT id FROM ${EXAM_SESSIONS} WHERE finishedAt IS NULL ORDER BY startedAt DESC LIMIT 1`,
+    [],
+  );
+  return row?.id ?? null;
+}
+
+/** Cascades to the exam and its drafts. An unfinished exam has no attempts. */
+export async function deleteUnfinishedExam(sql: SqlConnection, sessionId: string) {
+  await sql.runAsync('DELETE FROM sessions WHERE id = ? AND finishedAt IS NULL', [sessionId]);
+}
+
+export async function upsertExamDraft(
+  sql: SqlConnection,
+  sessionId: string,
+  questionId: string,
+  draft: ExamDraft,
+) {
+  await sql.runAsync(
+    'INSERT OR REPLACE INTO examDrafts (sessionId, questionId, chosen, isFlagged) VALUES (?, ?, ?, ?)',
+    [sessionId, questionId, draft.chosen, Number(draft.isFlagged)],
+  );
+}
+
+export async function getExamDrafts(sql: SqlConnection, sessionId: string): Promise<ExamDrafts> {
+  const rows = await sql.getAllAsync<{
+    questionId: string;
+    chosen: number | null;
+    isFlagged: number;
+  }>('SELECT questionId, chosen, isFlagged FROM examDrafts WHERE sessionId = ?', [sessionId]);
+  return Object.fromEntries(
+    rows.map(({ questionId, chosen, isFlagged }) => [
+      questionId,
+      { chosen, isFlagged: isFlagged === 1 },
+    ]),
+  );
+}
+
+export async function replaceDraftsWithScores(
+  sql: SqlConnection,
+  sessionId: string,
+  scores: readonly SubjectScore[],
+) {
+  await sql.runAsync('DELETE FROM examDrafts WHERE sessionId = ?', [sessionId]);
+  for (const { subjectId, questionCount, correctCount } of scores) {
+    await sql.runAsync(
+      'INSERT INTO examScores (sessionId, subjectId, questionCount, correctCount) VALUES (?, ?, ?, ?)',
+      [sessionId, subjectId, questionCount, correctCount],
+    );
+  }
+}
+
+export function listSubjectScores(sql: SqlConnection, sessionId: string): Promise<SubjectScore[]> {
+  return selectJson(
+    sql,
+    `SELECT ${SUBJECT_SCORES_JSON} AS json FROM examScores WHERE sessionId = ?`,
+    [sessionId],
+  );
+}
+
+/** Returns the submitted exams, newest first. A negative `limit` returns all of them. */
+export async function listExamResults(sql: SqlConnection, limit = -1): Promise<ExamResult[]> {
+  const rows = await sql.getAllAsync<Omit<ExamResult, 'subjectScores'> & { subjectScores: string }>(
+    `SELECT sessionId, scope, finishedAt,
+            (SELECT ${SUBJECT_SCORES_JSON} FROM examScores WHERE sessionId = exams.sessionId) AS subjectScores
+     FROM ${EXAM_SESSIONS}
+     WHERE finishedAt IS NOT NULL ORDER BY finishedAt DESC LIMIT ?`,
+    [limit],
+  );
+  return rows.map((row) => ({
+    ...row,
+    subjectScores: JSON.parse(row.subjectScores) as SubjectScore[],
+  }));
+}
+
+/** By question ID. A question left blank in a submitted exam counts as seen: its result shows it. */
+export function getLastSeenTimes(sql: SqlConnection): Promise<Record<string, number>> {
+  return selectJson(
+    sql,
+    `SELECT json_group_object(questionId, seenAt) AS json FROM (
+       SELECT questionId, max(seenAt) AS seenAt FROM (
+         SELECT questionId, lastReviewedAt AS seenAt FROM reviewCards
+         UNION ALL
+         SELECT question.value, finishedAt
+         FROM ${EXAM_SESSIONS}, json_each(questionIds) AS question
+         WHERE finishedAt IS NOT NULL
+       ) GROUP BY questionId
+     )`,
+  );
+}

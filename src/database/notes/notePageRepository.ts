@@ -1,0 +1,73 @@
+import type { InsertedBlock, Stroke } from '../../domain/notes/noteModels';
+import {
+  applyEdit,
+  EMPTY_CONTENT,
+  type PageChanges,
+  type PageContent,
+} from '../../domain/notes/pageContent';
+import { attachBounds } from '../../domain/notes/strokeGeometry';
+import type { SqlConnection } from '../../services/services';
+
+// Bounds the JSON that is parsed between two frames.
+const ROWS_PER_QUERY = 200;
+
+type StrokeRow = Omit<Stroke, 'points'> & { rowid: number; points: string };
+
+function parseStroke({ id, tool, color, width, z, points }: StrokeRow) {
+  return attachBounds({ id, tool, color, width, z, points: JSON.parse(points) as number[] });
+}
+
+function listStrokeRows(sql: SqlConnection, noteId: string, previousRow: StrokeRow | undefined) {
+  return sql.getAllAsync<StrokeRow>(
+    `SELECT rowid, id, tool, color, width, z, points FROM strokes
+     WHERE noteId = ? AND (z, rowid) > (?, ?) ORDER BY z, rowid LIMIT ${ROWS_PER_QUERY}`,
+    [noteId, previousRow?.z ?? Number.MIN_SAFE_INTEGER, previousRow?.rowid ?? 0],
+  );
+}
+
+export async function readPageContent(sql: SqlConnection, noteId: string): Promise<PageContent> {
+  const blocks = await sql.getAllAsync<InsertedBlock>(
+    'SELECT id, kind, refId, x, y, w, h, z FROM insertedBlocks WHERE noteId = ? ORDER BY z',
+    [noteId],
+  );
+  let content: PageContent = { ...EMPTY_CONTENT, blocks };
+  let rows: StrokeRow[] = [];
+  do {
+    rows = await listStrokeRows(sql, noteId, rows.at(-1));
+    content = applyEdit(content, { strokes: { removed: [], added: rows.map(parseStroke) } });
+  } while (rows.length === ROWS_PER_QUERY);
+  return content;
+}
+
+function upsertStroke(sql: SqlConnection, noteId: string, stroke: Stroke) {
+  const { id, tool, color, width, z, points } = stroke;
+  return sql.runAsync(
+    `INSERT OR REPLACE INTO strokes (id, noteId, tool, color, width, z, points)
+     VALUES (?, ?, ?, ?, ?, ?, ?)`,
+    [id, noteId, tool, color, width, z, JSON.stringify(points)],
+  );
+}
+
+function upsertBlock(sql: SqlConnection, noteId: string, block: InsertedBlock) {
+  const { id, kind, refId, x, y, w, h, z } = block;
+  return sql.runAsync(
+    `INSERT OR REPLACE INTO insertedBlocks (id, noteId, kind, refId, x, y, w, h, z)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [id, noteId, kind, refId, x, y, w, h, z],
+  );
+}
+
+export async function writePageChanges(
+  sql: SqlConnection,
+  noteId: string,
+  { strokes, blocks }: PageChanges,
+): Promise<void> {
+  for (const [id, stroke] of strokes) {
+    if (stroke) await upsertStroke(sql, noteId, stroke);
+    else await sql.runAsync('DELETE FROM strokes WHERE id = ?', [id]);
+  }
+  for (const [id, block] of blocks) {
+    if (block) await upsertBlock(sql, noteId, block);
+    else await sql.runAsync('DELETE FROM insertedBlocks WHERE id = ?', [id]);
+  }
+}

@@ -1,0 +1,21 @@
+import type { SqlConnection } from '../../services/services';
+
+/** Returns the bookmarked question IDs, newest first. */
+export async function listBookmarkedQuestionIds(sql: SqlConnection): Promise<string[]> {
+  const rows = await sql.getAllAsync<{ questionId: string }>(
+    'SELECT questionId FROM bookmarks ORDER BY createdAt DESC, rowid DESC',
+    [],
+  );
+  return rows.map((row) => row.questionId);
+}
+
+export async function insertBookmark(sql: SqlConnection, questionId: string, createdAt: number) {
+  await sql.runAsync('INSERT OR IGNORE INTO bookmarks (questionId, createdAt) VALUES (?, ?)', [
+    questionId,
+    createdAt,
+  ]);
+}
+
+export async function deleteBookmark(sql: SqlConnection, questionId: string) {
+  await sql.runAsync('DELETE FROM bookmarks WHERE questionId = ?', [questionId]);
+}

@@ -1,0 +1,29 @@
+import { scheduleReview } from '../../domain/practice/review';
+import type { Attempt } from '../../domain/studyModels';
+import type { SqlConnection } from '../../services/services';
+import { insertAttempt } from './attemptRepository';
+import { findReviewCard, upsertReviewCard } from './reviewRepository';
+import { fileWrongAnswer, updateWrongItemStatus } from '../wrong-notes/wrongNoteRepository';
+
+/**
+ * Stores `attempt` with its effects on the review schedule and the wrong-answer folders.
+ * `folderId` is the folder being re-solved, if any. Idempotent; the caller opens the transaction.
+ */
+export async function recordAnswer(
+  sql: SqlConnection,
+  attempt: Attempt,
+  folderId: string | null,
+  createId: () => string,
+): Promise<void> {
+  const isInserted = await insertAttempt(sql, attempt);
+  if (!isInserted) return;
+
+  const { questionId, correct, answeredAt } = attempt;
+  await upsertReviewCard(sql, scheduleReview(await findReviewCard(sql, questionId), attempt));
+
+  if (folderId !== null) {
+    const status = correct ? 'resolved' : 'unresolved';
+    await updateWrongItemStatus(sql, { folderId, questionId }, status, answeredAt);
+  }
+  if (!correct) await fileWrongAnswer(sql, attempt, createId);
+}

@@ -1,0 +1,62 @@
+import { FlatList } from 'react-native';
+import { LoadingState } from '../../components/LoadingState';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { Mascot } from '../../components/ui/Mascot';
+import { Screen, screenStyles } from '../../components/ui/Screen';
+import { Column, Row } from '../../components/ui/Stack';
+import { ROWS_BELOW_HEADER_COUNT } from '../../constants/layout';
+import { useLoader } from '../../hooks/useLoader';
+import { useActions, useAppStore } from '../../hooks/useRuntime';
+import { t } from '../../localization/translate';
+import { ExamResultRow } from './ExamResultRow';
+import { NewExamCard } from './NewExamCard';
+import { UnfinishedExamCard } from './UnfinishedExamCard';
+
+function NoResultsCard() {
+  return (
+    <Card>
+      <Row gap="md">
+        <Mascot size={56} mood="thinking" />
+        <AppText variant="small" color="textSecondary">
+          {t('exam.noResults')}
+        </AppText>
+      </Row>
+    </Card>
+  );
+}
+
+export function ExamHomeScreen() {
+  const loader = useLoader(useActions('exam').loadHistory);
+  const history = useAppStore('exam', (state) => state.history);
+  return (
+    <Screen>
+      <ScreenHeader title={t('practice.modes.exam')} />
+      {!history || loader.hasFailed ? (
+        <LoadingState loader={loader} />
+      ) : (
+        <FlatList
+          data={history.results}
+          initialNumToRender={ROWS_BELOW_HEADER_COUNT}
+          keyExtractor={(result) => result.sessionId}
+          contentContainerStyle={screenStyles.content}
+          ListHeaderComponent={
+            <Column gap="md">
+              {history.unfinishedId ? (
+                <UnfinishedExamCard sessionId={history.unfinishedId} />
+              ) : (
+                <NewExamCard />
+              )}
+              <AppText role="heading" variant="title">
+                {t('exam.earlierResults')}
+              </AppText>
+            </Column>
+          }
+          ListEmptyComponent={NoResultsCard}
+          renderItem={({ item }) => <ExamResultRow result={item} />}
+        />
+      )}
+    </Screen>
+  );
+}

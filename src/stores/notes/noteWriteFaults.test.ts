@@ -1,0 +1,51 @@
+import {
+  buildLine,
+  CARD_REFERENCE,
+  listStrokes,
+  NOTE_SETTINGS,
+  seedNote,
+} from '../../../test/noteFixtures';
+import { flushPromises, startRuntime } from '../../../test/startRuntime';
+import { createTestServices } from '../../../test/testServices';
+import { expectAtomicWrite } from '../../../test/writeFaults';
+
+/** Opens a stored note that has two strokes and two blocks. */
+async function prepareRuntime() {
+  const runtime = await startRuntime(await createTestServices());
+  seedNote(runtime.services.databaseFile, 2);
+  const { note } = runtime.stores;
+  await note.getState().loadNotes();
+  const page = note.getState().getPageStore('note-1');
+  const { retainContent, loadContent, insertBlock, flushEdits } = page.getState();
+  retainContent();
+  await loadContent();
+  insertBlock(CARD_REFERENCE);
+  insertBlock(CARD_REFERENCE);
+  flushEdits();
+  await flushPromises();
+  return { ...runtime, note: note.getState(), page: page.getState() };
+}
+
+const WRITE_OPERATIONS = {
+  'creating a note': ({ note }) => note.createNote(NOTE_SETTINGS),
+  'changing the settings of a note': ({ note }) => note.updateNote('note-1', NOTE_SETTINGS),
+  'deleting a note': ({ note }) => note.deleteNote('note-1'),
+  'saving a thumbnail': ({ note }) => note.saveThumbnail(note.notes[0], 'file:///capture.png'),
+  'an autosave with every kind of edit': ({ page }) => {
+    const [movedBlock, removedBlock] = page.content.blocks;
+    page.showDraft({
+      strokes: { removed: listStrokes(page.content).slice(0, 1), added: [] },
+      blocks: { removed: [movedBlock], added: [{ ...movedBlock, x: 0 }] },
+    });
+    page.commitDraft();
+    page.addStroke(buildLine());
+    page.insertBlock(CARD_REFERENCE);
+    page.removeBlock(removedBlock);
+    page.flushEdits();
+  },
+};
+
+test.each(Object.entries(WRITE_OPERATIONS))(
+  'scenario 19: after a failure at any statement of %s, nothing is stored until Retry stores it once',
+  (_name, operation) => expectAtomicWrite(prepareRuntime, operation),
+);

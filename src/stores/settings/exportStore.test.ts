@@ -1,0 +1,77 @@
+import { dumpTables, exportBackup, startPopulatedRuntime } from '../../../test/backupSteps';
+import { flushPromises } from '../../../test/startRuntime';
+import { USER_TABLES } from '../../database/userTables';
+
+const getTask = ({ stores }) => stores.export.getState().task;
+
+function addBookmark({ stores }) {
+  stores.bookmark.getState().toggleBookmark('q-dm-0002');
+}
+
+test.each(USER_TABLES)('exports every row and column of %s', async (table) => {
+  const runtime = await startPopulatedRuntime();
+  const expectedRows = dumpTables(runtime.services)[table].map(({ thumbnailPath, ...row }) => row);
+  expect(expectedRows).not.toEqual([]);
+  expect(JSON.parse(await exportBackup(runtime))[table]).toEqual(expectedRows);
+});
+
+test('names the file after the local date', async () => {
+  const runtime = await startPopulatedRuntime();
+  await exportBackup(runtime);
+  expect(runtime.services.backupFiles.sharedFiles[0].fileName).toBe(
+    'cuspid-backup-2027-01-11.json',
+  );
+});
+
+test('includes the writes that are still queued', async () => {
+  const runtime = await startPopulatedRuntime();
+  runtime.stores.write.getState().enqueueWrite(flushPromises);
+  addBookmark(runtime);
+  expect(JSON.parse(await exportBackup(runtime)).bookmarks).toHaveLength(3);
+});
+
+test('retries a failed write and includes it', async () => {
+  const runtime = await startPopulatedRuntime();
+  runtime.services.databaseFile.fillDisk();
+  addBookmark(runtime);
+  await flushPromises();
+  runtime.services.databaseFile.freeDisk();
+  expect(JSON.parse(await exportBackup(runtime)).bookmarks).toHaveLength(3);
+});
+
+test('shares nothing while a write keeps failing', async () => {
+  const runtime = await startPopulatedRuntime();
+  runtime.services.databaseFile.fillDisk();
+  addBookmark(runtime);
+  expect(await exportBackup(runtime)).toBeUndefined();
+  expect(getTask(runtime)).toEqual({ status: 'failed', failure: 'unsavedChanges' });
+});
+
+test('scenario 19: deletes the partial file when the disk fills', async () => {
+  const runtime = await startPopulatedRuntime();
+  const { backupFiles } = runtime.services;
+  const { createExport } = backupFiles;
+  backupFiles.createExport = (fileName) => ({
+    ...createExport(fileName),
+    appendText() {
+      throw new Error('ENOSPC');
+    },
+  });
+  await exportBackup(runtime);
+  expect(getTask(runtime)).toEqual({ status: 'failed', failure: 'write' });
+  expect([...backupFiles.cachedCopies]).toEqual([]);
+});
+
+test('cancelling shares nothing', async () => {
+  const runtime = await startPopulatedRuntime();
+  const result = exportBackup(runtime);
+  runtime.stores.export.getState().closeExport();
+  expect(await result).toBeUndefined();
+  expect(getTask(runtime)).toEqual({ status: 'idle' });
+});
+
+test('a double tap shares one file', async () => {
+  const runtime = await startPopulatedRuntime();
+  await Promise.all([exportBackup(runtime), exportBackup(runtime)]);
+  expect(runtime.services.backupFiles.sharedFiles).toHaveLength(1);
+});

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { SESSION_LENGTHS } from '../../domain/studyModels';
+import { FOLDER_FILTERS } from '../../domain/wrong-notes/wrongNotes';
+import type { KeyValueStorage } from '../../services/services';
+import type { WriteStore } from '../writeStore';
+
+/** Each field is stored as JSON under its own name. A missing or invalid one takes its default. */
+export const preferencesSchema = z.object({
+  isPalmRejectionEnabled: z.boolean().catch(false),
+  sessionLength: z.literal(SESSION_LENGTHS).catch(10),
+  folderFilter: z.enum(FOLDER_FILTERS).catch('all'),
+  lastSeenContentVersion: z.string().nullable().catch(null),
+});
+
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+const PREFERENCE_NAMES = preferencesSchema.keyof().options;
+
+interface PreferenceState {
+  preferences: Preferences;
+  setPreference<Name extends keyof Preferences>(name: Name, value: Preferences[Name]): void;
+}
+
+/** Returns undefined when the storage or the JSON is unreadable. */
+async function readStoredValue(storage: KeyValueStorage, name: string): Promise<unknown> {
+  try {
+    return JSON.parse((await storage.getItem(name)) ?? 'null');
+  } catch {
+    return undefined;
+  }
+}
+
+export async function readPreferences(storage: KeyValueStorage): Promise<Preferences> {
+  const entries = await Promise.all(
+    PREFERENCE_NAMES.map(async (name) => [name, await readStoredValue(storage, name)]),
+  );
+  return preferencesSchema.parse(Object.fromEntries(entries));
+}
+
+export async function writePreferences(storage: KeyValueStorage, preferences: Preferences) {
+  for (const name of PREFERENCE_NAMES) {
+    await storage.setItem(name, JSON.stringify(preferences[name]));
+  }
+}
+
+export async function deletePreferences(storage: KeyValueStorage): Promise<void> {
+  // In sequence, so that no removal is still running when a failure is reported.
+  for (const name of PREFERENCE_NAMES) await storage.removeItem(name);
+}
+
+export function createPreferenceStore(
+  storage: KeyValueStorage,
+  writeStore: WriteStore,
+  initialPreferences: Preferences,
+) {
+  return createStore<PreferenceState>()((set, get) => ({
+    preferences: initialPreferences,
+    setPreference(name, value) {
+      set({ preferences: { ...get().preferences, [name]: value } });
+      void writeStore.getState().enqueueWrite(() => storage.setItem(name, JSON.stringify(value)));
+    },
+  }));
+}
+
+export type PreferenceStore = ReturnType<typeof createPreferenceStore>;
