@@ -1,5 +1,5 @@
 import { I18n } from 'i18n-js';
-import { en } from './en';
+import * as en from './en';
 
 /** The dotted paths of `Tree`. An object with an `other` field is one pluralized string. */
 type KeyPath<Tree> = {
@@ -12,7 +12,7 @@ export type TranslationKey = KeyPath<typeof en>;
 
 // Keys are type-checked, but a value named after an i18n-js option, such as `scope`, redirects the
 // lookup. Throwing makes any test that renders the string fail.
-const i18n = new I18n({ en }, { locale: 'en', missingBehavior: 'error' });
+const i18n = new I18n({ en: { ...en } }, { locale: 'en', missingBehavior: 'error' });
 
 /** `values.count` selects the plural form; `%{formattedCount}` prints it with digit grouping. */
 export function t(key: TranslationKey, values?: Record<string, string | number>): string {

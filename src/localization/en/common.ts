@@ -1,0 +1,56 @@
+export const app = { name: 'Cuspid', subtitle: 'Dental technician exam study' };
+
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  retry: 'Retry',
+  save: 'Save',
+  loading: 'Loading',
+  noValue: '–',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  tomorrow: 'Tomorrow',
+  goToPractice: 'Go to Practice',
+  thousands: '%{value}k',
+  dayCount: { one: '1 day', other: '%{formattedCount} days' },
+  questionCount: { one: '1 question', other: '%{formattedCount} questions' },
+};
+
+export const tabs = {
+  label: 'Main sections',
+  PracticeTab: 'Practice',
+  ConceptsTab: 'Concepts',
+  WrongNotesTab: 'Wrong Notes',
+  StatsTab: 'Stats',
+  NotesTab: 'Notes',
+  SettingsTab: 'Settings',
+};
+
+export const errors = {
+  save: "Couldn't save – free up space",
+  loadTitle: "Couldn't load this",
+  loadMessage: 'Your records are still on this device. Try again.',
+  renderTitle: 'Something went wrong',
+  renderMessage: 'Your study records are safe. Go back to the start and carry on.',
+  renderAction: 'Back to the start',
+};
+
+export const startup = {
+  contentUpdated: 'Questions and concepts updated to version %{version}',
+  content: {
+    title: "Couldn't read the study content",
+    message: 'Your records are untouched. Try again, or install the latest version of Cuspid.',
+  },
+  database: {
+    title: "Couldn't open your study records",
+    message: 'Nothing has been deleted. Free up some space on this device, then try again.',
+  },
+  newerSchema: {
+    title: 'Your records need a newer Cuspid',
+    message: 'They were saved by a later version of the app. Update Cuspid to open them.',
+  },
+};
+
+export const search = { clear: 'Clear search' };

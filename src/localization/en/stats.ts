@@ -1,0 +1,27 @@
+export const stats = {
+  emptyTitle: 'No statistics yet',
+  emptyMessage: 'Answer a few questions and your progress appears here.',
+  attempts: 'Attempts',
+  correct: 'Correct',
+  accuracy: 'Accuracy',
+  totals: {
+    zero: 'No attempts',
+    one: '%{correctCount} correct of 1 attempt',
+    other: '%{correctCount} correct of %{formattedCount} attempts',
+  },
+  dailyAccuracy: 'Daily accuracy',
+  dailyAccuracyLabel: 'Daily accuracy: %{values}',
+  allSubjects: 'All subjects',
+  chartSubject: 'Chart subject: %{name}',
+  chooseSubject: 'Choose a subject',
+  rangeLabel: 'Chart range',
+  noPoints: 'No answers in the last %{dayCount} days. Try a longer range or another subject.',
+  attemptsPerSubject: 'Attempts per subject',
+  attemptsLabel: 'Attempts per subject: %{values}',
+  weakTopics: 'Weak topics',
+  weakTopicsHint: 'Your lowest accuracy in the last %{dayCount} days.',
+  noWeakTopics:
+    'None so far. A topic appears here once it has %{attemptCount} answers in %{dayCount} days and at least one miss.',
+  readTopic: 'Read the cards on %{topic}',
+  practiseTopic: 'Practise %{topic}',
+};
