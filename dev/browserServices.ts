@@ -4,6 +4,7 @@ import { browserBackupFiles } from './browserBackupFiles';
 import { browserThumbnailStorage } from './browserThumbnailStorage';
 import { readMinimalContentFiles } from './minimalContent';
 import { addSampleData } from './sampleData/loadSampleData';
+import { createSeededRandom } from './seededRandom';
 
 declare global {
   /** The app's connection, for the browser console, the end-to-end tests and the benchmarks. */
@@ -26,6 +27,7 @@ export function applyBrowserStandIns(deviceServices: Services): Services {
   return {
     ...deviceServices,
     ...(query.get('content') === 'minimal' && { readContentFiles: readMinimalContentFiles }),
+    ...(query.has('seed') && { random: createSeededRandom(Number(query.get('seed'))) }),
     databaseFile: exposeConnection(addSampleData(deviceServices, query.get('sample'))),
     thumbnailStorage: browserThumbnailStorage,
     captureView: (viewRef) =>

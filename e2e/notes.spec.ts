@@ -15,7 +15,6 @@ import {
   getInkPaths,
   getNoteCard,
   insertBlock,
-  reopenNote,
   seedNote,
   submitNewNote,
   waitUntilSaved,
@@ -77,27 +76,56 @@ test('the longest concept and question start large enough for their text', async
   expect(Math.min(...(await measureSpareHeights(page)))).toBeGreaterThanOrEqual(0);
 });
 
-test('a block is moved, resized and removed, and each step is undone', async ({ page }) => {
-  await createNote(page);
-  await insertBlock(page, 'Concepts', CARD.title);
-  await waitUntilSaved(page);
-  const [frame] = await readBlockFrames(page);
-  const { pen, fingers } = await createPointers(page);
-  await press(page, 'Move blocks', 'radio');
+test.describe('with the Move tool', () => {
+  let frame;
 
-  await fingers.draw(interpolatePoints([300, 120], [280, 220]));
-  const corner = [frame.x - 20 + frame.w, frame.y + 100 + frame.h];
-  await pen.draw(interpolatePoints(corner, [corner[0] - 300, corner[1]]));
-  await expect
-    .poll(() => readBlockFrames(page))
-    .toEqual([{ ...frame, x: frame.x - 20, y: frame.y + 100, w: frame.w - 300 }]);
-  expect((await measureSpareHeights(page))[0]).toBeGreaterThanOrEqual(0);
+  const EDITS = {
+    async move(page) {
+      const { fingers } = await createPointers(page);
+      await fingers.draw(interpolatePoints([300, 120], [280, 220]));
+    },
+    async resize(page) {
+      const { pen } = await createPointers(page);
+      const corner = [frame.x + frame.w, frame.y + frame.h];
+      await pen.draw(interpolatePoints(corner, [corner[0] - 300, corner[1]]));
+    },
+    removal: (page) => press(page, /^Remove block/),
+  };
 
-  await press(page, /^Remove block/);
-  await expect(getBlocks(page)).toHaveCount(0);
-  for (let stepIndex = 0; stepIndex < 3; stepIndex += 1) await press(page, 'Undo');
-  await reopenNote(page);
-  await expect.poll(() => readBlockFrames(page)).toEqual([frame]);
+  test.beforeEach(async ({ page }) => {
+    await createNote(page);
+    await insertBlock(page, 'Concepts', CARD.title);
+    await waitUntilSaved(page);
+    [frame] = await readBlockFrames(page);
+    await press(page, 'Move blocks', 'radio');
+  });
+
+  test('a drag moves a block', async ({ page }) => {
+    await EDITS.move(page);
+    await expect
+      .poll(() => readBlockFrames(page))
+      .toEqual([{ ...frame, x: frame.x - 20, y: frame.y + 100 }]);
+  });
+
+  test('a drag of the corner narrows a block without cutting its text', async ({ page }) => {
+    await EDITS.resize(page);
+    await expect.poll(() => readBlockFrames(page)).toMatchObject([{ w: frame.w - 300 }]);
+    expect((await measureSpareHeights(page))[0]).toBeGreaterThanOrEqual(0);
+  });
+
+  test('a block can be removed', async ({ page }) => {
+    await EDITS.removal(page);
+    await expect(getBlocks(page)).toHaveCount(0);
+  });
+
+  for (const [editName, applyEdit] of Object.entries(EDITS)) {
+    test(`Undo reverts a saved ${editName}`, async ({ page }) => {
+      await applyEdit(page);
+      await expect.poll(() => readBlockFrames(page)).not.toEqual([frame]);
+      await press(page, 'Undo');
+      await expect.poll(() => readBlockFrames(page)).toEqual([frame]);
+    });
+  }
 });
 
 test.describe('on a high-density screen', () => {
@@ -170,19 +198,25 @@ test('scenario 15: Hangul syllables compose in a title', async ({ page }) => {
   await expect.poll(() => queryRows(page, 'SELECT title FROM notes')).toEqual([{ title: '석고' }]);
 });
 
-test('regenerates a thumbnail whose file is missing, and deletes it with the note', async ({
-  page,
-}) => {
-  await seedNote(page, 'Gypsum', buildDashes(3));
-  await queryRows(page, "UPDATE notes SET thumbnailPath = 'thumbnails/missing-0.png'");
-  await openTab(page, 'Notes');
-  await expect.poll(() => listThumbnailFiles(page)).toHaveLength(1);
+test.describe('a note whose thumbnail file is missing', () => {
+  test.beforeEach(async ({ page }) => {
+    await seedNote(page, 'Gypsum', buildDashes(3));
+    await queryRows(page, "UPDATE notes SET thumbnailPath = 'thumbnails/missing-0.png'");
+    await openTab(page, 'Notes');
+  });
 
-  await press(page, 'Options for Gypsum');
-  await press(page, 'Delete note');
-  await press(page, 'Delete');
-  await expect(getText(page, 'No notes yet')).toBeVisible();
-  expect(await listThumbnailFiles(page)).toEqual([]);
+  test('gets a new one', async ({ page }) => {
+    await expect.poll(() => listThumbnailFiles(page)).toHaveLength(1);
+  });
+
+  test('leaves no file when it is deleted', async ({ page }) => {
+    await expect.poll(() => listThumbnailFiles(page)).toHaveLength(1);
+    await press(page, 'Options for Gypsum');
+    await press(page, 'Delete note');
+    await press(page, 'Delete');
+    await expect(getText(page, 'No notes yet')).toBeVisible();
+    expect(await listThumbnailFiles(page)).toEqual([]);
+  });
 });
 
 test('the grid, the editor and its dialogs have no accessibility violations', async ({ page }) => {

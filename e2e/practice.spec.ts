@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import { getText, openApp, openTab, press, queryRows } from './support/app';
 import { fillDisk, freeDisk, waitForRowCount } from './support/database';
 import { expect, PHONE, SMALL_PHONE, TABLET_LANDSCAPE, test } from './support/fixtures';
@@ -6,6 +7,8 @@ import {
   answerQuestion,
   answerQuestions,
   getCurrentQuestion,
+  QUESTIONS,
+  resumeSessionOf,
   startSession,
 } from './support/practice';
 
@@ -14,17 +17,29 @@ for (const [deviceName, device] of Object.entries({ phone: PHONE, tablet: TABLET
     test.use(device);
     test.beforeEach(({ page }) => openApp(page));
 
-    test("acceptance 2: a miss survives a reload in today's folder, where it can be resolved", async ({
-      page,
-    }) => {
+    test('acceptance 2: a miss shows its explanation at once', async ({ page }) => {
       await startSession(page);
       const question = await answerQuestion(page, false);
       await expect(getText(page, question.explanation)).toBeVisible();
-      await waitForRowCount(page, 'wrongItems', 1);
+    });
 
+    test("acceptance 2: a miss is in today's folder after a reload", async ({ page }) => {
+      await startSession(page);
+      await answerQuestion(page, false);
+      await waitForRowCount(page, 'wrongItems', 1);
       await openApp(page);
       await openTab(page, 'Wrong Notes');
-      await press(page, 'Today, 1 question, 1 unresolved');
+      await expect(
+        page.getByRole('button', { name: 'Today, 1 question, 1 unresolved' }),
+      ).toBeVisible();
+    });
+
+    test('a correct answer in a re-solve resolves the item', async ({ page }) => {
+      await startSession(page);
+      await answerQuestion(page, false);
+      await press(page, 'Leave session');
+      await openTab(page, 'Wrong Notes');
+      await press(page, /^Today/);
       await press(page, 'Re-solve folder');
       await answerQuestions(page, [true]);
       await press(page, 'Done');
@@ -117,15 +132,22 @@ test.describe('small phone', () => {
     await expect(getText(page, 'Correct!')).toBeInViewport({ ratio: 1 });
   });
 
-  test('scenario 18: at 200% font size, choices wrap and Next is reachable', async ({ page }) => {
-    await scaleFonts(page, 2);
-    await openApp(page);
-    await startSession(page, 'Medical Law');
-    for (let questionIndex = 0; questionIndex < 5; questionIndex += 1) {
+  test.describe('scenario 18: at 200% font size', () => {
+    const measureLongestWord = (texts) =>
+      Math.max(...texts.flatMap((text) => text.split(/[\s-]/)).map(({ length }) => length));
+
+    test.beforeEach(async ({ page }) => {
+      await scaleFonts(page, 2);
+      await resumeSessionOf(page, [maxBy(QUESTIONS, ({ choices }) => measureLongestWord(choices))]);
       await answerQuestion(page, true);
+    });
+
+    test('the choice with the longest word wraps', async ({ page }) => {
       await expect.poll(() => listOverflowingTexts(page.getByRole('radio'))).toEqual([]);
-      await expect(page.getByRole('button', { name: 'Next' })).toBeInViewport({ ratio: 1 });
-      await press(page, 'Next');
-    }
+    });
+
+    test('the next action is reachable', async ({ page }) => {
+      await expect(page.getByRole('button', { name: 'See results' })).toBeInViewport({ ratio: 1 });
+    });
   });
 });

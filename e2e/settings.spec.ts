@@ -2,9 +2,10 @@ import { readFileSync } from 'node:fs';
 import { USER_TABLES } from '../src/database/userTables';
 import { expectNoAxeViolations } from './support/accessibility';
 import { getText, openApp, openSettings, openTab, press, queryRows } from './support/app';
+import { fillDisk, freeDisk, waitForRowCount } from './support/database';
 import { expect, PHONE, TABLET_LANDSCAPE, test } from './support/fixtures';
 import { createPointers, interpolatePoints } from './support/notePointers';
-import { createNote } from './support/notes';
+import { createNote, recordWrites, waitUntilSaved } from './support/notes';
 import { chooseBackup, confirmRestore, exportBackup, resetAllData } from './support/settings';
 
 const BACKUP_PATH = 'test/fixtures/backup-v1.json';
@@ -69,25 +70,32 @@ for (const [deviceName, device] of Object.entries({ phone: PHONE, tablet: TABLET
   });
 }
 
-test.describe('with the note editor open in another tab', () => {
+test.describe('with an unsaved stroke in another tab', () => {
   test.use(TABLET_LANDSCAPE);
 
   test.beforeEach(async ({ page }) => {
     await openApp(page);
     await createNote(page);
+    await waitUntilSaved(page);
+    await fillDisk(page, 'strokes');
     const { pen } = await createPointers(page);
     await pen.draw(interpolatePoints([100, 100], [400, 300]));
+    await expect(getText(page, "Couldn't save – free up space")).toBeVisible();
     await openSettings(page);
+    await freeDisk(page);
   });
 
-  test('an export includes the stroke that was just drawn', async ({ page }) => {
+  test('an export includes the stroke', async ({ page }) => {
     const { strokes } = JSON.parse(readFileSync(await exportBackup(page), 'utf8'));
     expect(strokes).toHaveLength(1);
   });
 
-  test('the editor writes nothing back after a reset', async ({ page }) => {
+  test('a reset discards the write of the stroke', async ({ page }) => {
+    const listWrites = await recordWrites(page);
     await resetAllData(page);
-    await openApp(page);
-    expect(Object.values(await dumpTables(page)).flat()).toEqual([]);
+    // A later write completes only after any that was still queued.
+    await createNote(page);
+    await waitForRowCount(page, 'notes', 1);
+    expect((await listWrites()).filter((sql) => sql.includes('INTO strokes'))).toEqual([]);
   });
 });

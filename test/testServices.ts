@@ -5,15 +5,6 @@ import { createTestDatabaseFile } from './testDatabase';
 /** Noon on Monday 11 January 2027, in the local time zone. */
 export const START_TIME = new Date(2027, 0, 11, 12);
 
-/** A Lehmer generator, so that a test draws the same sequence on every run. */
-export function createSeededRandom(seed) {
-  let state = seed;
-  return () => {
-    state = (state * 48271) % 2147483647;
-    return state / 2147483647;
-  };
-}
-
 function createMemoryStorage() {
   const items = new Map();
   return {

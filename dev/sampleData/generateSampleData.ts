@@ -1,5 +1,6 @@
 import type { ContentIndex } from '../../src/content/contentIndex';
 import { USER_TABLES } from '../../src/database/userTables';
+import { createSeededRandom } from '../seededRandom';
 import { addNotes } from './sampleNotes';
 import type { SampleContext, SampleSize, SampleTables } from './sampleContext';
 import { addStudyHistory } from './sampleStudyHistory';
@@ -22,18 +23,13 @@ export function generateSampleData(
   size: SampleSize,
   now: number,
 ): SampleTables {
-  let randomState = 20_270_111;
   let idCount = 0;
   const context: SampleContext = {
     content,
     size,
     now,
     tables: Object.fromEntries<unknown>(USER_TABLES.map((table) => [table, []])) as SampleTables,
-    // A Lehmer generator.
-    random() {
-      randomState = (randomState * 48_271) % 2_147_483_647;
-      return randomState / 2_147_483_647;
-    },
+    random: createSeededRandom(20_270_111),
     createId() {
       idCount += 1;
       return `00000000-0000-4000-8000-${String(idCount).padStart(12, '0')}`;

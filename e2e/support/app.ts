@@ -1,7 +1,12 @@
 import { expect } from '@playwright/test';
 
+const RANDOM_SEED = '20270111';
+
+/** Seeds the app's random source, so that a test draws the same questions on every run. */
 export async function openApp(page, query = '') {
-  await page.goto(`/${query}`);
+  const parameters = new URLSearchParams(query);
+  parameters.set('seed', RANDOM_SEED);
+  await page.goto(`/?${parameters}`);
   await expect(page.getByRole('button', { name: 'Random all' })).toBeVisible({ timeout: 60_000 });
 }
 

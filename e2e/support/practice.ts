@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { SUBJECT_IDS } from '../../src/domain/contentModels';
-import { excludeCovered, press } from './app';
+import { excludeCovered, openApp, press, queryRows } from './app';
 
 export const QUESTIONS = SUBJECT_IDS.flatMap((subjectId) =>
   JSON.parse(readFileSync(`assets/content/${subjectId}/questions.json`, 'utf8')),
@@ -12,6 +12,19 @@ export async function startSession(page, source = 'Dental Materials', length = '
   await press(page, new RegExp(`^${source}`));
   await press(page, length, 'radio');
   await press(page, /^Start/);
+}
+
+/** Opens a session of exactly `questions`, in their order. */
+export async function resumeSessionOf(page, questions) {
+  await openApp(page);
+  await queryRows(
+    page,
+    `INSERT INTO sessions (id, mode, startedAt, correctCount, activeMs, questionIds)
+     VALUES ('seeded', 'random', 0, 0, 95000, ?)`,
+    [JSON.stringify(questions.map(({ id }) => id))],
+  );
+  await openApp(page);
+  await press(page, 'Resume');
 }
 
 function getStem(page) {

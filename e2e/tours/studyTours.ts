@@ -1,7 +1,9 @@
 import maxBy from 'lodash/maxBy';
+import remove from 'lodash/remove';
 import { excludeCovered, getText, openApp, openTab, press, queryRows } from '../support/app';
 import { fillDisk } from '../support/database';
-import { answerQuestion, answerQuestions, QUESTIONS } from '../support/practice';
+import { expect } from '../support/fixtures';
+import { answerQuestion, answerQuestions, QUESTIONS, resumeSessionOf } from '../support/practice';
 
 const TOUR_QUESTIONS = [
   QUESTIONS.find(({ subjectId, type }) => subjectId === 'dental-materials' && type === 'mcq'),
@@ -9,18 +11,6 @@ const TOUR_QUESTIONS = [
   QUESTIONS.find(({ subjectId, imageAsset }) => subjectId === 'partial-dentures' && imageAsset),
   maxBy(QUESTIONS, ({ stem, choices }) => [stem, ...choices].join().length),
 ];
-
-async function resumeSessionOf(page, questions) {
-  await openApp(page);
-  await queryRows(
-    page,
-    `INSERT INTO sessions (id, mode, startedAt, correctCount, activeMs, questionIds)
-     VALUES ('tour', 'random', 0, 0, 95000, ?)`,
-    [JSON.stringify(questions.map(({ id }) => id))],
-  );
-  await openApp(page);
-  await press(page, 'Resume');
-}
 
 /** Scrolls the text to the top of its list. */
 export function scrollToText(page, text) {
@@ -165,10 +155,8 @@ export const STUDY_TOURS = {
     await getText(page, 'Something went wrong').waitFor();
     await visitState('error-render');
     // React logs the render error that this tour provokes.
-    const loggedErrorIndex = pageProblems.findIndex((problem) =>
-      problem.includes('Invalid time value'),
-    );
-    pageProblems.splice(loggedErrorIndex, 1);
+    const loggedErrors = remove(pageProblems, (problem) => problem.includes('Invalid time value'));
+    expect(loggedErrors).toHaveLength(1);
 
     await queryRows(page, 'DROP TABLE bookmarks');
     await page.reload();

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import countBy from 'lodash/countBy';
 import times from 'lodash/times';
-import { createSeededRandom } from '../../test/testServices';
+import { createSeededRandom } from '../../dev/seededRandom';
 import { sampleWithoutRepetition } from './sampling';
 
 test('returns min(length, pool size) distinct elements of the pool', () => {

@@ -33,7 +33,7 @@ export function AppText({
 
 const styles = StyleSheet.create({
   ...TEXT_STYLES,
-  // Lets text wrap inside a row instead of overflowing it.
-  text: { flexShrink: 1 },
+  // Text wraps inside its parent, and a word that is wider than the parent breaks.
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });

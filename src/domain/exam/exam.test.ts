@@ -1,5 +1,5 @@
 import countBy from 'lodash/countBy';
-import { createSeededRandom } from '../../../test/testServices';
+import { createSeededRandom } from '../../../dev/seededRandom';
 import { readBundledContentFiles } from '../../content/bundledContentFiles';
 import { loadContent } from '../../content/loadContent';
 import { planExam, selectExamQuestions } from './exam';

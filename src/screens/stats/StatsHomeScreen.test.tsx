@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
-import { openTab, press, renderApp } from '../../../test/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { LineChart } from 'react-native-gifted-charts';
+import { advanceTime, openTab, press, renderApp } from '../../../test/renderApp';
 import { createServicesWithHistory } from '../../../test/seedHistory';
 import { buildQuestions } from '../../../test/testContent';
 
@@ -30,13 +31,27 @@ test('acceptance 1: Stats shows its empty state on a fresh install', async () =>
   expect(screen.getByText('No statistics yet')).toBeOnTheScreen();
 });
 
-test("acceptance 7: 3 correct of 4 shows 4 attempts, 75.0% and today's point at 75", async () => {
-  await openStats({ '2027-01-11': THREE_OF_FOUR });
-  await selectChartSubject('Dental Materials');
-  expect(
-    screen.getByLabelText('Dental Materials, 3 correct of 4 attempts, 75.0%'),
-  ).toBeOnTheScreen();
-  expect(screen.getByLabelText('Daily accuracy: 11 Jan 75.0%')).toBeOnTheScreen();
+describe('acceptance 7: after 3 correct of 4 in one subject', () => {
+  beforeEach(async () => {
+    await openStats({ '2027-01-11': THREE_OF_FOUR });
+    await selectChartSubject('Dental Materials');
+  });
+
+  test('the subject shows 4 attempts and 75.0%', () => {
+    expect(
+      screen.getByLabelText('Dental Materials, 3 correct of 4 attempts, 75.0%'),
+    ).toBeOnTheScreen();
+  });
+
+  test("the chart plots today's point, alone, at 75", async () => {
+    fireEvent(screen.getByLabelText('Daily accuracy: 11 Jan 75.0%'), 'layout', {
+      nativeEvent: { layout: { width: 320 } },
+    });
+    await advanceTime();
+    const { data, initialSpacing, endSpacing, width } = screen.UNSAFE_getByType(LineChart).props;
+    expect(data.map(({ value }) => value)).toEqual([75]);
+    expect(initialSpacing).toBeCloseTo(width - endSpacing);
+  });
 });
 
 test.each([
