@@ -33,6 +33,7 @@ export function applyBrowserStandIns(deviceServices: Services): Services {
     captureView: (viewRef) =>
       captureRef(viewRef, { format: 'jpg', quality: 0.8, result: 'data-uri' }),
     backupFiles: browserBackupFiles,
+    shareText: (text) => navigator.clipboard.writeText(text),
     playAnswerHaptic() {},
   };
 }

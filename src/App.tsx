@@ -9,7 +9,7 @@ import { RenderErrorBoundary } from './components/RenderErrorBoundary';
 import { SaveFailureBoundary } from './components/SaveFailureBoundary';
 import { ThemeProvider } from './components/ui/ThemeProvider';
 import { FONT_ASSETS } from './constants/fonts';
-import { RuntimeContext } from './hooks/useRuntime';
+import { RuntimeContext, useRuntime } from './hooks/useRuntime';
 import { useTodayRefresh } from './hooks/useTodayRefresh';
 import { AppNavigator } from './navigation/AppNavigator';
 import { LaunchScreen } from './screens/startup/LaunchScreen';
@@ -20,10 +20,11 @@ import { createStartupStore } from './stores/startupStore';
 void SplashScreen.preventAutoHideAsync();
 
 function RunningApp() {
+  const { errorLog } = useRuntime();
   useTodayRefresh();
   return (
     <SaveFailureBoundary>
-      <RenderErrorBoundary>
+      <RenderErrorBoundary errorLog={errorLog}>
         <AppNavigator />
       </RenderErrorBoundary>
       <NoticeSnackbar />

@@ -36,3 +36,11 @@ test('a version 1 backup restores every row and preference', async () => {
     preferences: BACKUP_V1.preferences,
   });
 });
+
+test('a version 1 backup and a version 1 database upgrade to the same rows', async () => {
+  const upgraded = await startRuntime(await createPopulatedServices());
+  const restored = await startRuntime(await createTestServices());
+  await restoreBackup(restored, BACKUP_V1_TEXT);
+  upgraded.services.databaseFile.execute('UPDATE notes SET thumbnailPath = NULL');
+  expect(dumpTables(restored.services)).toEqual(dumpTables(upgraded.services));
+});

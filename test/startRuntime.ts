@@ -1,3 +1,5 @@
+import { toLocalDate } from '../src/domain/localDate';
+import { buildProgressQuery } from '../src/stores/practice/progressQuery';
 import { createStartupStore } from '../src/stores/startupStore';
 
 /** Resolves after every pending promise callback, and so after all queued database work. */
@@ -27,4 +29,9 @@ export async function completeSession({ stores, content }, answers, request = {}
   });
   await flushPromises();
   return sessionId;
+}
+
+export async function readProgress(runtime) {
+  await flushPromises();
+  return runtime.queryClient.fetchQuery(buildProgressQuery(runtime, toLocalDate(Date.now())));
 }

@@ -50,6 +50,8 @@ export async function createTestServices({
     readContentFiles: () => buildContentFiles(content),
     getDeviceClass: () => deviceClass,
     getTime: () => Date.now(),
+    getMonotonicTime: () => performance.now(),
+    shareText: jest.fn(async () => {}),
     random: () => 0,
     createId: () => `id-${(idCount += 1)}`,
     playAnswerHaptic: jest.fn(),

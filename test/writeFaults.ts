@@ -20,10 +20,10 @@ async function runWithFailure(runtime, operation, failingIndex) {
   operation(runtime);
   await flushPromises();
   const afterFailure = dumpDatabase(databaseFile);
-  const { hasFailed, retryWrites } = runtime.stores.write.getState();
+  const { failure, retryWrites } = runtime.stores.write.getState();
   await retryWrites();
   const afterRetry = dumpDatabase(databaseFile);
-  return { statementCount, before, afterFailure, hasFailed, afterRetry };
+  return { statementCount, before, afterFailure, failure, afterRetry };
 }
 
 /**
@@ -37,7 +37,7 @@ export async function expectAtomicWrite(prepareRuntime, operation) {
   expect(afterRetry).not.toBe(before);
   for (let failingIndex = 0; failingIndex < statementCount; failingIndex += 1) {
     expect(await runOperation(failingIndex)).toMatchObject({
-      hasFailed: true,
+      failure: 'storage',
       afterFailure: before,
       afterRetry,
     });

@@ -108,6 +108,8 @@ function addSession(context: SampleContext, plan: SessionPlan, timing: SessionTi
     correctCount: attempts.filter(({ correct }) => correct).length,
     activeMs: answeredCount * ANSWER_DURATION_MS,
     isDismissed: 0,
+    currentQuestionId: null,
+    resumeOrder: answeredCount === questions.length ? null : 1,
     questionIds: JSON.stringify(questions.map(({ id }) => id)),
   });
   if (mode === 'exam') addExamResult(context, sessionId, attempts);

@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import { scheduleReview, type ReviewCard } from '../../src/domain/practice/review';
+import { scheduleReview, type MemoryState } from '../../src/domain/practice/review';
 import { sampleWithoutRepetition } from '../../src/domain/sampling';
 import type { Attempt } from '../../src/domain/studyModels';
 import type { SampleContext } from './sampleContext';
@@ -33,10 +33,10 @@ function addWrongFolders({ tables, random, createId }: SampleContext, attempts: 
 }
 
 function addReviewCards({ tables }: SampleContext, attempts: Attempt[]) {
-  for (const answers of Object.values(groupBy(attempts, 'questionId'))) {
-    let card: ReviewCard | undefined;
+  for (const [questionId, answers] of Object.entries(groupBy(attempts, 'questionId'))) {
+    let card: MemoryState | undefined;
     for (const answer of answers.slice(-REPLAYED_ANSWER_COUNT)) card = scheduleReview(card, answer);
-    tables.reviewCards.push({ ...card });
+    tables.reviewCards.push({ questionId, ...card });
   }
 }
 

@@ -1,11 +1,11 @@
-export type BackupRefusal = 'oversized' | 'truncated' | 'foreign' | 'newer' | 'damaged';
+export type BackupErrorCode = 'oversized' | 'truncated' | 'unknownFormat' | 'newer' | 'damaged';
 
 /** The reason why a file cannot be restored. For 'damaged', `message` locates the invalid value. */
 export class BackupError extends Error {
-  readonly refusal: BackupRefusal;
+  readonly code: BackupErrorCode;
 
-  constructor(refusal: BackupRefusal, message: string) {
+  constructor(code: BackupErrorCode, message: string) {
     super(message);
-    this.refusal = refusal;
+    this.code = code;
   }
 }

@@ -1,17 +1,18 @@
 import * as fc from 'fast-check';
 import { BACKUP_V1_TEXT, editBackup } from '../../test/backupSteps';
 import { createReadableFile } from '../../test/testBackupFiles';
+import { toLocalDate } from '../domain/localDate';
 import { scheduleReview } from '../domain/practice/review';
-import { MAX_BACKUP_BYTE_COUNT, ROW_SCHEMAS } from './backupFormat';
+import { MAX_BACKUP_BYTE_COUNT, CURRENT_FORMAT } from './backupFormat';
 import { readBackup } from './readBackup';
 
 function readContent(content) {
   return readBackup(createReadableFile(content), { reportProgress() {} });
 }
 
-function expectRefusal(content, refusal, message = '') {
+function expectErrorCode(content, code, message = '') {
   return expect(readContent(content)).rejects.toMatchObject({
-    refusal,
+    code,
     message: expect.stringContaining(message),
   });
 }
@@ -28,14 +29,21 @@ test('counts the rows of each table', async () => {
 
 test('scenario 17: a backup cut at any byte after its format name is truncated', async () => {
   const bytes = Buffer.from(BACKUP_V1_TEXT.trimEnd());
-  const refusals = new Set();
+  const errorCodes = new Set();
   for (let length = bytes.indexOf(',') + 1; length < bytes.length; length += 1) {
-    refusals.add(await readContent(bytes.subarray(0, length)).catch((error) => error.refusal));
+    errorCodes.add(await readContent(bytes.subarray(0, length)).catch((error) => error.code));
   }
-  expect([...refusals]).toEqual(['truncated']);
+  expect([...errorCodes]).toEqual(['truncated']);
 });
 
-test('an empty file is truncated', () => expectRefusal('', 'truncated'));
+test('reads a backup whose members a JSON tool has sorted by name', async () => {
+  const sortedBackup = Object.fromEntries(Object.entries(JSON.parse(BACKUP_V1_TEXT)).sort());
+  expect(await readContent(JSON.stringify(sortedBackup))).toEqual(
+    await readContent(BACKUP_V1_TEXT),
+  );
+});
+
+test('an empty file is truncated', () => expectErrorCode('', 'truncated'));
 
 test.each([
   ['another JSON object', '{"name":"other","notes":[{"text":"a"}]}'],
@@ -43,29 +51,31 @@ test.each([
   ['JSON null', 'null'],
   ['CSV', 'date,score\n2027-01-11,80\n'],
   ['binary data', [0x89, 0x50, 0x4e, 0x47, 0x7b, 0xff, 0x2c, 0x00]],
-])('scenario 17: %s is foreign', (_name, content) => expectRefusal(content, 'foreign'));
+])('scenario 17: %s has an unknown format', (_name, content) =>
+  expectErrorCode(content, 'unknownFormat'),
+);
 
 test('scenario 17: a newer format is reported as newer even when its rows differ', () =>
-  expectRefusal(
-    editBackup((backup) => Object.assign(backup, { formatVersion: 2, attempts: [[1, 2]] })),
+  expectErrorCode(
+    editBackup((backup) => Object.assign(backup, { formatVersion: 3, attempts: [[1, 2]] })),
     'newer',
   ));
 
 test('an oversized file is refused without being read', async () => {
   const file = { byteCount: MAX_BACKUP_BYTE_COUNT + 1, readBytes: jest.fn() };
   await expect(readBackup(file, { reportProgress() {} })).rejects.toMatchObject({
-    refusal: 'oversized',
+    code: 'oversized',
   });
   expect(file.readBytes).not.toHaveBeenCalled();
 });
 
 test('invalid JSON inside a backup is damage', () =>
-  expectRefusal(BACKUP_V1_TEXT.replace('"chosen":1', '"chosen":?'), 'damaged'));
+  expectErrorCode(BACKUP_V1_TEXT.replace('"chosen":1', '"chosen":?'), 'damaged'));
 
 test('invalid UTF-8 inside a backup is damage', () => {
   const bytes = Buffer.from(BACKUP_V1_TEXT);
   bytes[bytes.indexOf('경')] = 0xff;
-  return expectRefusal(bytes, 'damaged');
+  return expectErrorCode(bytes, 'damaged');
 });
 
 test.each([
@@ -91,7 +101,7 @@ test.each([
   ['strokes', 'color', 'url(#x)'],
   ['insertedBlocks', 'w', 0],
 ])('%s.%s = %j is damage', (table, column, value) =>
-  expectRefusal(
+  expectErrorCode(
     editBackup((backup) => (backup[table][0][column] = value)),
     'damaged',
     `${table}, row 1: invalid ${column}`,
@@ -109,9 +119,19 @@ test.each([
   ['exams: session session-1 is missing', (backup) => (backup.sessions[0].mode = 'exam')],
   ['whose mode is not exam', (backup) => (backup.sessions[3].mode = 'random')],
   ['references the unfinished exam', (backup) => (backup.sessions[2].finishedAt = null)],
-  ['has 5001; the limit is 5000', (backup) => setStrokeCount(backup, 5001)],
+  ['note-1 has more than 5000 rows', (backup) => setStrokeCount(backup, 5001)],
+  [
+    'note-1 has more than 200 rows',
+    (backup) =>
+      (backup.insertedBlocks = Array.from({ length: 20_000 }, (_, z) => ({
+        ...backup.insertedBlocks[0],
+        id: `b-${z}`,
+      }))),
+  ],
+  ['invalid points', (backup) => (backup.strokes[0].points = `[${Array(3_000_000).fill(1)}]`)],
+  ['invalid formatVersion', (backup) => (backup.formatVersion = '1')],
 ])('reports the damage "%s"', (message, mutate) =>
-  expectRefusal(editBackup(mutate), 'damaged', message),
+  expectErrorCode(editBackup(mutate), 'damaged', message),
 );
 
 test('accepts a note of exactly 5,000 strokes', async () => {
@@ -130,12 +150,14 @@ test('an accepted review card can be scheduled, and the result is accepted too',
     lapseCount: fc.nat(1000),
     state: fc.nat(3),
     lastReviewedAt: time,
+    lastReviewedDate: time.map(toLocalDate),
+    lastMissedDate: fc.option(time.map(toLocalDate)),
   });
   fc.assert(
     fc.property(reviewCard, fc.boolean(), time, (card, correct, answeredAt) => {
-      const { reviewCards } = ROW_SCHEMAS;
-      const answer = { questionId: 'q-1', correct, answeredAt };
-      const nextCard = scheduleReview(reviewCards.parse(card), answer);
+      const reviewCards = CURRENT_FORMAT.reviewCards.rowSchema;
+      const answer = { correct, answeredAt, localDate: toLocalDate(answeredAt) };
+      const nextCard = { ...card, ...scheduleReview(reviewCards.parse(card), answer) };
       expect(reviewCards.safeParse(nextCard).error).toBeUndefined();
     }),
     { seed: 1, numRuns: 500 },

@@ -1,14 +1,17 @@
 import type { TableRow } from '../database/bulkRepository';
+import { SCHEMA_VERSION } from '../database/migrations/migrations';
 import { USER_TABLES, type UserTable } from '../database/userTables';
+import { describeError } from '../domain/errors';
 import type { ReadableFile } from '../services/services';
 import { BackupError } from './backupError';
 import {
   BACKUP_FORMAT,
-  BACKUP_FORMAT_VERSION,
+  FORMATS_BY_VERSION,
   headerSchema,
   MAX_BACKUP_BYTE_COUNT,
   type BackupHeader,
 } from './backupFormat';
+import type { TableFormats } from './formats/tableFormat';
 import { createJsonMemberParser, type JsonMember } from './jsonMemberParser';
 import { createRowValidator } from './rowValidator';
 
@@ -23,7 +26,7 @@ interface ReadOptions {
   /** Called after each chunk, with a value from 0 to 1. It may throw to stop the read. */
   reportProgress(fraction: number): void;
   /** Receives the rows in file order. A later row can still make the whole file invalid. */
-  handleRows?(table: UserTable, rows: TableRow[]): Promise<void>;
+  handleRows?(table: string, rows: TableRow[]): Promise<void>;
 }
 
 export function assertSupportedSize(byteCount: number): void {
@@ -31,51 +34,63 @@ export function assertSupportedSize(byteCount: number): void {
   throw new BackupError('oversized', `${byteCount} bytes exceed ${MAX_BACKUP_BYTE_COUNT}`);
 }
 
-function isUserTable(name: string): name is UserTable {
-  return USER_TABLES.some((table) => table === name);
+/** Returns a function that parses the next chunk. It throws a BackupError for invalid JSON. */
+function createMemberReader(file: ReadableFile) {
+  const parser = createJsonMemberParser();
+  let offset = 0;
+  let syntaxError: BackupError | undefined;
+
+  return async function readMembers() {
+    if (syntaxError) throw syntaxError;
+    const members: JsonMember[] = [];
+    const isAtEnd = offset >= file.byteCount;
+    if (isAtEnd && !parser.isBalanced()) {
+      throw new BackupError('truncated', 'The JSON object is not closed');
+    }
+    const chunk = isAtEnd ? null : await file.readBytes(offset, CHUNK_BYTE_COUNT);
+    offset += CHUNK_BYTE_COUNT;
+    try {
+      for (const member of chunk ? parser.parseChunk(chunk) : parser.parseRemainder()) {
+        members.push(member);
+      }
+    } catch (error) {
+      // The members before the error are returned first, because they identify the format.
+      syntaxError = new BackupError('damaged', describeError(error));
+    }
+    const fraction = Math.min(1, offset / file.byteCount);
+    return { members, fraction, isDone: isAtEnd && !syntaxError };
+  };
 }
 
-/** Validates the members of one backup, in any order, and records the first defect. */
-function createMemberValidator() {
-  const rowValidator = createRowValidator();
-  const header: Record<string, unknown> = {};
-  let defect: string | null = null;
-
-  return {
-    /** Returns the valid rows among the members that `parseMembers` yields. */
-    addMembers(parseMembers: () => Iterable<JsonMember>): [UserTable, TableRow[]][] {
-      const batches: [UserTable, TableRow[]][] = [];
-      try {
-        for (const [name, value] of parseMembers()) {
-          if (Object.hasOwn(headerSchema.shape, name)) header[name] = value;
-          if (isUserTable(name)) batches.push([name, rowValidator.parseRows(name, value)]);
-        }
-      } catch (error) {
-        defect = error instanceof Error ? error.message : String(error);
+/** Reads as far as `format` and `formatVersion`, which a JSON tool may have moved behind rows. */
+async function readTableFormats(file: ReadableFile, checkCancellation: () => void) {
+  const readMembers = createMemberReader(file);
+  const header = new Map<string, unknown>();
+  try {
+    for (let isDone = false; !isDone && header.size < 2;) {
+      const result = await readMembers();
+      for (const [name, value] of result.members) {
+        if (name === 'format' || name === 'formatVersion') header.set(name, value);
       }
-      return batches;
-    },
+      isDone = result.isDone;
+      checkCancellation();
+    }
+  } catch (error) {
+    if (header.get('format') === BACKUP_FORMAT || !(error instanceof BackupError)) throw error;
+  }
+  return selectTableFormats(header.get('format'), header.get('formatVersion'));
+}
 
-    hasDefect: () => defect !== null,
-
-    /** Throws the most fundamental refusal: the rows of a newer format may well look damaged. */
-    summarizeBackup(isTruncated: boolean): BackupSummary {
-      const { format, formatVersion } = header;
-      if (format !== BACKUP_FORMAT)
-        throw new BackupError('foreign', `format is not ${BACKUP_FORMAT}`);
-      if (typeof formatVersion === 'number' && formatVersion > BACKUP_FORMAT_VERSION) {
-        throw new BackupError('newer', `formatVersion is ${formatVersion}`);
-      }
-      if (defect !== null) throw new BackupError('damaged', defect);
-      if (isTruncated) throw new BackupError('truncated', 'The JSON object is not closed');
-
-      const { data, error } = headerSchema.safeParse(header);
-      if (error) throw new BackupError('damaged', `invalid ${error.issues[0]?.path.join('.')}`);
-      rowValidator.validateRelations();
-      const rowCounts = USER_TABLES.map((table) => [table, rowValidator.countRows(table)]);
-      return { ...data, rowCounts: Object.fromEntries(rowCounts) };
-    },
-  };
+function selectTableFormats(format: unknown, formatVersion: unknown): TableFormats {
+  if (format !== BACKUP_FORMAT) {
+    throw new BackupError('unknownFormat', `format is not ${BACKUP_FORMAT}`);
+  }
+  if (typeof formatVersion === 'number' && formatVersion > SCHEMA_VERSION) {
+    throw new BackupError('newer', `formatVersion is ${formatVersion}`);
+  }
+  const formats = FORMATS_BY_VERSION.get(formatVersion);
+  if (!formats) throw new BackupError('damaged', 'invalid formatVersion');
+  return formats;
 }
 
 /** Validates `file` chunk by chunk. Throws a BackupError when it cannot be restored. */
@@ -83,22 +98,26 @@ export async function readBackup(
   file: ReadableFile,
   { reportProgress, handleRows }: ReadOptions,
 ): Promise<BackupSummary> {
-  const { byteCount } = file;
-  assertSupportedSize(byteCount);
-  if (byteCount === 0) throw new BackupError('truncated', 'The file is empty');
-  const parser = createJsonMemberParser();
-  const validator = createMemberValidator();
+  assertSupportedSize(file.byteCount);
+  if (file.byteCount === 0) throw new BackupError('truncated', 'The file is empty');
+  const validator = createRowValidator(await readTableFormats(file, () => reportProgress(0)));
+  const readMembers = createMemberReader(file);
+  const header: Record<string, unknown> = {};
 
-  async function handleMembers(parseMembers: () => Iterable<JsonMember>) {
-    for (const [table, rows] of validator.addMembers(parseMembers)) await handleRows?.(table, rows);
+  for (let isDone = false; !isDone;) {
+    const result = await readMembers();
+    for (const [name, value] of result.members) {
+      if (Object.hasOwn(headerSchema.shape, name)) header[name] = value;
+      const rows = validator.parseRows(name, value);
+      if (rows) await handleRows?.(name, rows);
+    }
+    reportProgress(result.fraction);
+    isDone = result.isDone;
   }
 
-  for (let offset = 0; offset < byteCount && !validator.hasDefect(); offset += CHUNK_BYTE_COUNT) {
-    const chunk = await file.readBytes(offset, CHUNK_BYTE_COUNT);
-    await handleMembers(() => parser.parseChunk(chunk));
-    reportProgress((offset + chunk.length) / byteCount);
-  }
-  const isTruncated = !parser.isBalanced();
-  if (!isTruncated && !validator.hasDefect()) await handleMembers(parser.parseRemainder);
-  return validator.summarizeBackup(isTruncated);
+  const { data, error } = headerSchema.safeParse(header);
+  if (error) throw new BackupError('damaged', `invalid ${error.issues[0]?.path.join('.')}`);
+  validator.validateRelations();
+  const rowCounts = USER_TABLES.map((table) => [table, validator.countRows(table)]);
+  return { ...data, rowCounts: Object.fromEntries(rowCounts) };
 }

@@ -1,50 +1,8 @@
 import type { TableRow } from '../database/bulkRepository';
-import { USER_TABLES, type UserTable } from '../database/userTables';
-import { MAX_STROKE_COUNT } from '../domain/notes/noteModels';
 import { BackupError } from './backupError';
-import { ROW_SCHEMAS } from './backupFormat';
+import type { TableFormat, TableFormats } from './formats/tableFormat';
 
-interface TableConstraints {
-  /** The primary key, then any other unique key. Each is a list of columns. */
-  uniqueKeys: string[][];
-  reference?: { column: string; parentTable: UserTable };
-}
-
-/** Mirrors the database's constraints, so that a file is refused before anything is deleted. */
-const CONSTRAINTS: Record<UserTable, TableConstraints> = {
-  wrongFolders: { uniqueKeys: [['id'], ['date']] },
-  wrongItems: {
-    uniqueKeys: [['id'], ['folderId', 'questionId']],
-    reference: { column: 'folderId', parentTable: 'wrongFolders' },
-  },
-  sessions: {
-    uniqueKeys: [['id']],
-    reference: { column: 'folderId', parentTable: 'wrongFolders' },
-  },
-  attempts: {
-    uniqueKeys: [['id'], ['sessionId', 'questionId']],
-    reference: { column: 'sessionId', parentTable: 'sessions' },
-  },
-  bookmarks: { uniqueKeys: [['questionId']] },
-  reviewCards: { uniqueKeys: [['questionId']] },
-  exams: {
-    uniqueKeys: [['sessionId']],
-    reference: { column: 'sessionId', parentTable: 'sessions' },
-  },
-  examDrafts: {
-    uniqueKeys: [['sessionId', 'questionId']],
-    reference: { column: 'sessionId', parentTable: 'exams' },
-  },
-  examScores: {
-    uniqueKeys: [['sessionId', 'subjectId']],
-    reference: { column: 'sessionId', parentTable: 'exams' },
-  },
-  notes: { uniqueKeys: [['id']] },
-  strokes: { uniqueKeys: [['id']], reference: { column: 'noteId', parentTable: 'notes' } },
-  insertedBlocks: { uniqueKeys: [['id']], reference: { column: 'noteId', parentTable: 'notes' } },
-};
-
-interface TableIndex {
+interface TableIndex extends TableFormat {
   rowCount: number;
   /** The values seen of each unique key. */
   keys: { columns: string[]; values: Set<string> }[];
@@ -52,98 +10,108 @@ interface TableIndex {
   referenceCounts: Map<string, number>;
 }
 
-function throwDamaged(message: string): never {
+function throwValidationError(message: string): never {
   throw new BackupError('damaged', message);
 }
 
+function createTableIndex(format: TableFormat): TableIndex {
+  const keys = format.uniqueKeys.map((columns) => ({ columns, values: new Set<string>() }));
+  return { ...format, rowCount: 0, keys, referenceCounts: new Map() };
+}
+
 /** Validates the rows of one backup. Its methods throw a BackupError at the first violation. */
-export function createRowValidator() {
-  const indexes = new Map<UserTable, TableIndex>();
+export function createRowValidator(formats: TableFormats) {
+  const indexes = new Map<string, TableIndex>();
   const examSessions: { id: string; isFinished: boolean }[] = [];
 
-  function getIndex(table: UserTable): TableIndex {
-    return indexes.get(table) ?? throwDamaged(`${table} is missing`);
+  function getIndex(table: string): TableIndex {
+    return indexes.get(table) ?? throwValidationError(`${table} is missing`);
   }
 
-  function hasRow(table: UserTable, primaryKey: string): boolean {
+  function hasRow(table: string, primaryKey: string): boolean {
     return getIndex(table).keys[0]?.values.has(primaryKey) ?? false;
   }
 
-  function parseRow(table: UserTable, index: TableIndex, value: unknown): TableRow {
+  function countReference(
+    table: string,
+    { reference, referenceCounts }: TableIndex,
+    row: TableRow,
+  ) {
+    const parentId = reference && row[reference.column];
+    if (!reference || typeof parentId !== 'string') return;
+    const rowCount = (referenceCounts.get(parentId) ?? 0) + 1;
+    referenceCounts.set(parentId, rowCount);
+    const { column, maxRowCount = Infinity } = reference;
+    if (rowCount > maxRowCount) {
+      throwValidationError(`${table}: ${column} ${parentId} has more than ${maxRowCount} rows`);
+    }
+  }
+
+  function parseRow(table: string, index: TableIndex, value: unknown): TableRow {
     index.rowCount += 1;
-    const result = ROW_SCHEMAS[table].safeParse(value);
+    const result = index.rowSchema.safeParse(value);
     if (!result.success) {
       const field = result.error.issues[0]?.path.join('.') || 'value';
-      throwDamaged(`${table}, row ${index.rowCount}: invalid ${field}`);
+      throwValidationError(`${table}, row ${index.rowCount}: invalid ${field}`);
     }
-    const row: TableRow = result.data;
+    const row = result.data as TableRow;
     for (const { columns, values } of index.keys) {
       const key = columns.map((column) => row[column]).join();
       if (values.has(key)) {
-        throwDamaged(`${table}, row ${index.rowCount}: duplicate ${columns.join(' and ')}`);
+        throwValidationError(`${table}, row ${index.rowCount}: duplicate ${columns.join(' and ')}`);
       }
       values.add(key);
     }
-    const { reference } = CONSTRAINTS[table];
-    const parentId = reference && row[reference.column];
-    if (typeof parentId === 'string') {
-      index.referenceCounts.set(parentId, (index.referenceCounts.get(parentId) ?? 0) + 1);
-    }
+    countReference(table, index, row);
     if (table === 'sessions' && row.mode === 'exam') {
       examSessions.push({ id: String(row.id), isFinished: row.finishedAt !== null });
     }
     return row;
   }
 
-  function validateReferences(table: UserTable) {
-    const { referenceCounts } = getIndex(table);
-    const { reference } = CONSTRAINTS[table];
-    for (const [parentId, rowCount] of referenceCounts) {
-      if (reference && !hasRow(reference.parentTable, parentId)) {
-        throwDamaged(
-          `${table}: ${reference.column} ${parentId} is not in ${reference.parentTable}`,
-        );
-      }
-      if (table === 'strokes' && rowCount > MAX_STROKE_COUNT) {
-        throwDamaged(`strokes: note ${parentId} has ${rowCount}; the limit is ${MAX_STROKE_COUNT}`);
+  function validateReferences(table: string) {
+    const { reference, referenceCounts } = getIndex(table);
+    if (!reference) return;
+    const { column, parentTable } = reference;
+    for (const parentId of referenceCounts.keys()) {
+      if (!hasRow(parentTable, parentId)) {
+        throwValidationError(`${table}: ${column} ${parentId} is not in ${parentTable}`);
       }
     }
   }
 
   function validateExams() {
     for (const { id, isFinished } of examSessions) {
-      if (!hasRow('exams', id)) throwDamaged(`exams: session ${id} is missing`);
+      if (!hasRow('exams', id)) throwValidationError(`exams: session ${id} is missing`);
       // Submission inserts these rows, and would conflict with existing ones.
-      for (const table of ['attempts', 'examScores'] as const) {
+      for (const table of ['attempts', 'examScores']) {
         if (!isFinished && getIndex(table).referenceCounts.has(id)) {
-          throwDamaged(`${table}: references the unfinished exam ${id}`);
+          throwValidationError(`${table}: references the unfinished exam ${id}`);
         }
       }
     }
     if (getIndex('exams').rowCount > examSessions.length) {
-      throwDamaged('exams: references a session whose mode is not exam');
+      throwValidationError('exams: references a session whose mode is not exam');
     }
   }
 
   return {
-    /** Returns the next rows of `table` with exactly the columns of its schema. */
-    parseRows(table: UserTable, values: unknown): TableRow[] {
-      if (!Array.isArray(values)) throwDamaged(`${table} is not an array`);
-      const index = indexes.get(table) ?? {
-        rowCount: 0,
-        keys: CONSTRAINTS[table].uniqueKeys.map((columns) => ({ columns, values: new Set() })),
-        referenceCounts: new Map(),
-      };
+    /** Returns `values` with exactly the columns of `table`, or null for an unknown table. */
+    parseRows(table: string, values: unknown): TableRow[] | null {
+      const format = Object.hasOwn(formats, table) ? formats[table] : undefined;
+      if (!format) return null;
+      if (!Array.isArray(values)) throwValidationError(`${table} is not an array`);
+      const index = indexes.get(table) ?? createTableIndex(format);
       indexes.set(table, index);
       return values.map((value) => parseRow(table, index, value));
     },
 
     /** Checks the rules that span tables. Call it after the last row. */
     validateRelations(): void {
-      USER_TABLES.forEach(validateReferences);
+      Object.keys(formats).forEach(validateReferences);
       validateExams();
     },
 
-    countRows: (table: UserTable) => getIndex(table).rowCount,
+    countRows: (table: string) => indexes.get(table)?.rowCount ?? 0,
   };
 }

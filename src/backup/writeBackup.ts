@@ -1,12 +1,8 @@
 import { countRows, readRowBatches } from '../database/bulkRepository';
+import { SCHEMA_VERSION } from '../database/migrations/migrations';
 import { USER_TABLES } from '../database/userTables';
 import type { SqlConnection } from '../services/services';
-import {
-  BACKUP_FORMAT,
-  BACKUP_FORMAT_VERSION,
-  ROW_SCHEMAS,
-  type BackupHeader,
-} from './backupFormat';
+import { BACKUP_FORMAT, CURRENT_FORMAT, type BackupHeader } from './backupFormat';
 
 interface WriteOptions {
   header: Omit<BackupHeader, 'format' | 'formatVersion'>;
@@ -23,7 +19,7 @@ export async function writeBackup(
   let totalRowCount = 0;
   for (const table of USER_TABLES) totalRowCount += await countRows(sql, table);
 
-  const fullHeader = { format: BACKUP_FORMAT, formatVersion: BACKUP_FORMAT_VERSION, ...header };
+  const fullHeader = { format: BACKUP_FORMAT, formatVersion: SCHEMA_VERSION, ...header };
   // Omits the closing brace, because the tables follow in the same object.
   appendText(JSON.stringify(fullHeader).slice(0, -1));
 
@@ -31,7 +27,7 @@ export async function writeBackup(
   for (const table of USER_TABLES) {
     appendText(`,\n"${table}":[`);
     let separator = '\n';
-    await readRowBatches(sql, table, Object.keys(ROW_SCHEMAS[table].shape), (rows) => {
+    await readRowBatches(sql, table, Object.keys(CURRENT_FORMAT[table].rowSchema.shape), (rows) => {
       appendText(separator + rows.map((row) => JSON.stringify(row)).join(',\n'));
       separator = ',\n';
       writtenRowCount += rows.length;

@@ -1,20 +1,20 @@
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import type { Loader } from '../hooks/useLoader';
+import type { QueryStatus } from '../hooks/useDatabaseQuery';
 import { t } from '../localization/translate';
 import { Button } from './ui/Button';
 import { EmptyState } from './ui/EmptyState';
 
-/** Stands in for a screen's content: a spinner, or an error with Retry once `loader` has failed. */
-export function LoadingState({ loader }: { loader: Loader }) {
-  if (!loader.hasFailed) {
+/** Stands in for a screen's content: a spinner, or an error with Retry once `query` has failed. */
+export function LoadingState({ query }: { query: QueryStatus }) {
+  if (!query.isError) {
     return (
       <ActivityIndicator size="large" aria-label={t('common.loading')} style={styles.spinner} />
     );
   }
   return (
     <EmptyState mood="worried" title={t('errors.loadTitle')} message={t('errors.loadMessage')}>
-      <Button label={t('common.retry')} onPress={loader.retry} />
+      <Button label={t('common.retry')} onPress={() => query.refetch()} />
     </EmptyState>
   );
 }

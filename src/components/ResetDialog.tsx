@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
+import { classifyWriteError, type WriteFailure } from '../domain/errors';
 import { t } from '../localization/translate';
 import { AppText } from './ui/AppText';
 import { Button } from './ui/Button';
@@ -13,13 +14,14 @@ interface ResetFormProps {
 
 function ResetForm({ onReset }: ResetFormProps) {
   const [typedText, setTypedText] = useState('');
-  const [status, setStatus] = useState<'idle' | 'running' | 'failed'>('idle');
+  const [status, setStatus] = useState<'idle' | 'running' | WriteFailure>('idle');
+  const hasFailed = status !== 'idle' && status !== 'running';
   const word = t('reset.confirmationWord');
   const isConfirmed = typedText.trim().toUpperCase() === word;
 
   function runReset() {
     setStatus('running');
-    onReset().catch(() => setStatus('failed'));
+    onReset().catch((error) => setStatus(classifyWriteError(error)));
   }
 
   return (
@@ -31,12 +33,12 @@ function ResetForm({ onReset }: ResetFormProps) {
         onChangeText={setTypedText}
         autoCapitalize="characters"
         autoCorrect={false}
-        errorMessage={status === 'failed' ? t('errors.save') : undefined}
+        errorMessage={hasFailed ? t(`errors.save.${status}`) : undefined}
       />
       {status === 'running' && <ActivityIndicator aria-label={t('common.loading')} />}
       <Button
         variant="danger"
-        label={t(status === 'failed' ? 'common.retry' : 'reset.confirm')}
+        label={t(hasFailed ? 'common.retry' : 'reset.confirm')}
         isDisabled={!isConfirmed || status === 'running'}
         onPress={runReset}
       />

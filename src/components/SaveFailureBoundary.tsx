@@ -8,19 +8,18 @@ import { t } from '../localization/translate';
 import { AppText } from './ui/AppText';
 import { Button } from './ui/Button';
 import { Icon } from './ui/Icon';
+import { IconButton } from './ui/IconButton';
 import { Column, Row } from './ui/Stack';
 
 /** Shows a banner above `children` while a write has failed. It takes space, so it covers nothing. */
 export function SaveFailureBoundary({ children }: { children: ReactNode }) {
-  const hasFailed = useAppStore('write', (state) => state.hasFailed);
-  const { retryWrites } = useActions('write');
-  useAnnouncement(hasFailed ? t('errors.save') : undefined);
+  const failure = useAppStore('write', (state) => state.failure);
+  const message = failure ? t(`errors.save.${failure}`) : undefined;
+  const { retryWrites, discardFailedWrites } = useActions('write');
+  useAnnouncement(message);
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const childInsets = useMemo(
-    () => (hasFailed ? { ...insets, top: 0 } : insets),
-    [hasFailed, insets],
-  );
+  const childInsets = useMemo(() => (failure ? { ...insets, top: 0 } : insets), [failure, insets]);
   const bannerStyle = {
     backgroundColor: colors.wrongContainer,
     paddingTop: insets.top + SPACING.sm,
@@ -30,15 +29,22 @@ export function SaveFailureBoundary({ children }: { children: ReactNode }) {
   };
   return (
     <Column shouldFill>
-      {hasFailed && (
+      {failure && (
         <Row gap="md" style={bannerStyle}>
           <Icon name="triangle-exclamation" color={colors.onWrongContainer} size={18} />
           <Column shouldFill>
             <AppText role="alert" variant="smallBold" color="onWrongContainer">
-              {t('errors.save')}
+              {message}
             </AppText>
           </Column>
           <Button label={t('common.retry')} isCompact onPress={retryWrites} />
+          {failure === 'unexpected' && (
+            <IconButton
+              icon="xmark"
+              label={t('errors.discardChange')}
+              onPress={discardFailedWrites}
+            />
+          )}
         </Row>
       )}
       <SafeAreaInsetsContext value={childInsets}>{children}</SafeAreaInsetsContext>

@@ -4,7 +4,7 @@ import type { UserTable } from './userTables';
 
 export type TableRow = Record<string, SqlValue>;
 
-// The widest table has 10 columns, and SQLite accepts 32,766 parameters in a statement.
+// SQLite accepts 32,766 parameters in a statement, which allows 65 columns.
 const INSERT_BATCH_SIZE = 500;
 const SELECT_BATCH_SIZE = 200;
 
@@ -12,7 +12,7 @@ const SELECT_BATCH_SIZE = 200;
  * Inserts `rows`, whose fields must be the same columns of `table`. The values are bound, because
  * SQLite's JSON functions do not preserve every digit of a REAL.
  */
-export async function insertRows(sql: SqlConnection, table: UserTable, rows: readonly TableRow[]) {
+export async function insertRows(sql: SqlConnection, table: string, rows: readonly TableRow[]) {
   const columns = Object.keys(rows[0] ?? {});
   const placeholders = `(${columns.map(() => '?').join()})`;
   for (const batch of chunk(rows, INSERT_BATCH_SIZE)) {
@@ -46,9 +46,4 @@ export async function readRowBatches(
     if (rows.length > 0) handleBatch(rows.map(({ rowid, ...row }) => row));
     lastRowId = rows.at(-1)?.rowid;
   }
-}
-
-/** Lets the current transaction insert a row before its parent. COMMIT checks the references. */
-export function deferForeignKeys(sql: SqlConnection): Promise<void> {
-  return sql.execAsync('PRAGMA defer_foreign_keys = ON');
 }

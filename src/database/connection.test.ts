@@ -1,3 +1,4 @@
+import { createPopulatedServices } from '../../test/backupSteps';
 import { createTestDatabaseFile } from '../../test/testDatabase';
 import { insertBookmark, listBookmarkedQuestionIds } from './practice/bookmarkRepository';
 import { openDatabase } from './connection';
@@ -70,4 +71,30 @@ test("a transaction that exceeds SQLite's page limit stores nothing", async () =
   });
   await expect(write).rejects.toThrow('database or disk is full');
   expect(await database.read(listBookmarkedQuestionIds)).toEqual([]);
+});
+
+describe('runSchemaChange', () => {
+  async function openFixture() {
+    const { databaseFile } = await createPopulatedServices();
+    return { file: databaseFile, database: await openDatabase(databaseFile) };
+  }
+
+  test('rebuilding a parent table keeps its children', async () => {
+    const { file, database } = await openFixture();
+    await database.runSchemaChange((sql) =>
+      sql.execAsync(`
+        CREATE TABLE rebuiltNotes (id TEXT PRIMARY KEY);
+        INSERT INTO rebuiltNotes SELECT id FROM notes;
+        DROP TABLE notes;
+        ALTER TABLE rebuiltNotes RENAME TO notes;`),
+    );
+    expect(file.queryRows('SELECT id FROM strokes')).toHaveLength(2);
+  });
+
+  test('rolls back a change that leaves a child without its parent', async () => {
+    const { file, database } = await openFixture();
+    const change = database.runSchemaChange((sql) => sql.execAsync('DELETE FROM notes'));
+    await expect(change).rejects.toThrow('references no row of notes');
+    expect(file.queryRows('SELECT id FROM notes')).toHaveLength(2);
+  });
 });

@@ -1,6 +1,6 @@
 import noop from 'lodash/noop';
 import type { DatabaseFile, SqlConnection } from '../services/services';
-import { listPendingMigrations } from './migrations/migrations';
+import { migrateSchema, readSchemaVersion, SCHEMA_VERSION } from './migrations/migrations';
 
 export type DatabaseTask<T> = (sql: SqlConnection) => Promise<T>;
 
@@ -11,7 +11,48 @@ export type DatabaseTask<T> = (sql: SqlConnection) => Promise<T>;
 export interface Database {
   read<T>(task: DatabaseTask<T>): Promise<T>;
   runInTransaction<T>(task: DatabaseTask<T>): Promise<T>;
+  /**
+   * A transaction with foreign keys off, because dropping a table would otherwise cascade to its
+   * children. It is rolled back if it leaves a reference without its parent.
+   */
+  runSchemaChange(task: DatabaseTask<void>): Promise<void>;
   close(): Promise<void>;
+}
+
+async function runTransaction<T>(sql: SqlConnection, task: DatabaseTask<T>): Promise<T> {
+  try {
+    await sql.execAsync('BEGIN IMMEDIATE');
+    const result = await task(sql);
+    await sql.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // SQLite may already have rolled back after SQLITE_FULL, which makes ROLLBACK fail.
+    await sql.execAsync('ROLLBACK').catch(noop);
+    throw error;
+  }
+}
+
+async function assertForeignKeys(sql: SqlConnection): Promise<void> {
+  const [violation] = await sql.getAllAsync<{ table: string; parent: string }>(
+    'PRAGMA foreign_key_check',
+    [],
+  );
+  if (violation) {
+    throw new Error(`A row of ${violation.table} references no row of ${violation.parent}`);
+  }
+}
+
+async function runWithoutForeignKeys(sql: SqlConnection, task: DatabaseTask<void>) {
+  // SQLite ignores this pragma inside a transaction.
+  await sql.execAsync('PRAGMA foreign_keys = OFF');
+  try {
+    await runTransaction(sql, async () => {
+      await task(sql);
+      await assertForeignKeys(sql);
+    });
+  } finally {
+    await sql.execAsync('PRAGMA foreign_keys = ON');
+  }
 }
 
 function serializeAccess(connection: SqlConnection): Database {
@@ -25,19 +66,8 @@ function serializeAccess(connection: SqlConnection): Database {
 
   return {
     read: enqueueTask,
-    runInTransaction: (task) =>
-      enqueueTask(async (sql) => {
-        try {
-          await sql.execAsync('BEGIN IMMEDIATE');
-          const result = await task(sql);
-          await sql.execAsync('COMMIT');
-          return result;
-        } catch (error) {
-          // SQLite may already have rolled back after SQLITE_FULL, which makes ROLLBACK fail.
-          await sql.execAsync('ROLLBACK').catch(noop);
-          throw error;
-        }
-      }),
+    runInTransaction: (task) => enqueueTask((sql) => runTransaction(sql, task)),
+    runSchemaChange: (task) => enqueueTask((sql) => runWithoutForeignKeys(sql, task)),
     close: () => enqueueTask((sql) => sql.closeAsync()),
   };
 }
@@ -47,11 +77,9 @@ export async function openDatabase(file: DatabaseFile): Promise<Database> {
   const connection = await file.open();
   const database = serializeAccess(connection);
   try {
-    const migrations = await listPendingMigrations(connection);
+    const storedVersion = await readSchemaVersion(connection);
     await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
-    for (const migration of migrations) {
-      await database.runInTransaction((sql) => sql.execAsync(migration));
-    }
+    if (storedVersion < SCHEMA_VERSION) await database.runSchemaChange(migrateSchema);
     return database;
   } catch (error) {
     await database.close();

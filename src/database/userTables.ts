@@ -20,12 +20,6 @@ export type UserTable = (typeof USER_TABLES)[number];
 /** Triggers fill these from `attempts`, so a backup omits them. */
 export const DERIVED_TABLES = ['questionTotals', 'studyDays'] as const;
 
-export async function deleteAllUserData(sql: SqlConnection): Promise<void> {
-  for (const table of [...DERIVED_TABLES, ...USER_TABLES].reverse()) {
-    await sql.execAsync(`DELETE FROM ${table}`);
-  }
-}
-
 /** Shrinks the log, which otherwise keeps the size of the largest transaction. */
 export function truncateWriteAheadLog(sql: SqlConnection): Promise<void> {
   return sql.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');

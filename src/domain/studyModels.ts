@@ -29,6 +29,8 @@ export interface Session {
   correctCount: number;
   /** Time that the session has spent on screen with the app in the foreground. */
   activeMs: number;
+  /** The question at which the session was left. Null before the first answer or move. */
+  currentQuestionId: string | null;
 }
 
 export interface Answer {

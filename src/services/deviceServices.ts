@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import noop from 'lodash/noop';
-import { Dimensions } from 'react-native';
+import { Dimensions, Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { readBundledContentFiles } from '../content/bundledContentFiles';
 import { classifyDevice } from '../domain/deviceClass';
@@ -25,9 +25,11 @@ export function createDeviceServices(): Services {
     thumbnailStorage: deviceThumbnailStorage,
     captureView: (viewRef) => captureRef(viewRef, { format: 'png', result: 'tmpfile' }),
     backupFiles: deviceBackupFiles,
+    shareText: (message) => Share.share({ message }),
     readContentFiles: readBundledContentFiles,
     getDeviceClass: () => classifyDevice(Dimensions.get('screen')),
     getTime: () => Date.now(),
+    getMonotonicTime: () => performance.now(),
     random: Math.random,
     createId: randomUUID,
     playAnswerHaptic(isCorrect) {

@@ -66,10 +66,14 @@ export interface Services {
   /** Renders a mounted view to a temporary PNG file and returns its URI. */
   captureView(viewRef: RefObject<View | null>): Promise<string>;
   backupFiles: BackupFiles;
+  /** Opens the share sheet. */
+  shareText(text: string): Promise<unknown>;
   readContentFiles(): ContentFiles;
   getDeviceClass(): DeviceClass;
   /** Returns the current Unix timestamp in milliseconds. */
   getTime(): number;
+  /** Returns milliseconds from an arbitrary origin. Changing the device's clock has no effect. */
+  getMonotonicTime(): number;
   random: RandomSource;
   createId(): string;
   playAnswerHaptic(isCorrect: boolean): void;

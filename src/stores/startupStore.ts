@@ -3,14 +3,15 @@ import type { ContentIndex } from '../content/contentIndex';
 import { ContentError, loadContent } from '../content/loadContent';
 import { openDatabase, type Database } from '../database/connection';
 import { NewerSchemaError } from '../database/migrations/migrations';
+import { describeError } from '../domain/errors';
 import { t } from '../localization/translate';
 import type { Services } from '../services/services';
 import { createStores, type Stores } from './createStores';
+import { createErrorLog } from './errorLog';
 import { deletePreferences } from './settings/preferenceStore';
+import { createStoreContext, type StoreContext } from './storeContext';
 
-export interface Runtime {
-  services: Services;
-  content: ContentIndex;
+export interface Runtime extends StoreContext {
   stores: Stores;
   /** Starts again from storage and shows `notice`. Call it once `supersedeWrites` has succeeded. */
   restart(notice?: string): Promise<void>;
@@ -47,6 +48,7 @@ function announceContentUpdate({ preference, notice }: Stores, version: string) 
 }
 
 export function createStartupStore(services: Services) {
+  const errorLog = createErrorLog(services);
   let content: ContentIndex | undefined;
   let database: Database | undefined;
 
@@ -59,18 +61,20 @@ export function createStartupStore(services: Services) {
       try {
         database ??= await openDatabase(services.databaseFile);
         content ??= loadContent(services.readContentFiles());
-        const stores = await createStores(services, content, database);
+        const context = createStoreContext({ services, content, errorLog }, database);
+        const stores = await createStores(context, database);
         announceContentUpdate(stores, content.meta.version);
         if (notice) stores.notice.getState().showNotice(notice);
 
         const restart = get().start;
-        set({ startup: { status: 'ready', runtime: { services, content, stores, restart } } });
+        set({ startup: { status: 'ready', runtime: { ...context, stores, restart } } });
       } catch (error) {
+        errorLog.recordError('startup', error);
         set({
           startup: {
             status: 'failed',
             failure: classifyFailure(error),
-            detail: error instanceof Error ? error.message : String(error),
+            detail: describeError(error),
           },
         });
       }
@@ -83,6 +87,7 @@ export function createStartupStore(services: Services) {
       await services.backupFiles.deleteExport();
       await services.backupFiles.deleteImport();
       await deletePreferences(services.preferenceStorage);
+      await errorLog.deleteEntries();
       await services.databaseFile.delete();
       await get().start(t('reset.done'));
     },

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { useActions, useAppStore } from '../../hooks/useRuntime';
+import { useActions } from '../../hooks/useRuntime';
+import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../localization/format';
 import { t } from '../../localization/translate';
 import { Dialog } from '../ui/Dialog';
@@ -15,7 +16,7 @@ interface NewNoteDialogProps {
 /** Requires the note store's `notes` to be loaded. */
 export function NewNoteDialog({ onCreated, onClose }: NewNoteDialogProps) {
   const { createNote } = useActions('note');
-  const today = useAppStore('calendar', (state) => state.today);
+  const today = useToday();
   const [paperSettings, setPaperSettings] = useState<PaperSettings>({
     paper: 'lined',
     background: 'white',

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import type { Note } from '../../domain/notes/noteModels';
-import { useLoader } from '../../hooks/useLoader';
-import { useActions, useAppStore } from '../../hooks/useRuntime';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { buildNotesQuery } from '../../stores/notes/notesQuery';
+import { useToday } from '../../hooks/useToday';
 import { useColors } from '../../hooks/useTheme';
 import { formatEditTime } from '../../localization/formatEditTime';
 import { t } from '../../localization/translate';
@@ -18,7 +19,7 @@ import { NoteThumbnail } from './NoteThumbnail';
 
 function NoteRow({ note, onPress }: { note: Note; onPress(): void }) {
   const colors = useColors();
-  const today = useAppStore('calendar', (state) => state.today);
+  const today = useToday();
   const editedAt = formatEditTime(note.updatedAt, today);
   return (
     <PressableCard
@@ -46,8 +47,8 @@ interface NotePickerDialogProps {
 }
 
 export function NotePickerDialog({ onPick, onClose }: NotePickerDialogProps) {
-  const loader = useLoader(useActions('note').loadNotes);
-  const notes = useAppStore('note', (state) => state.notes);
+  const query = useDatabaseQuery(buildNotesQuery);
+  const notes = query.data;
   const [isCreating, setIsCreating] = useState(false);
 
   function pickNote(noteId: string) {
@@ -74,7 +75,7 @@ export function NotePickerDialog({ onPick, onClose }: NotePickerDialogProps) {
           />
         </>
       ) : (
-        <LoadingState loader={loader} />
+        <LoadingState query={query} />
       )}
     </Dialog>
   );

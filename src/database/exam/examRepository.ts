@@ -46,21 +46,30 @@ export async function upsertExamDraft(
   draft: ExamDraft,
 ) {
   await sql.runAsync(
-    'INSERT OR REPLACE INTO examDrafts (sessionId, questionId, chosen, isFlagged) VALUES (?, ?, ?, ?)',
-    [sessionId, questionId, draft.chosen, Number(draft.isFlagged)],
+    `INSERT OR REPLACE INTO examDrafts (sessionId, questionId, chosen, isFlagged, answeredAt, localDate)
+     VALUES (?, ?, ?, ?, ?, ?)`,
+    [
+      sessionId,
+      questionId,
+      draft.chosen,
+      Number(draft.isFlagged),
+      draft.answeredAt,
+      draft.localDate,
+    ],
   );
 }
 
 export async function getExamDrafts(sql: SqlConnection, sessionId: string): Promise<ExamDrafts> {
-  const rows = await sql.getAllAsync<{
-    questionId: string;
-    chosen: number | null;
-    isFlagged: number;
-  }>('SELECT questionId, chosen, isFlagged FROM examDrafts WHERE sessionId = ?', [sessionId]);
+  const rows = await sql.getAllAsync<
+    Omit<ExamDraft, 'isFlagged'> & { questionId: string; isFlagged: number }
+  >(
+    'SELECT questionId, chosen, isFlagged, answeredAt, localDate FROM examDrafts WHERE sessionId = ?',
+    [sessionId],
+  );
   return Object.fromEntries(
-    rows.map(({ questionId, chosen, isFlagged }) => [
+    rows.map(({ questionId, ...draft }) => [
       questionId,
-      { chosen, isFlagged: isFlagged === 1 },
+      { ...draft, isFlagged: draft.isFlagged === 1 },
     ]),
   );
 }

@@ -19,7 +19,8 @@ export async function recordAnswer(
   if (!isInserted) return;
 
   const { questionId, correct, answeredAt } = attempt;
-  await upsertReviewCard(sql, scheduleReview(await findReviewCard(sql, questionId), attempt));
+  const memory = scheduleReview(await findReviewCard(sql, questionId), attempt);
+  await upsertReviewCard(sql, { questionId, ...memory });
 
   if (folderId !== null) {
     const status = correct ? 'resolved' : 'unresolved';

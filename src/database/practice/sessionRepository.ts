@@ -3,23 +3,31 @@ import type { SqlConnection, SqlValue } from '../../services/services';
 
 type SessionRow = Omit<Session, 'questionIds'> & { questionIds: string };
 
-const IS_RESUMABLE_PRACTICE = `finishedAt IS NULL AND isDismissed = 0 AND mode != 'exam'`;
+/** Bounds the search past sessions that have lost their purpose. */
+const MAX_RESUME_CANDIDATE_COUNT = 10;
+const IS_RESUME_CANDIDATE = 'resumeOrder IS NOT NULL AND isDismissed = 0';
 
-async function findLatestSession(sql: SqlConnection, condition: string, parameters: SqlValue[]) {
-  const [row] = await sql.getAllAsync<SessionRow>(
-    `SELECT id, mode, subjectId, folderId, questionIds, startedAt, finishedAt, correctCount, activeMs
-     FROM sessions WHERE ${condition} ORDER BY startedAt DESC, rowid DESC LIMIT 1`,
+async function selectSessions(sql: SqlConnection, clause: string, parameters: SqlValue[]) {
+  const rows = await sql.getAllAsync<SessionRow>(
+    `SELECT id, mode, subjectId, folderId, questionIds, startedAt, finishedAt, correctCount,
+            activeMs, currentQuestionId
+     FROM sessions ${clause}`,
     parameters,
   );
-  return row && { ...row, questionIds: JSON.parse(row.questionIds) as string[] };
+  return rows.map((row): Session => ({ ...row, questionIds: JSON.parse(row.questionIds) }));
 }
 
-export function findSession(sql: SqlConnection, sessionId: string): Promise<Session | undefined> {
-  return findLatestSession(sql, 'id = ?', [sessionId]);
+export async function findSession(sql: SqlConnection, sessionId: string) {
+  return (await selectSessions(sql, 'WHERE id = ?', [sessionId])).at(0);
 }
 
-export function findResumableSession(sql: SqlConnection): Promise<Session | undefined> {
-  return findLatestSession(sql, IS_RESUMABLE_PRACTICE, []);
+/** Returns the practice sessions that have an answer and are not dismissed, latest answer first. */
+export function listResumeCandidates(sql: SqlConnection): Promise<Session[]> {
+  return selectSessions(
+    sql,
+    `WHERE ${IS_RESUME_CANDIDATE} ORDER BY resumeOrder DESC LIMIT ${MAX_RESUME_CANDIDATE_COUNT}`,
+    [],
+  );
 }
 
 export async function insertSession(sql: SqlConnection, session: Session): Promise<void> {
@@ -39,13 +47,30 @@ export async function insertSession(sql: SqlConnection, session: Session): Promi
 }
 
 export async function updateSessionProgress(sql: SqlConnection, session: Session): Promise<void> {
+  // The totals never decrease, because a write that failed can be retried after later ones.
   await sql.runAsync(
-    'UPDATE sessions SET correctCount = ?, activeMs = ?, finishedAt = ? WHERE id = ?',
-    [session.correctCount, session.activeMs, session.finishedAt, session.id],
+    `UPDATE sessions SET correctCount = max(correctCount, ?), activeMs = max(activeMs, ?),
+       finishedAt = coalesce(finishedAt, ?), currentQuestionId = ? WHERE id = ?`,
+    [
+      session.correctCount,
+      session.activeMs,
+      session.finishedAt,
+      session.currentQuestionId,
+      session.id,
+    ],
   );
 }
 
-/** Dismisses older sessions too; otherwise each dismissal would reveal the previous one. */
-export async function dismissResumableSessions(sql: SqlConnection): Promise<void> {
-  await sql.runAsync(`UPDATE sessions SET isDismissed = 1 WHERE ${IS_RESUMABLE_PRACTICE}`, []);
+/** Makes the session the first that Resume offers. */
+export async function markLatestAnswered(sql: SqlConnection, sessionId: string): Promise<void> {
+  await sql.runAsync(
+    `UPDATE sessions SET isDismissed = 0, resumeOrder = (
+       SELECT coalesce(max(resumeOrder), 0) + 1 FROM sessions WHERE ${IS_RESUME_CANDIDATE}
+     ) WHERE id = ?`,
+    [sessionId],
+  );
+}
+
+export async function dismissSession(sql: SqlConnection, sessionId: string): Promise<void> {
+  await sql.runAsync('UPDATE sessions SET isDismissed = 1 WHERE id = ?', [sessionId]);
 }

@@ -22,7 +22,7 @@ export async function fileWrongAnswer(
      VALUES (?, (SELECT id FROM wrongFolders WHERE date = ?), ?, 'unresolved', 1, ?)
      ON CONFLICT (folderId, questionId) DO UPDATE
      SET wrongCount = wrongCount + 1, status = 'unresolved', resolvedAt = NULL,
-         lastWrongAt = excluded.lastWrongAt`,
+         lastWrongAt = max(lastWrongAt, excluded.lastWrongAt)`,
     [createId(), localDate, questionId, answeredAt],
   );
 }

@@ -1,6 +1,8 @@
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { EXAM_PAPERS, type Question, type Subject } from '../contentModels';
+import type { LocalDate } from '../localDate';
+import { getActiveMs, type OpenSession } from '../practice/openSession';
 import { sampleWithoutRepetition, type RandomSource } from '../sampling';
 
 export const EXAM_SCOPES = ['full', ...EXAM_PAPERS] as const;
@@ -19,13 +21,18 @@ export interface Exam {
 export interface ExamDraft {
   chosen: number | null;
   isFlagged: boolean;
+  /** When `chosen` was chosen. Without it, the answer takes the time of submission. */
+  answeredAt: number | null;
+  localDate: LocalDate | null;
 }
 
 /** By question ID. */
 export type ExamDrafts = Readonly<Partial<Record<string, ExamDraft>>>;
 
 export function getDraft(drafts: ExamDrafts, questionId: string): ExamDraft {
-  return drafts[questionId] ?? { chosen: null, isFlagged: false };
+  return (
+    drafts[questionId] ?? { chosen: null, isFlagged: false, answeredAt: null, localDate: null }
+  );
 }
 
 export function countDrafts(questions: readonly Question[], drafts: ExamDrafts) {
@@ -36,6 +43,15 @@ export function countDrafts(questions: readonly Question[], drafts: ExamDrafts) 
     blankCount: questions.length - answeredCount,
     flaggedCount: questionDrafts.filter((draft) => draft.isFlagged).length,
   };
+}
+
+/** `now` is a monotonic time. */
+export function getRemainingMs(
+  { timeLimitMs }: Exam,
+  openSession: OpenSession,
+  now: number,
+): number {
+  return Math.max(0, timeLimitMs - getActiveMs(openSession, now));
 }
 
 export interface ExamPlan {

@@ -29,6 +29,9 @@ export const PAGE_HEIGHT = 1188;
 
 export const MAX_STROKE_COUNT = 5000;
 export const WARNING_STROKE_COUNT = 4500;
+/** Over a minute of continuous writing at a stylus's 240 samples a second. */
+export const MAX_STROKE_POINT_COUNT = 20_000;
+export const MAX_BLOCK_COUNT = 200;
 
 export type StrokeTool = 'pen' | 'highlighter';
 

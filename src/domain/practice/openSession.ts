@@ -1,5 +1,4 @@
 import type { Question } from '../contentModels';
-import { toLocalDate } from '../localDate';
 import type { Answers, Attempt, Session } from '../studyModels';
 
 /** A session in memory, with the questions that the current content version still has. */
@@ -8,54 +7,59 @@ export interface OpenSession {
   questions: readonly Question[];
   answers: Answers;
   questionIndex: number;
-  /** When `session.activeMs` was last brought up to date, or null while the timer is paused. */
+  /** The monotonic time at which `session.activeMs` was last updated, or null while paused. */
   timerStartedAt: number | null;
 }
 
-/** Positions the session at its first unanswered question, or at the last one if there is none. */
+/** Positions the session where it was left, or else at its first unanswered question. */
 export function createOpenSession(
   session: Session,
   questions: readonly Question[],
   answers: Answers,
 ): OpenSession {
-  const unansweredIndex = questions.findIndex((question) => !answers[question.id]);
-  const questionIndex = unansweredIndex === -1 ? questions.length - 1 : unansweredIndex;
+  const leftIndex = questions.findIndex(({ id }) => id === session.currentQuestionId);
+  const unansweredIndex = questions.findIndex(({ id }) => !answers[id]);
+  const questionIndex = leftIndex === -1 ? Math.max(0, unansweredIndex) : leftIndex;
   return { session, questions, answers, questionIndex, timerStartedAt: null };
 }
 
 export function getActiveMs({ session, timerStartedAt }: OpenSession, now: number): number {
   if (timerStartedAt === null || session.finishedAt !== null) return session.activeMs;
-  return session.activeMs + Math.max(0, now - timerStartedAt);
+  return session.activeMs + Math.round(now - timerStartedAt);
 }
 
 /** Adds the running time to `session.activeMs`. A running timer keeps running. */
-export function accumulateActiveTime(open: OpenSession, now: number): OpenSession {
+export function accumulateActiveTime(openSession: OpenSession, now: number): OpenSession {
   return {
-    ...open,
-    session: { ...open.session, activeMs: getActiveMs(open, now) },
-    timerStartedAt: open.timerStartedAt === null ? null : now,
+    ...openSession,
+    session: { ...openSession.session, activeMs: getActiveMs(openSession, now) },
+    timerStartedAt: openSession.timerStartedAt === null ? null : now,
   };
 }
 
+/** A chosen answer, with the time and the local date at which it was chosen. */
+export interface TimedChoice extends Pick<Attempt, 'chosen' | 'answeredAt' | 'localDate'> {
+  question: Question;
+}
+
 export function createAttempt(
-  { id, subjectId, answer }: Question,
-  chosen: number,
-  fields: Pick<Attempt, 'id' | 'sessionId' | 'answeredAt'>,
+  { question: { id, subjectId, answer }, ...choice }: TimedChoice,
+  fields: Pick<Attempt, 'id' | 'sessionId'>,
 ): Attempt {
-  const localDate = toLocalDate(fields.answeredAt);
-  return { ...fields, questionId: id, subjectId, chosen, correct: chosen === answer, localDate };
+  return { ...fields, ...choice, questionId: id, subjectId, correct: choice.chosen === answer };
 }
 
 /** Adds `attempts` to the session, and finishes it at `finishedAt` unless that is null. */
 export function applyAttempts(
-  open: OpenSession,
+  openSession: OpenSession,
   attempts: readonly Attempt[],
   finishedAt: number | null,
 ): OpenSession {
-  const answers = { ...open.answers };
+  const answers = { ...openSession.answers };
   for (const { questionId, chosen, correct } of attempts) answers[questionId] = { chosen, correct };
-  const correctCount = open.session.correctCount + attempts.filter(({ correct }) => correct).length;
-  return { ...open, answers, session: { ...open.session, correctCount, finishedAt } };
+  const correctCount =
+    openSession.session.correctCount + attempts.filter(({ correct }) => correct).length;
+  return { ...openSession, answers, session: { ...openSession.session, correctCount, finishedAt } };
 }
 
 export function listMissedQuestions({ questions, answers }: OpenSession): Question[] {

@@ -1,11 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 import { endOfDay } from 'date-fns/endOfDay';
 import { createEmptyCard, fsrs, Rating, type CardInput } from 'ts-fsrs';
-import { toLocalDate, type LocalDate } from '../localDate';
+import { countDaysBetween, parseLocalDate, toLocalDate, type LocalDate } from '../localDate';
 
-/** The FSRS memory state of one question. */
-export interface ReviewCard {
-  questionId: string;
+/** The FSRS state of one question or concept card. */
+export interface MemoryState {
   dueAt: number;
   stability: number;
   difficulty: number;
@@ -14,45 +13,66 @@ export interface ReviewCard {
   /** A ts-fsrs `State` value. */
   state: number;
   lastReviewedAt: number;
+  lastReviewedDate: LocalDate;
+  lastMissedDate: LocalDate | null;
+}
+
+export interface ReviewCard extends MemoryState {
+  questionId: string;
+}
+
+export interface ReviewOutcome {
+  correct: boolean;
+  answeredAt: number;
+  localDate: LocalDate;
 }
 
 // Short-term steps would make a question due again within minutes; reviews here are daily.
 const scheduler = fsrs({ enable_short_term: false, enable_fuzz: false });
 
-function toSchedulerCard(card: ReviewCard, now: number): CardInput {
+const MS_PER_DAY = 86_400_000;
+
+/** ts-fsrs counts UTC dates, so it is given the elapsed local days on a clock that starts at 0. */
+function toSchedulerCard(memory: MemoryState): CardInput {
   return {
-    ...createEmptyCard(card.dueAt),
-    stability: card.stability,
-    difficulty: card.difficulty,
-    reps: card.reviewCount,
-    lapses: card.lapseCount,
-    state: card.state,
-    // ts-fsrs throws on a negative elapsed time, which a clock set backwards would produce.
-    last_review: Math.min(card.lastReviewedAt, now),
+    ...createEmptyCard(0),
+    stability: memory.stability,
+    difficulty: memory.difficulty,
+    reps: memory.reviewCount,
+    lapses: memory.lapseCount,
+    state: memory.state,
+    last_review: new Date(0),
   };
 }
 
-/** Returns the card after an answer. `previousCard` is undefined for a question's first answer. */
+/** Returns the state after `outcome`. `previous` is undefined for a first answer. */
 export function scheduleReview(
-  previousCard: ReviewCard | undefined,
-  answer: { questionId: string; correct: boolean; answeredAt: number },
-): ReviewCard {
-  const { questionId, correct, answeredAt } = answer;
+  previous: MemoryState | undefined,
+  { correct, answeredAt, localDate }: ReviewOutcome,
+): MemoryState {
+  // ts-fsrs throws on a negative elapsed time, which a clock set backwards would produce.
+  const elapsedDayCount = Math.max(
+    0,
+    countDaysBetween(previous?.lastReviewedDate ?? localDate, localDate),
+  );
   const { card } = scheduler.next(
-    previousCard ? toSchedulerCard(previousCard, answeredAt) : createEmptyCard(answeredAt),
-    answeredAt,
+    previous ? toSchedulerCard(previous) : createEmptyCard(0),
+    new Date(elapsedDayCount * MS_PER_DAY),
     correct ? Rating.Good : Rating.Again,
   );
+  const lastMissedDate = correct ? (previous?.lastMissedDate ?? null) : localDate;
+  // FSRS can defer a lapsed card by several days, the more so after a correct retry.
+  const intervalDayCount = lastMissedDate === localDate ? 1 : card.scheduled_days;
   return {
-    questionId,
-    // FSRS can defer a lapsed, previously stable card by several days.
-    dueAt: correct ? card.due.getTime() : addDays(answeredAt, 1).getTime(),
+    dueAt: addDays(answeredAt, intervalDayCount).getTime(),
     stability: card.stability,
     difficulty: card.difficulty,
     reviewCount: card.reps,
     lapseCount: card.lapses,
     state: card.state,
     lastReviewedAt: answeredAt,
+    lastReviewedDate: localDate,
+    lastMissedDate,
   };
 }
 
@@ -66,9 +86,9 @@ export interface ReviewQueue {
 /** A question is due for the whole day of its due time. `dueTimes` is sorted, earliest first. */
 export function buildReviewQueue(
   dueTimes: readonly [questionId: string, dueAt: number][],
-  now: number,
+  today: LocalDate,
 ): ReviewQueue {
-  const endOfToday = endOfDay(now).getTime();
+  const endOfToday = endOfDay(parseLocalDate(today)).getTime();
   const dueQuestionIds = dueTimes.filter(([, dueAt]) => dueAt <= endOfToday).map(([id]) => id);
   const nextDueAt = dueTimes[dueQuestionIds.length]?.[1];
   return { dueQuestionIds, nextDueDate: nextDueAt === undefined ? null : toLocalDate(nextDueAt) };

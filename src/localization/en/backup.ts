@@ -13,7 +13,8 @@ export const backup = {
     failures: {
       unsavedChanges:
         "Your latest changes haven't been saved yet, so the backup would miss them. Free up space, then retry.",
-      write: "Couldn't save – free up space",
+      storage: "Couldn't save – free up space",
+      unexpected: 'Something unexpected went wrong. Your records are unchanged.',
       share: "The share sheet didn't open. Try again.",
     },
     unrestorableTitle: "This backup can't be restored",
@@ -50,7 +51,7 @@ export const backup = {
         title: 'This file is incomplete',
         message: 'Its end is missing. Download or send it again.',
       },
-      foreign: {
+      unknownFormat: {
         title: 'This is not a Cuspid backup',
         message: 'Choose a file made by Export a backup. Its name starts with cuspid-backup.',
       },

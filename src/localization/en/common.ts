@@ -29,7 +29,12 @@ export const tabs = {
 };
 
 export const errors = {
-  save: "Couldn't save – free up space",
+  save: {
+    storage: "Couldn't save – free up space",
+    unexpected: "Couldn't save a change – an unexpected error, not a lack of space",
+  },
+  discardChange: 'Discard the unsaved change',
+  share: "The share sheet didn't open. Try again.",
   loadTitle: "Couldn't load this",
   loadMessage: 'Your records are still on this device. Try again.',
   renderTitle: 'Something went wrong',

@@ -43,6 +43,7 @@ export const exam = {
       '%{formattedCount} questions are blank and will score zero. Answers cannot be changed afterwards.',
   },
   confirmSubmit: 'Submit',
+  timedOut: 'Time ran out, so your answers were submitted as they stood.',
   estimate: 'An estimate, not an official result',
   verdicts: {
     passed: {

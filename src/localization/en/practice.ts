@@ -13,6 +13,7 @@ export const practice = {
   resumeTitle: 'Pick up where you left off',
   resumeSummary: '%{name} · %{answeredCount} of %{questionCount} answered',
   resume: 'Resume',
+  resultTitle: 'Your result is ready',
   dismissResume: 'Dismiss unfinished session',
   lengthPrompt: 'How many questions?',
   lengthAll: 'All',

@@ -2,6 +2,11 @@ export const settings = {
   dataHeading: 'Your data',
   resetDescription: 'Delete all records and settings on this device',
   resetFilesRemain: 'Your records were deleted, but some files were not. Reset again to retry.',
+  errorLog: {
+    title: 'Share the error log',
+    description: 'Recent technical errors, to send with a problem report',
+    empty: 'No errors have been recorded',
+  },
   aboutHeading: 'About',
   appVersion: 'App version %{version}',
   contentVersion: 'Content version %{version}',

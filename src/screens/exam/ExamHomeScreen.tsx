@@ -7,8 +7,8 @@ import { Mascot } from '../../components/ui/Mascot';
 import { Screen, screenStyles } from '../../components/ui/Screen';
 import { Column, Row } from '../../components/ui/Stack';
 import { ROWS_BELOW_HEADER_COUNT } from '../../constants/layout';
-import { useLoader } from '../../hooks/useLoader';
-import { useActions, useAppStore } from '../../hooks/useRuntime';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { buildExamHistoryQuery } from '../../stores/exam/examQueries';
 import { t } from '../../localization/translate';
 import { ExamResultRow } from './ExamResultRow';
 import { NewExamCard } from './NewExamCard';
@@ -28,13 +28,13 @@ function NoResultsCard() {
 }
 
 export function ExamHomeScreen() {
-  const loader = useLoader(useActions('exam').loadHistory);
-  const history = useAppStore('exam', (state) => state.history);
+  const query = useDatabaseQuery(buildExamHistoryQuery);
+  const history = query.data;
   return (
     <Screen>
       <ScreenHeader title={t('practice.modes.exam')} />
-      {!history || loader.hasFailed ? (
-        <LoadingState loader={loader} />
+      {!history || query.isError ? (
+        <LoadingState query={query} />
       ) : (
         <FlatList
           data={history.results}

@@ -56,7 +56,7 @@ const OverviewCell = memo(function OverviewCell({
 
 /** A grid of every question, showing which are answered and which are flagged. */
 export function ExamOverview({
-  open: { questions },
+  openSession: { questions },
   exam: { drafts },
   onSelect,
 }: ExamProps & Pick<OverviewCellProps, 'onSelect'>) {

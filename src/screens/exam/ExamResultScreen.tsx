@@ -30,19 +30,19 @@ const OUTCOME_ICONS = {
   blank: { name: 'circle-minus', color: 'textSecondary' },
 } as const;
 
-function ExamResult({ open, exam }: ExamProps) {
+function ExamResult({ openSession, exam }: ExamProps) {
   const grade = gradeExam(exam, useContent().subjects);
   const colors = useColors();
   const [filter, setFilter] = useState<(typeof QUESTION_FILTERS)[number]>('all');
 
   function getOutcome({ id }: Question) {
-    const answer = open.answers[id];
+    const answer = openSession.answers[id];
     if (!answer) return 'blank';
     return answer.correct ? 'correct' : 'wrong';
   }
 
   function describeOutcome(question: Question) {
-    const number = open.session.questionIds.indexOf(question.id) + 1;
+    const number = openSession.session.questionIds.indexOf(question.id) + 1;
     return t(`exam.outcomes.${getOutcome(question)}`, { number });
   }
 
@@ -53,8 +53,8 @@ function ExamResult({ open, exam }: ExamProps) {
 
   return (
     <ResultList
-      open={open}
-      questions={filter === 'all' ? open.questions : listMissedQuestions(open)}
+      openSession={openSession}
+      questions={filter === 'all' ? openSession.questions : listMissedQuestions(openSession)}
       getCaption={describeOutcome}
       renderAccessory={renderOutcomeIcon}
       closeLabel={t('exam.backToExams')}
@@ -64,7 +64,7 @@ function ExamResult({ open, exam }: ExamProps) {
         mood={isPassingVerdict(grade.verdict) ? 'cheering' : 'thinking'}
         correctCount={grade.correctCount}
         questionCount={grade.questionCount}
-        activeMs={Math.min(open.session.activeMs, exam.timeLimitMs)}
+        activeMs={Math.min(openSession.session.activeMs, exam.timeLimitMs)}
       >
         <Row>
           <Badge tone="notice" icon="circle-info" label={t('exam.estimate')} />
@@ -72,6 +72,11 @@ function ExamResult({ open, exam }: ExamProps) {
         <AppText variant="small" color="textSecondary" isCentered>
           {t(`exam.verdicts.${grade.verdict}.message`, PASS_PERCENTS)}
         </AppText>
+        {openSession.session.activeMs >= exam.timeLimitMs && (
+          <AppText variant="smallBold" isCentered>
+            {t('exam.timedOut')}
+          </AppText>
+        )}
       </ScoreCard>
       {grade.papers.map((paper) => (
         <PaperScoreCard key={paper.paper} grade={paper} />
@@ -88,8 +93,6 @@ function ExamResult({ open, exam }: ExamProps) {
 }
 
 export function ExamResultScreen({ route }: ScreenProps<'ExamResult'>) {
-  const { examProps, loader } = useOpenExam(route.params.sessionId);
-  return (
-    <SessionScreen loader={loader}>{examProps && <ExamResult {...examProps} />}</SessionScreen>
-  );
+  const { examProps, query } = useOpenExam(route.params.sessionId);
+  return <SessionScreen query={query}>{examProps && <ExamResult {...examProps} />}</SessionScreen>;
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { answerQuestion } from '../../../test/practiceSteps';
 import {
   advanceTime,
@@ -40,8 +40,9 @@ async function renderMixedResult() {
   return services;
 }
 
+/** Runs the timers of `durationMs` without rendering between them. */
 async function skipTime(durationMs) {
-  jest.setSystemTime(Date.now() + durationMs);
+  await act(async () => jest.advanceTimersByTime(durationMs));
   await advanceTime();
 }
 
@@ -118,9 +119,9 @@ test('answers, flags and the time left survive an app kill', async () => {
   expect(screen.getByLabelText(/^Time left: 39:\d\d$/)).toBeOnTheScreen();
 });
 
-test('after an app kill the exam resumes at its first blank question', async () => {
+test('after an app kill the exam resumes where it was left', async () => {
   const services = await renderExam();
-  await answerQuestion(true);
+  await press('Next');
   await killAndRestartApp(services);
   await press(/^Mock exam/);
   await press('Resume exam');
@@ -200,4 +201,10 @@ describe('scenario 19: reopening Mock exam while the disk is full', () => {
     await reopenMockExam();
     expect(screen.getByText('Start exam')).toBeOnTheScreen();
   });
+});
+
+test('the result explains a submission at the deadline', async () => {
+  await renderExam();
+  await skipTime(60 * MINUTE_MS);
+  expect(screen.getByText(/^Time ran out/)).toBeOnTheScreen();
 });

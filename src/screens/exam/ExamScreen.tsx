@@ -13,12 +13,13 @@ import type { ScreenProps } from '../../navigation/routes';
 import { QuestionBody } from '../practice/QuestionBody';
 import { LeaveButton, QuestionCounter } from '../practice/SessionHeader';
 import { SessionScreen } from '../practice/SessionScreen';
+import { useSessionTimer } from '../practice/useSessionTimer';
 import { ExamCountdown } from './ExamCountdown';
 import { ExamOverview } from './ExamOverview';
 import { useOpenExam, type ExamProps } from './useOpenExam';
 
-function ExamQuestion({ open, exam, onFinish }: ExamProps & { onFinish(): void }) {
-  const { questions, questionIndex } = open;
+function ExamQuestion({ openSession, exam, onFinish }: ExamProps & { onFinish(): void }) {
+  const { questions, questionIndex } = openSession;
   const { sessionId } = exam;
   const { showQuestion } = useActions('session');
   const { updateDraft } = useActions('exam');
@@ -33,7 +34,7 @@ function ExamQuestion({ open, exam, onFinish }: ExamProps & { onFinish(): void }
         key={question.id}
         question={question}
         chosen={chosen}
-        stemAccessory={<QuestionCounter open={open} color="textSecondary" />}
+        stemAccessory={<QuestionCounter openSession={openSession} color="textSecondary" />}
         onChoose={(index) => updateDraft(sessionId, question.id, { chosen: index })}
       />
       <ScreenFooter>
@@ -66,7 +67,7 @@ function ExamQuestion({ open, exam, onFinish }: ExamProps & { onFinish(): void }
   );
 }
 
-function SubmitButton({ open, exam }: ExamProps) {
+function SubmitButton({ openSession, exam }: ExamProps) {
   const { submitExam } = useActions('exam');
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   return (
@@ -77,7 +78,7 @@ function SubmitButton({ open, exam }: ExamProps) {
           variant="primary"
           title={t('exam.submitTitle')}
           message={t('exam.submitMessage', {
-            count: countDrafts(open.questions, exam.drafts).blankCount,
+            count: countDrafts(openSession.questions, exam.drafts).blankCount,
           })}
           confirmLabel={t('exam.confirmSubmit')}
           onConfirm={() => submitExam(exam.sessionId)}
@@ -91,6 +92,7 @@ function SubmitButton({ open, exam }: ExamProps) {
 function RunningExam(props: ExamProps) {
   const { sessionId } = props.exam;
   const { showQuestion } = useActions('session');
+  useSessionTimer(sessionId, useActions('exam').runExamTimer);
   const [isOverviewOpen, setIsOverviewOpen] = useState(false);
   const openQuestion = useCallback(
     (index: number) => {
@@ -127,16 +129,14 @@ function RunningExam(props: ExamProps) {
 
 export function ExamScreen({ route, navigation }: ScreenProps<'Exam'>) {
   const { sessionId } = route.params;
-  const { examProps, loader } = useOpenExam(sessionId);
-  const isSubmitted = Boolean(examProps?.open.session.finishedAt);
+  const { examProps, query } = useOpenExam(sessionId);
+  const isSubmitted = Boolean(examProps?.openSession.session.finishedAt);
 
   useEffect(() => {
     if (isSubmitted) navigation.replace('ExamResult', { sessionId });
   }, [isSubmitted, navigation, sessionId]);
 
-  return (
-    <SessionScreen loader={loader}>{examProps && <RunningExam {...examProps} />}</SessionScreen>
-  );
+  return <SessionScreen query={query}>{examProps && <RunningExam {...examProps} />}</SessionScreen>;
 }
 
 const styles = StyleSheet.create({

@@ -18,14 +18,14 @@ export function UnfinishedExamCard({ sessionId }: { sessionId: string }) {
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
   if (!examProps) return null;
 
-  const { open, exam } = examProps;
-  const { answeredCount, flaggedCount } = countDrafts(open.questions, exam.drafts);
+  const { openSession, exam } = examProps;
+  const { answeredCount, flaggedCount } = countDrafts(openSession.questions, exam.drafts);
   const stats = [
-    { label: t('exam.answered'), value: `${answeredCount}/${open.questions.length}` },
+    { label: t('exam.answered'), value: `${answeredCount}/${openSession.questions.length}` },
     { label: t('exam.flagged'), value: String(flaggedCount) },
     {
       label: t('exam.remaining'),
-      value: formatDuration(Math.max(0, exam.timeLimitMs - open.session.activeMs)),
+      value: formatDuration(Math.max(0, exam.timeLimitMs - openSession.session.activeMs)),
     },
   ];
   return (
@@ -37,7 +37,7 @@ export function UnfinishedExamCard({ sessionId }: { sessionId: string }) {
       <Button
         icon="play"
         label={t('exam.resume')}
-        isDisabled={open.questions.length === 0}
+        isDisabled={openSession.questions.length === 0}
         onPress={() => navigation.push('Exam', { sessionId })}
       />
       <Button

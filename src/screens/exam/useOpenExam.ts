@@ -1,20 +1,21 @@
-import { useCallback } from 'react';
 import type { OpenSession } from '../../domain/practice/openSession';
-import { useLoader } from '../../hooks/useLoader';
+import { useOpenRecordQuery } from '../../hooks/useOpenRecordQuery';
 import { useActions, useAppStore } from '../../hooks/useRuntime';
 import type { OpenExam } from '../../stores/exam/examStore';
 
 export interface ExamProps {
-  open: OpenSession;
+  openSession: OpenSession;
   exam: OpenExam;
 }
 
 /** `examProps` is undefined until the exam and its session are in memory. */
 export function useOpenExam(sessionId: string) {
   const { loadExam } = useActions('exam');
-  const loader = useLoader(useCallback(() => loadExam(sessionId), [loadExam, sessionId]));
-  const open = useAppStore('session', (state) => state.openSessions[sessionId]);
+  const openSession = useAppStore('session', (state) => state.openSessions[sessionId]);
   const exam = useAppStore('exam', (state) => state.openExams[sessionId]);
-  const examProps: ExamProps | undefined = open && exam && { open, exam };
-  return { examProps, loader };
+  const examProps: ExamProps | undefined = openSession && exam && { openSession, exam };
+  const query = useOpenRecordQuery(`exam/${sessionId}`, examProps !== undefined, () =>
+    loadExam(sessionId),
+  );
+  return { examProps, query };
 }

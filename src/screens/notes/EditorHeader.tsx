@@ -20,7 +20,7 @@ const SINGLE_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 
 function SaveStatus({ page }: { page: NotePageStore }) {
   const isSaved = useStore(page, (state) => state.isSaved);
-  const hasFailed = useAppStore('write', (state) => state.hasFailed);
+  const hasFailed = useAppStore('write', (state) => state.failure !== null);
   const isStylusOnly = useAppStore(
     'preference',
     (state) => state.preferences.isPalmRejectionEnabled,

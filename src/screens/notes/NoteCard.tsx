@@ -6,7 +6,7 @@ import { PressableCard } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { SPACING, TOUCH_TARGET } from '../../constants/layout';
 import type { Note } from '../../domain/notes/noteModels';
-import { useAppStore } from '../../hooks/useRuntime';
+import { useToday } from '../../hooks/useToday';
 import { formatEditTime } from '../../localization/formatEditTime';
 import { t } from '../../localization/translate';
 
@@ -23,7 +23,7 @@ export const NoteCard = memo(function NoteCard({
   onOpen,
   onShowOptions,
 }: NoteCardProps) {
-  const today = useAppStore('calendar', (state) => state.today);
+  const today = useToday();
   const editedAt = formatEditTime(note.updatedAt, today);
   return (
     <View style={{ width }}>

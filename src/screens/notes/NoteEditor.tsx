@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { LoadingState } from '../../components/LoadingState';
 import type { BlockReference, Note } from '../../domain/notes/noteModels';
 import { useIsForeground } from '../../hooks/useIsForeground';
-import { useLoader } from '../../hooks/useLoader';
+import { useOpenRecordQuery } from '../../hooks/useOpenRecordQuery';
 import { useActions, useRuntime } from '../../hooks/useRuntime';
 import { useIsScreenVisible } from '../../hooks/useScreenPlacement';
 import { createNoteCanvasStore, type NoteCanvasStore } from '../../stores/notes/noteCanvasStore';
@@ -33,8 +33,8 @@ export function NoteEditor({ note }: { note: Note }) {
   const { selectTool } = useActions('noteTool');
   const page = usePageStore(note.id);
   const [canvas] = useState(() => createNoteCanvasStore(runtime, page));
-  const loader = useLoader(page.getState().loadContent);
   const isLoaded = useStore(page, (state) => state.content !== null);
+  const query = useOpenRecordQuery(`note/${note.id}`, isLoaded, page.getState().loadContent);
   const [openDialog, setOpenDialog] = useState<'insert' | 'settings' | null>(null);
   const closeDialog = () => setOpenDialog(null);
 
@@ -59,7 +59,7 @@ export function NoteEditor({ note }: { note: Note }) {
       {isLoaded ? (
         <NoteCanvas page={page} canvas={canvas} paper={note.paper} background={note.background} />
       ) : (
-        <LoadingState loader={loader} />
+        <LoadingState query={query} />
       )}
       {openDialog === 'insert' && (
         <InsertBlockDialog onInsert={insertBlock} onClose={closeDialog} />

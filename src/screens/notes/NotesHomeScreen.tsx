@@ -6,27 +6,17 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import type { Note } from '../../domain/notes/noteModels';
-import { useLoader } from '../../hooks/useLoader';
-import { useActions, useAppStore } from '../../hooks/useRuntime';
-import { useIsScreenVisible } from '../../hooks/useScreenPlacement';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { buildNotesQuery } from '../../stores/notes/notesQuery';
 import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
 import { NoteGrid } from './NoteGrid';
 import { NoteOptionsDialog } from './NoteOptionsDialog';
 import { ThumbnailRenderer } from './ThumbnailRenderer';
 
-/** Keeps the last visible list while the screen is covered, so an autosave does not render the grid. */
-function useVisibleNotes() {
-  const isVisible = useIsScreenVisible();
-  const currentNotes = useAppStore('note', (state) => (isVisible ? state.notes : null));
-  const [notes, setNotes] = useState(currentNotes);
-  if (currentNotes && currentNotes !== notes) setNotes(currentNotes);
-  return notes;
-}
-
 export function NotesHomeScreen({ navigation }: ScreenProps<'NotesHome'>) {
-  const loader = useLoader(useActions('note').loadNotes);
-  const notes = useVisibleNotes();
+  const query = useDatabaseQuery(buildNotesQuery);
+  const notes = query.data;
   const [isCreating, setIsCreating] = useState(false);
   const [optionsNote, setOptionsNote] = useState<Note | null>(null);
   const openNote = useCallback(
@@ -40,7 +30,7 @@ export function NotesHomeScreen({ navigation }: ScreenProps<'NotesHome'>) {
   };
 
   function renderContent() {
-    if (!notes) return <LoadingState loader={loader} />;
+    if (!notes) return <LoadingState query={query} />;
     if (notes.length > 0) {
       return <NoteGrid notes={notes} onOpen={openNote} onShowOptions={setOptionsNote} />;
     }

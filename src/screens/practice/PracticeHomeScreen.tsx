@@ -4,8 +4,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { useIsWide } from '../../hooks/useDeviceLayout';
-import { useLoader } from '../../hooks/useLoader';
-import { useActions, useAppStore } from '../../hooks/useRuntime';
+import { useProgress } from '../../hooks/useProgress';
 import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
 import type { SessionRequest } from '../../stores/practice/sessionStore';
@@ -15,8 +14,8 @@ import { StreakPill } from './StreakPill';
 
 export function PracticeHomeScreen({ navigation }: ScreenProps<'PracticeHome'>) {
   const isWide = useIsWide();
-  const loader = useLoader(useActions('progress').loadProgress);
-  const progress = useAppStore('progress', (state) => state.progress);
+  const query = useProgress();
+  const progress = query.data;
   const [pendingRequest, setPendingRequest] = useState<SessionRequest | null>(null);
 
   return (
@@ -37,8 +36,8 @@ export function PracticeHomeScreen({ navigation }: ScreenProps<'PracticeHome'>) 
           />
         )}
       </ScreenHeader>
-      {!progress || loader.hasFailed ? (
-        <LoadingState loader={loader} />
+      {!progress || query.isError ? (
+        <LoadingState query={query} />
       ) : (
         <PracticeMenu progress={progress} onRequestSession={setPendingRequest} />
       )}

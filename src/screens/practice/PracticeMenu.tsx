@@ -8,7 +8,7 @@ import type { Subject } from '../../domain/contentModels';
 import { useContent } from '../../hooks/useRuntime';
 import { formatAccuracy } from '../../localization/format';
 import { t } from '../../localization/translate';
-import type { Progress } from '../../stores/practice/progressStore';
+import type { Progress } from '../../stores/practice/progressQuery';
 import type { SessionRequest } from '../../stores/practice/sessionStore';
 import { RandomAllCard } from './RandomAllCard';
 import { ResumeCard } from './ResumeCard';

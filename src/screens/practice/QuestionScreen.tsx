@@ -15,11 +15,11 @@ import { SessionScreen } from './SessionScreen';
 import { useOpenSession } from './useOpenSession';
 import { useSessionTimer } from './useSessionTimer';
 
-function CurrentQuestion({ open }: { open: OpenSession }) {
-  const { session, questions, questionIndex, answers } = open;
+function CurrentQuestion({ openSession }: { openSession: OpenSession }) {
+  const { session, questions, questionIndex, answers } = openSession;
   const navigation = useStackNavigation();
-  const { answerQuestion, showQuestion } = useActions('session');
-  useSessionTimer(session.id);
+  const { answerQuestion, showQuestion, runTimer } = useActions('session');
+  useSessionTimer(session.id, runTimer);
 
   const question = questions[questionIndex];
   if (!question) return null;
@@ -33,7 +33,7 @@ function CurrentQuestion({ open }: { open: OpenSession }) {
 
   return (
     <>
-      <SessionHeader open={open}>
+      <SessionHeader openSession={openSession}>
         <SendToNoteButton
           reference={{ kind: 'question', refId: question.id }}
           iconVariant="question"
@@ -68,8 +68,12 @@ function CurrentQuestion({ open }: { open: OpenSession }) {
 }
 
 export function QuestionScreen({ route }: ScreenProps<'Question'>) {
-  const { open, loader } = useOpenSession(route.params.sessionId);
-  return <SessionScreen loader={loader}>{open && <CurrentQuestion open={open} />}</SessionScreen>;
+  const { openSession, query } = useOpenSession(route.params.sessionId);
+  return (
+    <SessionScreen query={query}>
+      {openSession && <CurrentQuestion openSession={openSession} />}
+    </SessionScreen>
+  );
 }
 
 const styles = StyleSheet.create({

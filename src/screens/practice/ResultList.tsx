@@ -12,7 +12,7 @@ import { useCloseScreen, useStackNavigation } from '../../hooks/useStackNavigati
 import { t } from '../../localization/translate';
 
 interface ResultListProps {
-  open: OpenSession;
+  openSession: OpenSession;
   questions: readonly Question[];
   getCaption?(question: Question): string;
   renderAccessory?(question: Question): ReactNode;
@@ -23,7 +23,7 @@ interface ResultListProps {
 
 /** The body of a result screen: a summary, questions with their explanations, and the actions. */
 export function ResultList({
-  open,
+  openSession,
   questions,
   getCaption,
   renderAccessory,
@@ -33,12 +33,14 @@ export function ResultList({
   const navigation = useStackNavigation();
   const closeScreen = useCloseScreen();
   const { startSession } = useActions('session');
-  const missedQuestions = listMissedQuestions(open);
+  const missedQuestions = listMissedQuestions(openSession);
   const hasMisses = missedQuestions.length > 0;
 
   function retryMissed() {
+    // A retry after a re-solve is part of that re-solve.
+    const { folderId } = openSession.session;
     navigation.replace('Question', {
-      sessionId: startSession({ mode: 'retry', questions: missedQuestions }),
+      sessionId: startSession({ mode: 'retry', folderId, questions: missedQuestions }),
     });
   }
 
@@ -56,7 +58,7 @@ export function ResultList({
         renderItem={({ item }) => (
           <ExpandableQuestion
             question={item}
-            chosen={open.answers[item.id]?.chosen}
+            chosen={openSession.answers[item.id]?.chosen}
             caption={getCaption?.(item)}
             accessory={renderAccessory?.(item)}
           />

@@ -8,20 +8,19 @@ import { useActions } from '../../hooks/useRuntime';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useColors } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
-import type { ResumableSession } from '../../stores/practice/progressStore';
+import type { ResumableSession } from '../../domain/practice/resume';
 import { useSessionName } from './useSessionName';
 
 export function ResumeCard({ resumable }: { resumable: ResumableSession }) {
   const { session, answeredCount, questionCount } = resumable;
   const colors = useColors();
   const navigation = useStackNavigation();
-  const { dismissResumable } = useActions('progress');
-  const { showFirstUnanswered } = useActions('session');
+  const { dismissSession } = useActions('session');
+  const isFinished = session.finishedAt !== null;
   const name = useSessionName(session);
 
   function resumeSession() {
-    showFirstUnanswered(session.id);
-    navigation.push('Question', { sessionId: session.id });
+    navigation.push(isFinished ? 'SessionResult' : 'Question', { sessionId: session.id });
   }
 
   return (
@@ -29,7 +28,7 @@ export function ResumeCard({ resumable }: { resumable: ResumableSession }) {
       <Row>
         <Column shouldFill>
           <AppText role="heading" variant="heading">
-            {t('practice.resumeTitle')}
+            {t(isFinished ? 'practice.resultTitle' : 'practice.resumeTitle')}
           </AppText>
           <AppText variant="small" color="textSecondary">
             {t('practice.resumeSummary', { name, answeredCount, questionCount })}
@@ -39,14 +38,19 @@ export function ResumeCard({ resumable }: { resumable: ResumableSession }) {
           icon="xmark"
           variant="muted"
           label={t('practice.dismissResume')}
-          onPress={dismissResumable}
+          onPress={() => dismissSession(session.id)}
         />
       </Row>
       <Row gap="lg">
         <Column shouldFill>
           <ProgressBar fraction={answeredCount / questionCount} color={colors.progress} />
         </Column>
-        <Button isCompact icon="play" label={t('practice.resume')} onPress={resumeSession} />
+        <Button
+          isCompact
+          icon="play"
+          label={t(isFinished ? 'question.seeResults' : 'practice.resume')}
+          onPress={resumeSession}
+        />
       </Row>
     </Card>
   );

@@ -11,8 +11,9 @@ import { Mascot } from '../../components/ui/Mascot';
 import { Screen, screenStyles } from '../../components/ui/Screen';
 import { Column, Row } from '../../components/ui/Stack';
 import { SUBJECT_STYLES } from '../../constants/subjectStyles';
-import { useLoader } from '../../hooks/useLoader';
-import { useActions, useAppStore, useContent } from '../../hooks/useRuntime';
+import { useProgress } from '../../hooks/useProgress';
+import { useActions, useContent } from '../../hooks/useRuntime';
+import { useToday } from '../../hooks/useToday';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { formatRelativeDate } from '../../localization/format';
 import { formatInteger, t } from '../../localization/translate';
@@ -74,12 +75,12 @@ function DueQuestions({ questionIds }: { questionIds: readonly string[] }) {
 }
 
 export function ReviewScreen() {
-  const loader = useLoader(useActions('progress').loadProgress);
-  const queue = useAppStore('progress', (state) => state.progress?.reviewQueue);
-  const today = useAppStore('calendar', (state) => state.today);
+  const query = useProgress();
+  const queue = query.data?.reviewQueue;
+  const today = useToday();
 
   function renderContent() {
-    if (!queue || loader.hasFailed) return <LoadingState loader={loader} />;
+    if (!queue || query.isError) return <LoadingState query={query} />;
     if (queue.dueQuestionIds.length > 0) return <DueQuestions questionIds={queue.dueQuestionIds} />;
     if (queue.nextDueDate === null) {
       return (

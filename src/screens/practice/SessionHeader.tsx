@@ -21,9 +21,15 @@ export function LeaveButton() {
   );
 }
 
-export function QuestionCounter({ open, color }: { open: OpenSession; color: ColorName }) {
-  const number = open.questionIndex + 1;
-  const total = open.questions.length;
+export function QuestionCounter({
+  openSession,
+  color,
+}: {
+  openSession: OpenSession;
+  color: ColorName;
+}) {
+  const number = openSession.questionIndex + 1;
+  const total = openSession.questions.length;
   return (
     <AppText
       variant="heading"
@@ -37,14 +43,14 @@ export function QuestionCounter({ open, color }: { open: OpenSession; color: Col
 }
 
 interface SessionHeaderProps {
-  open: OpenSession;
+  openSession: OpenSession;
   /** Controls at the right edge. */
   children: ReactNode;
 }
 
-export function SessionHeader({ open, children }: SessionHeaderProps) {
+export function SessionHeader({ openSession, children }: SessionHeaderProps) {
   const colors = useColors();
-  const fraction = (open.questionIndex + 1) / open.questions.length;
+  const fraction = (openSession.questionIndex + 1) / openSession.questions.length;
   return (
     <Row style={styles.header}>
       <LeaveButton />
@@ -55,7 +61,7 @@ export function SessionHeader({ open, children }: SessionHeaderProps) {
           trackColor={colors.questionControl}
         />
       </Column>
-      <QuestionCounter open={open} color="onQuestion" />
+      <QuestionCounter openSession={openSession} color="onQuestion" />
       {children}
     </Row>
   );

@@ -1,6 +1,8 @@
 import { useNavigationState } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { listMissedQuestions, type OpenSession } from '../../domain/practice/openSession';
+import { useActions } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
 import { ResultList } from './ResultList';
@@ -15,14 +17,14 @@ function describeScore(fraction: number) {
   return { headline: t('result.headlines.weak'), mood: 'thinking' } as const;
 }
 
-function SessionResult({ open }: { open: OpenSession }) {
-  const missedQuestions = listMissedQuestions(open);
+function SessionResult({ openSession }: { openSession: OpenSession }) {
+  const missedQuestions = listMissedQuestions(openSession);
   const hasHomeBelow = useNavigationState(({ routes }) => routes.at(-2)?.name === 'PracticeHome');
-  const questionCount = open.questions.length;
+  const questionCount = openSession.questions.length;
   const correctCount = questionCount - missedQuestions.length;
   return (
     <ResultList
-      open={open}
+      openSession={openSession}
       questions={missedQuestions}
       closeLabel={t(hasHomeBelow ? 'result.backToHome' : 'result.done')}
     >
@@ -30,7 +32,7 @@ function SessionResult({ open }: { open: OpenSession }) {
         {...describeScore(correctCount / questionCount)}
         correctCount={correctCount}
         questionCount={questionCount}
-        activeMs={open.session.activeMs}
+        activeMs={openSession.session.activeMs}
       />
       {missedQuestions.length > 0 && (
         <AppText role="heading" variant="heading" color="onQuestion">
@@ -42,6 +44,14 @@ function SessionResult({ open }: { open: OpenSession }) {
 }
 
 export function SessionResultScreen({ route }: ScreenProps<'SessionResult'>) {
-  const { open, loader } = useOpenSession(route.params.sessionId);
-  return <SessionScreen loader={loader}>{open && <SessionResult open={open} />}</SessionScreen>;
+  const { sessionId } = route.params;
+  const { openSession, query } = useOpenSession(sessionId);
+  const { dismissSession } = useActions('session');
+  // Resume offers a result until it has been shown.
+  useEffect(() => dismissSession(sessionId), [dismissSession, sessionId]);
+  return (
+    <SessionScreen query={query}>
+      {openSession && <SessionResult openSession={openSession} />}
+    </SessionScreen>
+  );
 }

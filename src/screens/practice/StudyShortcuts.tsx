@@ -10,7 +10,7 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useColors } from '../../hooks/useTheme';
 import { formatScorePercent } from '../../localization/format';
 import { t } from '../../localization/translate';
-import type { Progress } from '../../stores/practice/progressStore';
+import type { Progress } from '../../stores/practice/progressQuery';
 
 function describeExamStatus({ hasUnfinishedExam, lastExamResult }: Progress): string {
   if (hasUnfinishedExam) return t('exam.inProgress');

@@ -34,7 +34,7 @@ function ExportDialog() {
       return (
         <Dialog title={t('backup.export.unrestorableTitle')} onClose={closeExport}>
           <AppText role="alert" color="textSecondary">
-            {task.error.refusal === 'oversized'
+            {task.error.code === 'oversized'
               ? t('backup.export.oversized', { limit: MAX_BACKUP_MEGABYTES })
               : t('backup.export.invalid', { detail: task.error.message })}
           </AppText>

@@ -32,14 +32,14 @@ function RestoreDialog() {
         <Dialog title={t('backup.restore.confirmTitle')} onClose={closeRestore}>
           <BackupContents summary={task.summary} />
           <AppText color="textSecondary">{t('backup.restore.warning')}</AppText>
-          {task.hasSaveFailed && (
+          {task.saveFailure && (
             <AppText role="alert" variant="smallBold" color="onWrongContainer">
-              {t('errors.save')}
+              {t(`errors.save.${task.saveFailure}`)}
             </AppText>
           )}
           <Button
             variant="danger"
-            label={t(task.hasSaveFailed ? 'common.retry' : 'backup.restore.confirm')}
+            label={t(task.saveFailure ? 'common.retry' : 'backup.restore.confirm')}
             onPress={restoreAndRestart}
           />
         </Dialog>

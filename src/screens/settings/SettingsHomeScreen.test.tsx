@@ -135,7 +135,7 @@ describe('restore', () => {
   test.each([
     ['This file is incomplete', BACKUP_V1_TEXT.slice(0, 2000)],
     ['This is not a Cuspid backup', '{"cards":[]}'],
-    ['This backup needs a newer Cuspid', editBackup((backup) => (backup.formatVersion = 2))],
+    ['This backup needs a newer Cuspid', editBackup((backup) => (backup.formatVersion = 3))],
     ['This backup is damaged', editBackup((backup) => backup.notes.pop())],
   ])('scenario 17: shows "%s" and changes nothing', async (title, content) => {
     const services = await openSettings();

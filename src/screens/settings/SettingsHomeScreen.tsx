@@ -6,6 +6,7 @@ import { useIsWide } from '../../hooks/useDeviceLayout';
 import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
 import { AboutCard } from './AboutCard';
+import { ErrorLogRow } from './ErrorLogRow';
 import { ExportRow } from './ExportRow';
 import { ResetRow } from './ResetRow';
 import { RestoreRow } from './RestoreRow';
@@ -35,6 +36,8 @@ export function SettingsHomeScreen({ navigation }: ScreenProps<'SettingsHome'>) 
             description={t('licences.description')}
             onPress={() => navigation.navigate('Licences')}
           />
+          <Divider />
+          <ErrorLogRow />
         </SettingsGroup>
       </ScrollView>
     </Screen>

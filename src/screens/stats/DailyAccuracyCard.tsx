@@ -13,7 +13,7 @@ import {
   type ChartDayCount,
   type DailyTotals,
 } from '../../domain/stats/dailyAccuracy';
-import { useAppStore } from '../../hooks/useRuntime';
+import { useToday } from '../../hooks/useToday';
 import { t } from '../../localization/translate';
 import { ACCURACY_CHART_HEIGHT, AccuracyChart } from './AccuracyChart';
 import { SubjectPicker } from './SubjectPicker';
@@ -21,7 +21,7 @@ import { useChartColor } from './useChartColor';
 
 export function DailyAccuracyCard({ dailyTotals }: { dailyTotals: readonly DailyTotals[] }) {
   const getChartColor = useChartColor();
-  const today = useAppStore('calendar', (state) => state.today);
+  const today = useToday();
   const [subjectId, setSubjectId] = useState<SubjectId | 'all'>('all');
   const [dayCount, setDayCount] = useState<ChartDayCount>(7);
   const range = getRecentRange(getLatestDate(dailyTotals, today), dayCount);

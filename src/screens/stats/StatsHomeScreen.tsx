@@ -8,11 +8,12 @@ import { Grid } from '../../components/ui/Grid';
 import { Screen, screenStyles } from '../../components/ui/Screen';
 import { StatTiles } from '../../components/ui/StatTiles';
 import { NO_ATTEMPTS, sumTotals } from '../../domain/stats/accuracy';
-import { useLoader } from '../../hooks/useLoader';
-import { useActions, useAppStore, useContent } from '../../hooks/useRuntime';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useContent } from '../../hooks/useRuntime';
+import { useToday } from '../../hooks/useToday';
 import { formatAccuracy } from '../../localization/format';
 import { formatInteger, t } from '../../localization/translate';
-import type { Stats } from '../../stores/stats/statsStore';
+import { buildStatsQuery, type Stats } from '../../stores/stats/statsQuery';
 import { AttemptsCard } from './AttemptsCard';
 import { DailyAccuracyCard } from './DailyAccuracyCard';
 import { SubjectTotalsRow } from './SubjectTotalsRow';
@@ -63,16 +64,12 @@ const StatsContent = memo(function StatsContent({
 });
 
 export function StatsHomeScreen() {
-  const loader = useLoader(useActions('stats').loadStats);
-  const stats = useAppStore('stats', (state) => state.stats);
+  const query = useDatabaseQuery(buildStatsQuery, useToday());
+  const stats = query.data;
   return (
     <Screen width="grid">
       <ScreenHeader isRoot title={t('tabs.StatsTab')} />
-      {!stats || loader.hasFailed ? (
-        <LoadingState loader={loader} />
-      ) : (
-        <StatsContent stats={stats} />
-      )}
+      {!stats || query.isError ? <LoadingState query={query} /> : <StatsContent stats={stats} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { FlatList } from 'react-native';
 import { LoadingState } from '../../components/LoadingState';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -8,8 +8,9 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Screen, ScreenFooter, screenStyles } from '../../components/ui/Screen';
 import type { WrongItem } from '../../domain/studyModels';
 import { isUnresolved, selectItemsToResolve } from '../../domain/wrong-notes/wrongNotes';
-import { useLoader } from '../../hooks/useLoader';
-import { useActions, useAppStore, useContent } from '../../hooks/useRuntime';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { buildFolderItemsQuery } from '../../stores/wrong-notes/wrongNoteQueries';
+import { useActions, useContent } from '../../hooks/useRuntime';
 import { useCloseScreen } from '../../hooks/useStackNavigation';
 import { useStartSession } from '../../hooks/useStartSession';
 import { formatDate } from '../../localization/format';
@@ -60,9 +61,9 @@ function FolderItems({ folderId, items }: { folderId: string; items: readonly Wr
 export function FolderDetailScreen({ route }: ScreenProps<'FolderDetail'>) {
   const { folderId, date } = route.params;
   const closeScreen = useCloseScreen();
-  const { loadItems, deleteFolder } = useActions('wrongNote');
-  const loader = useLoader(useCallback(() => loadItems(folderId), [loadItems, folderId]));
-  const items = useAppStore('wrongNote', (state) => state.itemsByFolder[folderId]);
+  const { deleteFolder } = useActions('wrongNote');
+  const query = useDatabaseQuery(buildFolderItemsQuery, folderId);
+  const items = query.data;
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
 
   const isDeleted = items?.length === 0;
@@ -84,8 +85,8 @@ export function FolderDetailScreen({ route }: ScreenProps<'FolderDetail'>) {
           />
         )}
       </ScreenHeader>
-      {!items || loader.hasFailed ? (
-        <LoadingState loader={loader} />
+      {!items || query.isError ? (
+        <LoadingState query={query} />
       ) : (
         <FolderItems key={folderId} folderId={folderId} items={items} />
       )}

@@ -5,7 +5,7 @@ import { screenStyles } from '../../components/ui/Screen';
 import { useIsWide } from '../../hooks/useDeviceLayout';
 import { useDetailParams, useStackNavigation } from '../../hooks/useStackNavigation';
 import { t } from '../../localization/translate';
-import type { FolderListing } from '../../stores/wrong-notes/wrongNoteStore';
+import type { FolderListing } from '../../stores/wrong-notes/wrongNoteQueries';
 import { FolderRow } from './FolderRow';
 
 interface FolderListProps {

@@ -7,7 +7,7 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Column, Row } from '../../components/ui/Stack';
 import { RADIUS, SPACING } from '../../constants/layout';
 import type { WrongFolderSummary } from '../../domain/studyModels';
-import { useAppStore } from '../../hooks/useRuntime';
+import { useToday } from '../../hooks/useToday';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { formatDate, formatRelativeDate } from '../../localization/format';
 import { t } from '../../localization/translate';
@@ -27,7 +27,7 @@ export const FolderRow = memo(function FolderRow({
   onOpen,
 }: FolderRowProps) {
   const styles = useStyles();
-  const today = useAppStore('calendar', (state) => state.today);
+  const today = useToday();
   const title = formatRelativeDate(date, today);
   const questions = t('common.questionCount', { count: itemCount });
   const isResolved = unresolvedCount === 0;

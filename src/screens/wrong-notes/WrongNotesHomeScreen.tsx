@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { LoadingState } from '../../components/LoadingState';
 import { NothingPractisedState } from '../../components/NothingPractisedState';
@@ -6,7 +6,8 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Screen, screenStyles } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { FOLDER_FILTERS } from '../../domain/wrong-notes/wrongNotes';
-import { useLoader } from '../../hooks/useLoader';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { buildFolderListingQuery } from '../../stores/wrong-notes/wrongNoteQueries';
 import { useActions, useAppStore } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
 import { FolderList } from './FolderList';
@@ -14,14 +15,11 @@ import { FolderList } from './FolderList';
 const FOLDERS_PER_PAGE = 30;
 
 export function WrongNotesHomeScreen() {
-  const { loadFolders } = useActions('wrongNote');
   const { setPreference } = useActions('preference');
   const filter = useAppStore('preference', (state) => state.preferences.folderFilter);
-  const listing = useAppStore('wrongNote', (state) => state.listing);
   const [limit, setLimit] = useState(FOLDERS_PER_PAGE);
-  const loader = useLoader(
-    useCallback(() => loadFolders(filter, limit), [loadFolders, filter, limit]),
-  );
+  const query = useDatabaseQuery(buildFolderListingQuery, filter, limit);
+  const listing = query.data;
   const unresolvedCount = listing?.unresolvedCount ?? null;
 
   function loadNextPage() {
@@ -29,7 +27,7 @@ export function WrongNotesHomeScreen() {
   }
 
   function renderContent() {
-    if (!listing || loader.hasFailed) return <LoadingState loader={loader} />;
+    if (!listing || query.isError) return <LoadingState query={query} />;
     if (unresolvedCount === null) {
       return (
         <NothingPractisedState

@@ -1,19 +1,18 @@
+import noop from 'lodash/noop';
 import omit from 'lodash/omit';
 import { createStore } from 'zustand/vanilla';
 import {
   deleteUnfinishedExam,
-  findUnfinishedExamId,
   getExam,
   getExamDrafts,
-  getLastSeenTimes,
   insertExam,
-  listExamResults,
   listSubjectScores,
   replaceDraftsWithScores,
   upsertExamDraft,
 } from '../../database/exam/examRepository';
 import {
   getDraft,
+  getRemainingMs,
   MS_PER_MINUTE,
   planExam,
   selectExamQuestions,
@@ -22,9 +21,14 @@ import {
   type ExamDrafts,
   type ExamScope,
 } from '../../domain/exam/exam';
-import { scoreSubjects, type ExamResult, type SubjectScore } from '../../domain/exam/examScoring';
+import { scoreSubjects, type SubjectScore } from '../../domain/exam/examScoring';
+import { toLocalDate } from '../../domain/localDate';
 import type { SessionStore } from '../practice/sessionStore';
 import type { StoreContext } from '../storeContext';
+import { EXAM_HISTORY_QUERY_KEY, type ExamHistory } from './examQueries';
+
+// A crash gives the candidate back at most this much time.
+const SAVE_INTERVAL_MS = 10_000;
 
 /** An exam in memory. Its questions, position and timer are in the session of the same ID. */
 export interface OpenExam extends Exam {
@@ -33,36 +37,37 @@ export interface OpenExam extends Exam {
   subjectScores: readonly SubjectScore[];
 }
 
-export interface ExamHistory {
-  unfinishedId: string | null;
-  /** Newest first. */
-  results: readonly ExamResult[];
-  lastSeenTimes: Record<string, number>;
-}
-
 interface ExamState {
-  /** Null until first loaded. */
-  history: ExamHistory | null;
   /** By session ID. */
   openExams: Partial<Record<string, OpenExam>>;
-  /** Also opens the unfinished exam, if there is one. */
-  loadHistory(): Promise<void>;
-  /** Opens the exam and its session. An unfinished one opens at its first blank question. */
+  /** Opens the exam and its session. */
   loadExam(sessionId: string): Promise<void>;
   /** Returns the session ID. */
   startExam(scope: ExamScope): string;
-  updateDraft(sessionId: string, questionId: string, changes: Partial<ExamDraft>): void;
+  updateDraft(
+    sessionId: string,
+    questionId: string,
+    changes: Partial<Pick<ExamDraft, 'chosen' | 'isFlagged'>>,
+  ): void;
+  /** Runs the exam's timer, and submits it at the deadline. Returns a function that pauses it. */
+  runExamTimer(sessionId: string): () => void;
   /** Does nothing for an exam that is already submitted. */
   submitExam(sessionId: string): void;
   discardExam(sessionId: string): void;
 }
 
 export function createExamStore(
-  { services, content, read, save, hasUnsavedChanges }: StoreContext,
+  { services, content, queryClient, read, save }: StoreContext,
   sessionStore: SessionStore,
 ) {
-  const { startSession, loadSession, showQuestion, submitChoices } = sessionStore.getState();
+  const { startSession, loadSession, submitChoices, runTimer, saveActiveTime } =
+    sessionStore.getState();
   const findSession = (sessionId: string) => sessionStore.getState().openSessions[sessionId];
+
+  function getCurrentTiming() {
+    const answeredAt = services.getTime();
+    return { answeredAt, localDate: toLocalDate(answeredAt) };
+  }
 
   return createStore<ExamState>()((set, get) => {
     function putExam(exam: OpenExam) {
@@ -70,7 +75,10 @@ export function createExamStore(
     }
 
     function setUnfinishedId(unfinishedId: string | null) {
-      set(({ history }) => ({ history: history && { ...history, unfinishedId } }));
+      queryClient.setQueryData<ExamHistory>(
+        EXAM_HISTORY_QUERY_KEY,
+        (history) => history && { ...history, unfinishedId },
+      );
     }
 
     function findUnfinishedExam(sessionId: string) {
@@ -80,19 +88,7 @@ export function createExamStore(
     }
 
     return {
-      history: null,
       openExams: {},
-
-      async loadHistory() {
-        if (hasUnsavedChanges() && get().history) return;
-        const history = await read(async (sql) => ({
-          unfinishedId: await findUnfinishedExamId(sql),
-          results: await listExamResults(sql),
-          lastSeenTimes: await getLastSeenTimes(sql),
-        }));
-        if (history.unfinishedId) await get().loadExam(history.unfinishedId);
-        set({ history });
-      },
 
       async loadExam(sessionId) {
         if (get().openExams[sessionId]) return;
@@ -103,17 +99,13 @@ export function createExamStore(
           subjectScores: await listSubjectScores(sql, sessionId),
         }));
         if (get().openExams[sessionId]) return;
-        const questions = findSession(sessionId)?.questions ?? [];
-        showQuestion(
-          sessionId,
-          questions.findIndex(({ id }) => getDraft(exam.drafts, id).chosen === null),
-        );
         putExam(exam);
       },
 
       startExam(scope) {
         const plan = planExam(content.subjects, scope);
-        const lastSeenTimes = get().history?.lastSeenTimes ?? {};
+        const lastSeenTimes =
+          queryClient.getQueryData<ExamHistory>(EXAM_HISTORY_QUERY_KEY)?.lastSeenTimes ?? {};
         const questions = selectExamQuestions(
           plan,
           content.questions,
@@ -132,9 +124,35 @@ export function createExamStore(
       updateDraft(sessionId, questionId, changes) {
         const exam = findUnfinishedExam(sessionId);
         if (!exam) return;
-        const draft = { ...getDraft(exam.drafts, questionId), ...changes };
+        const timing = changes.chosen === undefined ? {} : getCurrentTiming();
+        const draft = { ...getDraft(exam.drafts, questionId), ...changes, ...timing };
         putExam({ ...exam, drafts: { ...exam.drafts, [questionId]: draft } });
         void save((sql) => upsertExamDraft(sql, sessionId, questionId, draft));
+      },
+
+      runExamTimer(sessionId) {
+        const exam = findUnfinishedExam(sessionId);
+        const openSession = findSession(sessionId);
+        if (!exam || !openSession) return noop;
+        const pauseTimer = runTimer(sessionId);
+        const saveIntervalId = setInterval(() => saveActiveTime(sessionId), SAVE_INTERVAL_MS);
+        let deadlineTimeoutId: ReturnType<typeof setTimeout>;
+        // A timeout can fire early, so the remaining time is measured again.
+        const checkDeadline = () => {
+          const remainingMs = getRemainingMs(
+            exam,
+            findSession(sessionId) ?? openSession,
+            services.getMonotonicTime(),
+          );
+          if (remainingMs === 0) get().submitExam(sessionId);
+          else deadlineTimeoutId = setTimeout(checkDeadline, remainingMs);
+        };
+        checkDeadline();
+        return () => {
+          clearInterval(saveIntervalId);
+          clearTimeout(deadlineTimeoutId);
+          pauseTimer();
+        };
       },
 
       submitExam(sessionId) {
@@ -142,8 +160,9 @@ export function createExamStore(
         if (!exam) return;
         const questions = findSession(sessionId)?.questions ?? [];
         const choices = questions.flatMap((question) => {
-          const { chosen } = getDraft(exam.drafts, question.id);
-          return chosen === null ? [] : [{ question, chosen }];
+          const { chosen, answeredAt, localDate } = getDraft(exam.drafts, question.id);
+          const timing = answeredAt && localDate ? { answeredAt, localDate } : getCurrentTiming();
+          return chosen === null ? [] : [{ question, chosen, ...timing }];
         });
         const subjectScores = scoreSubjects(questions, exam.drafts);
         putExam({ ...exam, subjectScores });
@@ -157,7 +176,7 @@ export function createExamStore(
         // Closing the exam stops draft writes, which would violate a foreign key.
         set({ openExams: omit(get().openExams, sessionId) });
         setUnfinishedId(null);
-        void save((sql) => deleteUnfinishedExam(sql, sessionId));
+        void save((sql) => deleteUnfinishedExam(sql, sessionId), ['study']);
       },
     };
   });

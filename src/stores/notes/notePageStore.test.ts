@@ -4,13 +4,15 @@ import { buildLine, CARD_REFERENCE, listStrokes, seedNote } from '../../../test/
 import { flushPromises, startRuntime } from '../../../test/startRuntime';
 import { createTestServices } from '../../../test/testServices';
 import { AUTOSAVE_INTERVAL_MS } from './notePageStore';
+import { buildNotesQuery } from './notesQuery';
 
 async function retainPage(strokeCount = 0) {
   const services = await createTestServices();
-  const { stores } = await startRuntime(services);
+  const runtime = await startRuntime(services);
+  const { stores } = runtime;
   const { databaseFile } = services;
   seedNote(databaseFile, strokeCount);
-  await stores.note.getState().loadNotes();
+  await runtime.queryClient.fetchQuery(buildNotesQuery(runtime));
   const page = stores.note.getState().getPageStore('note-1');
   const releasePage = page.getState().retainContent();
   const countRows = (table) => databaseFile.queryRows(`SELECT * FROM ${table}`).length;
@@ -149,7 +151,7 @@ test('an autosave that follows the deletion of its note stores nothing', async (
   stores.note.getState().deleteNote('note-1');
   await advanceTimers(AUTOSAVE_INTERVAL_MS);
   expect([countRows('notes'), countRows('strokes')]).toEqual([0, 0]);
-  expect(stores.write.getState().hasFailed).toBe(false);
+  expect(stores.write.getState().failure).toBeNull();
 });
 
 test('an autosave that follows a restore leaves the restored notes unchanged', async () => {

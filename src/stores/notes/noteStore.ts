@@ -1,19 +1,17 @@
 import noop from 'lodash/noop';
 import { createStore } from 'zustand/vanilla';
 import { writePageChanges } from '../../database/notes/notePageRepository';
-import { deleteNote, listNotes, upsertNote } from '../../database/notes/noteRepository';
+import { deleteNote, upsertNote } from '../../database/notes/noteRepository';
 import type { Note, NoteSettings } from '../../domain/notes/noteModels';
 import { buildThumbnailFileName } from '../../domain/notes/noteThumbnail';
 import { normalizeTitle } from '../../domain/notes/noteTitle';
 import type { PageChanges } from '../../domain/notes/pageContent';
 import { createNotePageStore, type NotePageStore } from './notePageStore';
+import { buildNotesQuery } from './notesQuery';
 import type { StoreContext } from '../storeContext';
 
 interface NoteState {
-  /** Most recently edited first; null until loaded. Includes the changes that are not yet written. */
-  notes: readonly Note[] | null;
-  loadNotes(): Promise<void>;
-  /** Returns the ID of the new note. Requires `notes` to be loaded. */
+  /** Returns the ID of the new note. Requires the notes query to have loaded. */
   createNote(settings: NoteSettings): string;
   updateNote(noteId: string, settings: Partial<NoteSettings>): void;
   deleteNote(noteId: string): void;
@@ -26,7 +24,10 @@ interface NoteState {
 }
 
 export function createNoteStore(context: StoreContext) {
-  const { services, read, save } = context;
+  const { services, queryClient, save } = context;
+  const { queryKey } = buildNotesQuery(context);
+  const getNotes = () => queryClient.getQueryData(queryKey) ?? [];
+  const setNotes = (notes: Note[]) => queryClient.setQueryData(queryKey, notes);
   const pageStores = new Map<string, NotePageStore>();
 
   function deleteThumbnailFile(thumbnailPath: string | null) {
@@ -34,13 +35,12 @@ export function createNoteStore(context: StoreContext) {
     if (thumbnailPath !== null) services.thumbnailStorage.delete(thumbnailPath).catch(noop);
   }
 
-  return createStore<NoteState>()((set, get) => {
-    const findNote = (noteId: string) => get().notes?.find((note) => note.id === noteId);
-    const listOtherNotes = (noteId: string) =>
-      (get().notes ?? []).filter((note) => note.id !== noteId);
+  return createStore<NoteState>()(() => {
+    const findNote = (noteId: string) => getNotes().find((note) => note.id === noteId);
+    const listOtherNotes = (noteId: string) => getNotes().filter((note) => note.id !== noteId);
 
     function replaceNote(note: Note) {
-      set({ notes: get().notes?.map((other) => (other.id === note.id ? note : other)) });
+      setNotes(getNotes().map((other) => (other.id === note.id ? note : other)));
     }
 
     /** Moves `note` to the front of the list, and returns it with a new `updatedAt`. */
@@ -48,7 +48,7 @@ export function createNoteStore(context: StoreContext) {
       // `updatedAt` identifies the version of a thumbnail, so it must differ after every edit.
       const time = services.getTime();
       const editedNote = { ...note, updatedAt: time === note.updatedAt ? time + 1 : time };
-      set({ notes: [editedNote, ...listOtherNotes(note.id)] });
+      setNotes([editedNote, ...listOtherNotes(note.id)]);
       return editedNote;
     }
 
@@ -63,14 +63,6 @@ export function createNoteStore(context: StoreContext) {
     }
 
     return {
-      notes: null,
-
-      async loadNotes() {
-        if (get().notes) return;
-        const storedNotes = await read(listNotes);
-        set({ notes: get().notes ?? storedNotes });
-      },
-
       createNote(settings) {
         const createdAt = services.getTime();
         const note: Note = {
@@ -81,7 +73,7 @@ export function createNoteStore(context: StoreContext) {
           updatedAt: createdAt,
           thumbnailPath: null,
         };
-        set({ notes: [note, ...listOtherNotes(note.id)] });
+        setNotes([note, ...listOtherNotes(note.id)]);
         void save((sql) => upsertNote(sql, note));
         return note.id;
       },
@@ -96,7 +88,7 @@ export function createNoteStore(context: StoreContext) {
 
       deleteNote(noteId) {
         const thumbnailPath = findNote(noteId)?.thumbnailPath ?? null;
-        set({ notes: listOtherNotes(noteId) });
+        setNotes(listOtherNotes(noteId));
         pageStores.delete(noteId);
         void save((sql) => deleteNote(sql, noteId));
         deleteThumbnailFile(thumbnailPath);

@@ -8,13 +8,14 @@ import {
 import { flushPromises, startRuntime } from '../../../test/startRuntime';
 import { createTestServices } from '../../../test/testServices';
 import { expectAtomicWrite } from '../../../test/writeFaults';
+import { buildNotesQuery } from './notesQuery';
 
 /** Opens a stored note that has two strokes and two blocks. */
 async function prepareRuntime() {
   const runtime = await startRuntime(await createTestServices());
   seedNote(runtime.services.databaseFile, 2);
   const { note } = runtime.stores;
-  await note.getState().loadNotes();
+  const notes = await runtime.queryClient.fetchQuery(buildNotesQuery(runtime));
   const page = note.getState().getPageStore('note-1');
   const { retainContent, loadContent, insertBlock, flushEdits } = page.getState();
   retainContent();
@@ -23,14 +24,14 @@ async function prepareRuntime() {
   insertBlock(CARD_REFERENCE);
   flushEdits();
   await flushPromises();
-  return { ...runtime, note: note.getState(), page: page.getState() };
+  return { ...runtime, notes, note: note.getState(), page: page.getState() };
 }
 
 const WRITE_OPERATIONS = {
   'creating a note': ({ note }) => note.createNote(NOTE_SETTINGS),
   'changing the settings of a note': ({ note }) => note.updateNote('note-1', NOTE_SETTINGS),
   'deleting a note': ({ note }) => note.deleteNote('note-1'),
-  'saving a thumbnail': ({ note }) => note.saveThumbnail(note.notes[0], 'file:///capture.png'),
+  'saving a thumbnail': ({ note, notes }) => note.saveThumbnail(notes[0], 'file:///capture.png'),
   'an autosave with every kind of edit': ({ page }) => {
     const [movedBlock, removedBlock] = page.content.blocks;
     page.showDraft({

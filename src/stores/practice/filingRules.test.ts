@@ -21,13 +21,12 @@ function readFolders({ services: { databaseFile } }) {
   return Object.fromEntries(folders);
 }
 
-async function findItem({ services, stores }, date, questionId) {
+function findItem({ services }, date, questionId) {
   const [item] = services.databaseFile.queryRows(
     `SELECT wrongItems.* FROM wrongItems JOIN wrongFolders ON folderId = wrongFolders.id
      WHERE date = ? AND questionId = ?`,
     [date, questionId],
   );
-  if (item) await stores.wrongNote.getState().loadItems(item.folderId);
   return item;
 }
 
@@ -90,7 +89,7 @@ test('any sequence of answers, toggles, deletions and date changes follows the f
       const runtime = await startRuntime(await createTestServices());
       const model = { today: '2027-01-11', folders: {} };
       for (const operation of operations) {
-        const item = await findItem(runtime, operation.date, operation.questionId);
+        const item = findItem(runtime, operation.date, operation.questionId);
         if (!item && !['answer', 'changeDate'].includes(operation.name)) continue;
         MODEL_OPERATIONS[operation.name](model, operation);
         await APP_OPERATIONS[operation.name](runtime, operation, item);

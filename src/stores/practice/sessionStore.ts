@@ -2,37 +2,37 @@ import { createStore } from 'zustand/vanilla';
 import { getSessionAnswers } from '../../database/practice/attemptRepository';
 import { recordAnswer } from '../../database/practice/recordAnswer';
 import {
+  dismissSession,
   findSession,
+  markLatestAnswered,
   insertSession,
   updateSessionProgress,
 } from '../../database/practice/sessionRepository';
 import type { Question, SubjectId } from '../../domain/contentModels';
+import { toLocalDate } from '../../domain/localDate';
 import {
   accumulateActiveTime,
   applyAttempts,
   createAttempt,
   createOpenSession,
   type OpenSession,
+  type TimedChoice,
 } from '../../domain/practice/openSession';
 import type { Session, SessionMode } from '../../domain/studyModels';
 import type { SqlConnection } from '../../services/services';
 import type { StoreContext } from '../storeContext';
+import { PROGRESS_QUERY_KEY, type Progress } from './progressQuery';
 
 export interface SessionRequest {
   mode: SessionMode;
   /** In the order of presentation. */
   questions: readonly Question[];
   subjectId?: SubjectId;
-  folderId?: string;
+  folderId?: string | null;
 }
 
-/** Further statements for the transaction that stores `open`. */
-type RelatedWrite = (sql: SqlConnection, open: OpenSession) => Promise<void>;
-
-interface Choice {
-  question: Question;
-  chosen: number;
-}
+/** Further statements for the transaction that stores `openSession`. */
+type RelatedWrite = (sql: SqlConnection, openSession: OpenSession) => Promise<void>;
 
 interface SessionState {
   /** By session ID, because each tab can have a session on screen. */
@@ -44,46 +44,60 @@ interface SessionState {
   /** Answers the current question, unless it already has an answer. */
   answerQuestion(sessionId: string, chosen: number): void;
   /** Records all `choices` and finishes the session, unless it is already finished. */
-  submitChoices(sessionId: string, choices: readonly Choice[], relatedWrite: RelatedWrite): void;
+  submitChoices(
+    sessionId: string,
+    choices: readonly TimedChoice[],
+    relatedWrite: RelatedWrite,
+  ): void;
   showQuestion(sessionId: string, questionIndex: number): void;
-  showFirstUnanswered(sessionId: string): void;
-  startTimer(sessionId: string): void;
+  /** Stops Resume from offering the session, until it gets another answer. */
+  dismissSession(sessionId: string): void;
+  /** Returns a function that pauses the timer and stores the active time. */
+  runTimer(sessionId: string): () => void;
   /** Stores the active time so far. The timer keeps running. */
   saveActiveTime(sessionId: string): void;
-  pauseTimer(sessionId: string): void;
 }
 
-export function createSessionStore({ services, content, read, save }: StoreContext) {
+export function createSessionStore({ services, content, queryClient, read, save }: StoreContext) {
   return createStore<SessionState>()((set, get) => {
-    function putSession(open: OpenSession) {
-      set({ openSessions: { ...get().openSessions, [open.session.id]: open } });
+    function putSession(openSession: OpenSession) {
+      set({ openSessions: { ...get().openSessions, [openSession.session.id]: openSession } });
     }
 
     function findUnfinishedSession(sessionId: string) {
-      const open = get().openSessions[sessionId];
-      return open?.session.finishedAt === null ? open : undefined;
+      const openSession = get().openSessions[sessionId];
+      return openSession?.session.finishedAt === null ? openSession : undefined;
     }
 
     function recordChoices(
-      open: OpenSession,
-      choices: readonly Choice[],
+      openSession: OpenSession,
+      choices: readonly TimedChoice[],
       isFinal: boolean,
       relatedWrite?: RelatedWrite,
     ) {
-      const answeredAt = services.getTime();
-      const { id: sessionId, folderId } = open.session;
-      const attempts = choices.map(({ question, chosen }) =>
-        createAttempt(question, chosen, { id: services.createId(), sessionId, answeredAt }),
+      const { id: sessionId, folderId } = openSession.session;
+      const attempts = choices.map((choice) =>
+        createAttempt(choice, { id: services.createId(), sessionId }),
       );
-      const finishedAt = isFinal ? answeredAt : null;
-      const updated = applyAttempts(accumulateActiveTime(open, answeredAt), attempts, finishedAt);
+      const finishedAt = isFinal ? services.getTime() : null;
+      const timed = accumulateActiveTime(openSession, services.getMonotonicTime());
+      const updated = applyAttempts(timed, attempts, finishedAt);
       putSession(updated);
-      void save(async (sql) => {
-        for (const attempt of attempts)
-          await recordAnswer(sql, attempt, folderId, services.createId);
-        await updateSessionProgress(sql, updated.session);
-        await relatedWrite?.(sql, updated);
-      });
+      void save(
+        async (sql) => {
+          for (const attempt of attempts)
+            await recordAnswer(sql, attempt, folderId, services.createId);
+          await updateSessionProgress(sql, updated.session);
+          await relatedWrite?.(sql, updated);
+        },
+        ['study', 'wrongNotes'],
+      );
+    }
+
+    function pauseTimer(sessionId: string) {
+      get().saveActiveTime(sessionId);
+      const openSession = get().openSessions[sessionId];
+      if (openSession) putSession({ ...openSession, timerStartedAt: null });
     }
 
     return {
@@ -100,13 +114,17 @@ export function createSessionStore({ services, content, read, save }: StoreConte
           finishedAt: null,
           correctCount: 0,
           activeMs: 0,
+          currentQuestionId: null,
         };
-        const open = createOpenSession(session, questions, {});
-        putSession(open);
-        void save(async (sql) => {
-          await insertSession(sql, session);
-          await relatedWrite?.(sql, open);
-        });
+        const openSession = createOpenSession(session, questions, {});
+        putSession(openSession);
+        void save(
+          async (sql) => {
+            await insertSession(sql, session);
+            await relatedWrite?.(sql, openSession);
+          },
+          ['study'],
+        );
         return session.id;
       },
 
@@ -120,47 +138,55 @@ export function createSessionStore({ services, content, read, save }: StoreConte
       },
 
       answerQuestion(sessionId, chosen) {
-        const open = findUnfinishedSession(sessionId);
-        const question = open?.questions[open.questionIndex];
-        if (!open || !question || open.answers[question.id]) return;
-        const isLastQuestion = open.questionIndex === open.questions.length - 1;
-        recordChoices(open, [{ question, chosen }], isLastQuestion);
+        const openSession = findUnfinishedSession(sessionId);
+        const question = openSession?.questions[openSession.questionIndex];
+        if (!openSession || !question || openSession.answers[question.id]) return;
+        const isLastQuestion = openSession.questionIndex === openSession.questions.length - 1;
+        const answeredAt = services.getTime();
+        const choice = { question, chosen, answeredAt, localDate: toLocalDate(answeredAt) };
+        const session = { ...openSession.session, currentQuestionId: question.id };
+        recordChoices({ ...openSession, session }, [choice], isLastQuestion, (sql) =>
+          markLatestAnswered(sql, sessionId),
+        );
         services.playAnswerHaptic(chosen === question.answer);
       },
 
       submitChoices(sessionId, choices, relatedWrite) {
-        const open = findUnfinishedSession(sessionId);
-        if (open) recordChoices(open, choices, true, relatedWrite);
+        const openSession = findUnfinishedSession(sessionId);
+        if (openSession) recordChoices(openSession, choices, true, relatedWrite);
       },
 
       showQuestion(sessionId, questionIndex) {
-        const open = get().openSessions[sessionId];
-        if (open?.questions[questionIndex]) putSession({ ...open, questionIndex });
+        const openSession = get().openSessions[sessionId];
+        const question = openSession?.questions[questionIndex];
+        if (!openSession || !question) return;
+        const session = { ...openSession.session, currentQuestionId: question.id };
+        putSession({ ...openSession, session, questionIndex });
+        void save((sql) => updateSessionProgress(sql, session));
       },
 
-      showFirstUnanswered(sessionId) {
-        const open = get().openSessions[sessionId];
-        if (open) putSession(createOpenSession(open.session, open.questions, open.answers));
+      dismissSession(sessionId) {
+        queryClient.setQueriesData<Progress>({ queryKey: PROGRESS_QUERY_KEY }, (progress) =>
+          progress?.resumable?.session.id === sessionId
+            ? { ...progress, resumable: null }
+            : undefined,
+        );
+        void save((sql) => dismissSession(sql, sessionId), ['study']);
       },
 
-      startTimer(sessionId) {
-        const open = findUnfinishedSession(sessionId);
-        if (open?.timerStartedAt === null)
-          putSession({ ...open, timerStartedAt: services.getTime() });
+      runTimer(sessionId) {
+        const openSession = findUnfinishedSession(sessionId);
+        if (openSession?.timerStartedAt === null)
+          putSession({ ...openSession, timerStartedAt: services.getMonotonicTime() });
+        return () => pauseTimer(sessionId);
       },
 
       saveActiveTime(sessionId) {
-        const open = findUnfinishedSession(sessionId);
-        if (!open) return;
-        const updated = accumulateActiveTime(open, services.getTime());
+        const openSession = findUnfinishedSession(sessionId);
+        if (!openSession) return;
+        const updated = accumulateActiveTime(openSession, services.getMonotonicTime());
         putSession(updated);
         void save((sql) => updateSessionProgress(sql, updated.session));
-      },
-
-      pauseTimer(sessionId) {
-        get().saveActiveTime(sessionId);
-        const open = get().openSessions[sessionId];
-        if (open) putSession({ ...open, timerStartedAt: null });
       },
     };
   });

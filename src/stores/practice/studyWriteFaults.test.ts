@@ -9,13 +9,9 @@ async function prepareRuntime() {
   await completeSession(runtime, { 'q-dm-0001': false });
   jest.setSystemTime(new Date('2027-01-12T12:00'));
   const [item] = services.databaseFile.queryRows('SELECT * FROM wrongItems');
-  const [session, exam, wrongNote, bookmark, progress] = [
-    'session',
-    'exam',
-    'wrongNote',
-    'bookmark',
-    'progress',
-  ].map((name) => stores[name].getState());
+  const [session, exam, wrongNote, bookmark] = ['session', 'exam', 'wrongNote', 'bookmark'].map(
+    (name) => stores[name].getState(),
+  );
   const sessionId = session.startSession({
     mode: 'folder',
     folderId: item.folderId,
@@ -25,10 +21,10 @@ async function prepareRuntime() {
   exam.updateDraft(examId, 'q-dm-0001', { chosen: 1 });
   exam.updateDraft(examId, 'q-dm-0002', { chosen: 0 });
   bookmark.toggleBookmark('q-dm-0001');
-  session.startTimer(sessionId);
+  const pauseTimer = session.runTimer(sessionId);
   jest.advanceTimersByTime(1000);
   await flushPromises();
-  return { ...runtime, session, exam, wrongNote, bookmark, progress, item, sessionId, examId };
+  return { ...runtime, session, exam, wrongNote, bookmark, pauseTimer, item, sessionId, examId };
 }
 
 const WRITE_OPERATIONS = {
@@ -36,8 +32,9 @@ const WRITE_OPERATIONS = {
     session.startSession({ mode: 'random', questions: content.questions }),
   'a correct answer': ({ session, sessionId }) => session.answerQuestion(sessionId, 1),
   'a wrong answer': ({ session, sessionId }) => session.answerQuestion(sessionId, 0),
-  'pausing a session': ({ session, sessionId }) => session.pauseTimer(sessionId),
-  'dismissing Resume': ({ progress }) => progress.dismissResumable(),
+  'pausing a session': ({ pauseTimer }) => pauseTimer(),
+  'moving to another question': ({ session, sessionId }) => session.showQuestion(sessionId, 1),
+  'dismissing Resume': ({ session, sessionId }) => session.dismissSession(sessionId),
   'toggling an item': ({ wrongNote, item }) => wrongNote.toggleItem(item),
   'deleting an item': ({ wrongNote, item }) => wrongNote.deleteItem(item),
   'deleting a folder': ({ wrongNote, item }) => wrongNote.deleteFolder(item.folderId),

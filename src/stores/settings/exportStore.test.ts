@@ -58,7 +58,7 @@ test('scenario 19: deletes the partial file when the disk fills', async () => {
     },
   });
   await exportBackup(runtime);
-  expect(getTask(runtime)).toEqual({ status: 'failed', failure: 'write' });
+  expect(getTask(runtime)).toEqual({ status: 'failed', failure: 'storage' });
   expect([...backupFiles.cachedCopies]).toEqual([]);
 });
 

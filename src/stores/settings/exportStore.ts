@@ -3,15 +3,15 @@ import { createStore } from 'zustand/vanilla';
 import { BackupError } from '../../backup/backupError';
 import { readBackup } from '../../backup/readBackup';
 import { writeBackup } from '../../backup/writeBackup';
+import { classifyWriteError, type WriteFailure } from '../../domain/errors';
 import { toLocalDate } from '../../domain/localDate';
 import type { ExportFile } from '../../services/services';
 import type { PreferenceStore } from './preferenceStore';
 import { createProgressTracker, type ProgressTracker } from '../progressTracker';
 import type { StoreContext } from '../storeContext';
-import type { WriteStore } from '../writeStore';
 
 export type ExportStep = 'writing' | 'verifying';
-type ExportFailure = 'unsavedChanges' | 'write' | 'share';
+type ExportFailure = WriteFailure | 'unsavedChanges' | 'share';
 
 type ExportTask =
   | { status: 'idle' | 'sharing' }
@@ -30,8 +30,7 @@ interface ExportState {
 }
 
 export function createExportStore(
-  { services, content, read }: StoreContext,
-  write: WriteStore,
+  { services, content, errorLog, read, write }: StoreContext,
   preference: PreferenceStore,
 ) {
   let tracker: ProgressTracker<ExportStep> | undefined;
@@ -59,7 +58,7 @@ export function createExportStore(
     async function runExport({ startStep }: ProgressTracker<ExportStep>) {
       const reportProgress = startStep('writing');
       await write.getState().retryWrites();
-      if (write.getState().hasFailed) {
+      if (write.getState().failure) {
         set({ task: { status: 'failed', failure: 'unsavedChanges' } });
         return;
       }
@@ -84,10 +83,11 @@ export function createExportStore(
         );
         try {
           await runExport(tracker);
-        } catch {
+        } catch (error) {
           discardFile();
-          const isCancelled = tracker.isCancelled();
-          set({ task: isCancelled ? { status: 'idle' } : { status: 'failed', failure: 'write' } });
+          if (tracker.isCancelled()) return set({ task: { status: 'idle' } });
+          errorLog.recordError('backup', error);
+          set({ task: { status: 'failed', failure: classifyWriteError(error) } });
         }
       },
 

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { SCHEMA_VERSION } from '../../database/migrations/migrations';
 import { releaseUnusedSpace } from '../../database/userTables';
 import { deletePreferences } from './preferenceStore';
 import type { StoreContext } from '../storeContext';
@@ -14,7 +15,7 @@ interface ResetState {
 }
 
 export function createResetStore(
-  { services, read }: StoreContext,
+  { services, errorLog, read }: StoreContext,
   replaceUserData: ReplaceUserData,
 ) {
   return createStore<ResetState>()((set) => ({
@@ -22,7 +23,7 @@ export function createResetStore(
     async resetUserData() {
       set({ isResetting: true });
       try {
-        await replaceUserData(() => deletePreferences(services.preferenceStorage));
+        await replaceUserData(SCHEMA_VERSION, () => deletePreferences(services.preferenceStorage));
       } catch (error) {
         set({ isResetting: false });
         throw error;
@@ -32,6 +33,7 @@ export function createResetStore(
         services.thumbnailStorage.deleteAll(),
         services.backupFiles.deleteExport(),
         services.backupFiles.deleteImport(),
+        errorLog.deleteEntries(),
         read(releaseUnusedSpace),
       ]);
       return results.every(({ status }) => status === 'fulfilled') ? 'done' : 'filesRemain';

@@ -1,7 +1,6 @@
 import {
   BACKUP_V1_TEXT,
   chooseBackup,
-  createPopulatedServices,
   dumpTables,
   dumpUserData,
   editBackup,
@@ -33,7 +32,9 @@ test.each([
 ])('a backup saved with %s restores identically', async (_name, text) => {
   const runtime = await startRuntime(await createTestServices());
   await restoreBackup(runtime, text);
-  expect(dumpTables(runtime.services)).toEqual(dumpTables(await createPopulatedServices()));
+  expect(dumpTables(runtime.services)).toEqual(
+    dumpTables((await startPopulatedRuntime()).services),
+  );
 });
 
 test('ignores a thumbnail path in the file, and deletes the earlier thumbnails', async () => {
@@ -84,7 +85,7 @@ test('scenario 19: a database that runs out of pages is left as it was', async (
   // SQLite raises the limit to the current page count.
   runtime.services.databaseFile.execute('PRAGMA max_page_count = 1');
   await restoreBackup(runtime, LARGE_BACKUP);
-  expect(runtime.stores.restore.getState().task).toMatchObject({ hasSaveFailed: true });
+  expect(runtime.stores.restore.getState().task).toMatchObject({ saveFailure: 'storage' });
   expect(await dumpUserData(runtime.services)).toEqual(originalData);
 });
 

@@ -1,9 +1,10 @@
 import noop from 'lodash/noop';
 import { createStore } from 'zustand/vanilla';
-import { BackupError, type BackupRefusal } from '../../backup/backupError';
+import { BackupError, type BackupErrorCode } from '../../backup/backupError';
 import { assertSupportedSize, readBackup, type BackupSummary } from '../../backup/readBackup';
-import { deferForeignKeys, insertRows } from '../../database/bulkRepository';
+import { insertRows } from '../../database/bulkRepository';
 import { truncateWriteAheadLog } from '../../database/userTables';
+import { classifyWriteError, type WriteFailure } from '../../domain/errors';
 import type { ReadableFile, SqlConnection } from '../../services/services';
 import { preferencesSchema, writePreferences } from './preferenceStore';
 import { createProgressTracker, type ProgressTracker } from '../progressTracker';
@@ -15,8 +16,13 @@ export type RestoreStep = 'checking' | 'restoring';
 type RestoreTask =
   | { status: 'idle' | 'picking' }
   | { status: 'running'; step: RestoreStep; percent: number }
-  | { status: 'failed'; failure: BackupRefusal | 'unreadable'; detail?: string }
-  | { status: 'confirming'; file: ReadableFile; summary: BackupSummary; hasSaveFailed: boolean };
+  | { status: 'failed'; failure: BackupErrorCode | 'unreadable'; detail?: string }
+  | {
+      status: 'confirming';
+      file: ReadableFile;
+      summary: BackupSummary;
+      saveFailure?: WriteFailure;
+    };
 
 interface RestoreState {
   task: RestoreTask;
@@ -30,7 +36,7 @@ interface RestoreState {
 
 function describeFailure(error: unknown): RestoreTask {
   return error instanceof BackupError
-    ? { status: 'failed', failure: error.refusal, detail: error.message }
+    ? { status: 'failed', failure: error.code, detail: error.message }
     : { status: 'failed', failure: 'unreadable' };
 }
 
@@ -46,7 +52,6 @@ export function createRestoreStore(
     file: ReadableFile,
     reportProgress: (fraction: number) => void,
   ) {
-    await deferForeignKeys(sql);
     const { preferences } = await readBackup(file, {
       reportProgress,
       handleRows: (table, rows) => insertRows(sql, table, rows),
@@ -84,7 +89,7 @@ export function createRestoreStore(
           const reportProgress = tracker.startStep('checking');
           const file = await pickedFile.open();
           const summary = await readBackup(file, { reportProgress });
-          set({ task: { status: 'confirming', file, summary, hasSaveFailed: false } });
+          set({ task: { status: 'confirming', file, summary } });
         } catch (error) {
           discardFile(tracker.isCancelled() ? { status: 'idle' } : describeFailure(error));
         }
@@ -96,10 +101,12 @@ export function createRestoreStore(
         tracker = createTracker();
         const reportProgress = tracker.startStep('restoring');
         try {
-          await replaceUserData((sql) => insertBackup(sql, task.file, reportProgress));
-        } catch {
+          await replaceUserData(task.summary.formatVersion, (sql) =>
+            insertBackup(sql, task.file, reportProgress),
+          );
+        } catch (error) {
           if (tracker.isCancelled()) discardFile({ status: 'idle' });
-          else set({ task: { ...task, hasSaveFailed: true } });
+          else set({ task: { ...task, saveFailure: classifyWriteError(error) } });
           return false;
         }
         // No row references these files any more, so a failure only wastes space.

@@ -1,32 +1,31 @@
-import type { Database } from '../../database/connection';
-import { deleteAllUserData } from '../../database/userTables';
-import type { Services, SqlConnection } from '../../services/services';
+import type { Database, DatabaseTask } from '../../database/connection';
+import { dropSchema, migrateSchema } from '../../database/migrations/migrations';
+import type { StoreContext } from '../storeContext';
 import { writePreferences, type PreferenceStore } from './preferenceStore';
-import type { WriteStore } from '../writeStore';
-
-interface ReplacerContext {
-  services: Services;
-  database: Database;
-  write: WriteStore;
-  preference: PreferenceStore;
-}
 
 /**
- * Empties every table and runs `fill`, which also replaces the preferences, in one transaction.
- * On a rejection nothing has changed. On success the stores are stale: restart the runtime.
+ * In one transaction: recreates the tables of `schemaVersion`, runs `fill`, which also replaces the
+ * preferences, and migrates the result. On a rejection nothing has changed. On success the stores
+ * are stale: restart the runtime.
  */
-export type ReplaceUserData = (fill: (sql: SqlConnection) => Promise<void>) => Promise<void>;
+export type ReplaceUserData = (schemaVersion: number, fill: DatabaseTask<void>) => Promise<void>;
 
-export function createUserDataReplacer(context: ReplacerContext): ReplaceUserData {
-  const { services, database, write, preference } = context;
-  return (fill) =>
+export function createUserDataReplacer(
+  { services, write, errorLog }: StoreContext,
+  database: Database,
+  preference: PreferenceStore,
+): ReplaceUserData {
+  return (schemaVersion, fill) =>
     write.getState().supersedeWrites(async () => {
       try {
-        await database.runInTransaction(async (sql) => {
-          await deleteAllUserData(sql);
+        await database.runSchemaChange(async (sql) => {
+          await dropSchema(sql);
+          await migrateSchema(sql, schemaVersion);
           await fill(sql);
+          await migrateSchema(sql);
         });
       } catch (error) {
+        errorLog.recordError('backup', error);
         // The rollback does not cover the preference storage.
         const { preferences } = preference.getState();
         void write

@@ -1,4 +1,4 @@
-import { createStore } from 'zustand/vanilla';
+import { keepPreviousData, queryOptions } from '@tanstack/react-query';
 import {
   getSubjectTotals,
   listDailyTotals,
@@ -9,7 +9,7 @@ import {
   getRecentRange,
   type DailyTotals,
 } from '../../domain/stats/dailyAccuracy';
-import { addCalendarDays, toLocalDate, type LocalDate } from '../../domain/localDate';
+import { addCalendarDays, type LocalDate } from '../../domain/localDate';
 import type { SubjectTotals } from '../../domain/studyModels';
 import {
   findWeakTopics,
@@ -17,6 +17,7 @@ import {
   type TopicTotals,
 } from '../../domain/stats/weakTopics';
 import type { SqlConnection } from '../../services/services';
+import { buildQueryKey } from '../queryKeys';
 import type { StoreContext } from '../storeContext';
 
 export interface Stats {
@@ -26,19 +27,13 @@ export interface Stats {
   weakTopics: TopicTotals[];
 }
 
-interface StatsState {
-  /** Null until first loaded. */
-  stats: Stats | null;
-  loadStats(): Promise<void>;
-}
-
 /** Includes tomorrow, which has attempts after westward travel across midnight. */
 function getQueryRange(today: LocalDate, dayCount: number) {
   return getRecentRange(addCalendarDays(today, 1), dayCount + 1);
 }
 
-export function createStatsStore({ services, content, read }: StoreContext) {
-  async function listWeakTopics(sql: SqlConnection, today: LocalDate) {
+export function buildStatsQuery({ content, read }: StoreContext, today: LocalDate) {
+  async function listWeakTopics(sql: SqlConnection) {
     const questionTotals = await listQuestionTotals(
       sql,
       getQueryRange(today, WEAK_TOPIC_DAY_COUNT),
@@ -53,19 +48,17 @@ export function createStatsStore({ services, content, read }: StoreContext) {
     return findWeakTopics(entries);
   }
 
-  return createStore<StatsState>()((set) => ({
-    stats: null,
-    async loadStats() {
-      const today = toLocalDate(services.getTime());
-      const stats = await read(async (sql) => ({
+  return queryOptions({
+    queryKey: buildQueryKey('study', 'stats', today),
+    placeholderData: keepPreviousData,
+    queryFn: () =>
+      read<Stats>(async (sql) => ({
         subjectTotals: await getSubjectTotals(sql),
         dailyTotals: await listDailyTotals(
           sql,
           getQueryRange(today, Math.max(...CHART_DAY_COUNTS)),
         ),
-        weakTopics: await listWeakTopics(sql, today),
-      }));
-      set({ stats });
-    },
-  }));
+        weakTopics: await listWeakTopics(sql),
+      })),
+  });
 }

@@ -1,4 +1,4 @@
-import { completeSession, startRuntime } from '../../../test/startRuntime';
+import { completeSession, readProgress, startRuntime } from '../../../test/startRuntime';
 import { createTestServices, START_TIME } from '../../../test/testServices';
 
 async function loadProgressAfterAnswersOn(dates) {
@@ -8,8 +8,7 @@ async function loadProgressAfterAnswersOn(dates) {
     await completeSession(runtime, { 'q-dm-0001': true });
   }
   jest.setSystemTime(START_TIME);
-  await runtime.stores.progress.getState().loadProgress();
-  return runtime.stores.progress.getState().progress;
+  return readProgress(runtime);
 }
 
 test.each([
@@ -26,4 +25,9 @@ test.each([
 test("today's count excludes earlier days", async () => {
   const progress = await loadProgressAfterAnswersOn(['2027-01-10', '2027-01-11', '2027-01-11']);
   expect(progress.todayAttemptCount).toBe(2);
+});
+
+test('a question answered with the clock a year ahead is due once the clock is corrected', async () => {
+  const { reviewQueue } = await loadProgressAfterAnswersOn(['2028-01-11']);
+  expect(reviewQueue.dueQuestionIds).toEqual(['q-dm-0001']);
 });

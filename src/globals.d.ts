@@ -7,3 +7,7 @@ declare class TextDecoder {
   constructor(encoding: 'utf-8', options: { fatal: boolean });
   decode(bytes: Uint8Array): string;
 }
+
+declare const performance: { now(): number };
+
+declare function queueMicrotask(callback: () => void): void;

@@ -1,0 +1,35 @@
+import type { Question } from '../contentModels';
+import type { Answers, Session } from '../studyModels';
+import type { ReviewQueue } from './review';
+
+/** An unfinished session, or a finished one whose result has not been shown. */
+export interface ResumableSession {
+  session: Session;
+  questionCount: number;
+  answeredCount: number;
+}
+
+function hasPurpose(session: Session, remainingIds: readonly string[], reviewQueue: ReviewQueue) {
+  if (session.mode === 'folder') return session.folderId !== null;
+  if (session.mode !== 'review') return true;
+  const dueIds = new Set(reviewQueue.dueQuestionIds);
+  return remainingIds.every((questionId) => dueIds.has(questionId));
+}
+
+/** Returns null for a session that is not worth offering. `questions` are those still available. */
+export function describeResumable(
+  session: Session,
+  questions: readonly Question[],
+  answers: Answers,
+  reviewQueue: ReviewQueue,
+): ResumableSession | null {
+  const remainingIds = questions.map(({ id }) => id).filter((id) => !answers[id]);
+  // A content update can remove every unanswered question, or every question.
+  const isOffered =
+    session.finishedAt === null
+      ? remainingIds.length > 0 && hasPurpose(session, remainingIds, reviewQueue)
+      : questions.length > 0;
+  if (!isOffered) return null;
+  const questionCount = questions.length;
+  return { session, questionCount, answeredCount: questionCount - remainingIds.length };
+}

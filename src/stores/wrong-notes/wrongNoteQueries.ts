@@ -1,0 +1,45 @@
+import { keepPreviousData, queryOptions } from '@tanstack/react-query';
+import {
+  countUnresolvedItems,
+  listWrongFolders,
+  listWrongItems,
+} from '../../database/wrong-notes/wrongNoteRepository';
+import type { WrongFolderSummary } from '../../domain/studyModels';
+import type { FolderFilter } from '../../domain/wrong-notes/wrongNotes';
+import { buildQueryKey } from '../queryKeys';
+import type { StoreContext } from '../storeContext';
+
+export const FOLDER_LISTING_QUERY_KEY = buildQueryKey('wrongNotes', 'folders');
+
+export interface FolderListing {
+  filter: FolderFilter;
+  /** Newest first. */
+  folders: WrongFolderSummary[];
+  /** In all folders, whatever the filter. Null when there is no folder at all. */
+  unresolvedCount: number | null;
+}
+
+export function buildFolderListingQuery(
+  { read }: StoreContext,
+  filter: FolderFilter,
+  limit: number,
+) {
+  return queryOptions({
+    queryKey: [...FOLDER_LISTING_QUERY_KEY, filter, limit],
+    queryFn: () =>
+      read<FolderListing>(async (sql) => ({
+        filter,
+        folders: await listWrongFolders(sql, filter, limit),
+        unresolvedCount: await countUnresolvedItems(sql),
+      })),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** A deleted folder has no items. */
+export function buildFolderItemsQuery({ read }: StoreContext, folderId: string) {
+  return queryOptions({
+    queryKey: buildQueryKey('wrongNotes', 'items', folderId),
+    queryFn: () => read((sql) => listWrongItems(sql, folderId)),
+  });
+}
