@@ -196,3 +196,14 @@ describe('after a content update removes question 1', () => {
     expect(screen.getByText('1/2')).toBeOnTheScreen();
   });
 });
+
+test('Retry missed after a re-solve resolves the item', async () => {
+  await openWrongNotes({ '2027-01-10': ONE_MISS });
+  await press(/^Yesterday/);
+  await press('Re-solve folder');
+  await answerRemainingQuestions([false]);
+  await press('Retry missed');
+  await answerRemainingQuestions([true]);
+  await press('Done');
+  expect(screen.getByRole('checkbox')).toBeChecked();
+});
