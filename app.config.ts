@@ -12,7 +12,12 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    // A device backup includes the database, so it must include the preferences too.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
@@ -30,6 +35,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withDebugInternetPermission',
+    // An app that is built with Xcode 27 launches only with the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-screen-orientation', { initialOrientation: 'ALL' }],
     [
       'expo-splash-screen',

@@ -35,6 +35,14 @@ function readAppManifest(sourceSet) {
   );
 }
 
+function readIosFile(fileName) {
+  return readFileSync(path.join(projectDirectory, 'ios/Cuspid', fileName), 'utf8');
+}
+
+function readInfoPlist() {
+  return plist.parse(readIosFile('Info.plist'));
+}
+
 function listPermissions(manifest) {
   return (manifest['uses-permission'] ?? []).map(({ $ }) => ({
     name: $['android:name'],
@@ -77,12 +85,20 @@ test('Android does not lock the orientation', async () => {
 test.each(['UISupportedInterfaceOrientations', 'UISupportedInterfaceOrientations~ipad'])(
   '%s has all four orientations',
   (key) => {
-    const info = plist.parse(
-      readFileSync(path.join(projectDirectory, 'ios/Cuspid/Info.plist'), 'utf8'),
-    );
-    expect(info[key]).toHaveLength(4);
+    expect(readInfoPlist()[key]).toHaveLength(4);
   },
 );
+
+test('iOS adopts the scene life cycle', () => {
+  const { UISceneConfigurations } = readInfoPlist().UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: expect.stringContaining('SceneDelegate') },
+  ]);
+});
+
+test('an iOS device backup includes the preferences', () => {
+  expect(readInfoPlist().RCTAsyncStorageExcludeFromBackup).toBe(false);
+});
 
 test('the iOS target supports iPhone and iPad', () => {
   const project = readFileSync(

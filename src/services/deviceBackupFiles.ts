@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 import type { BackupFiles, ReadableFile } from './services';
 
@@ -64,9 +65,10 @@ export const deviceBackupFiles: BackupFiles = {
     return {
       byteCount: pickedFile.size,
       async open() {
-        // An Android content provider may supply a stream that cannot seek.
+        // An Android content provider may supply a stream that cannot seek. `File.copy` takes its
+        // size for 0 and copies nothing, whereas `copyAsync` reads it to the end.
         const copy = new File(recreateCacheDirectory(IMPORT_DIRECTORY), 'backup.json');
-        await pickedFile.copy(copy);
+        await copyAsync({ from: pickedFile.uri, to: copy.uri });
         return toReadableFile(copy);
       },
     };

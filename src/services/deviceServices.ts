@@ -2,25 +2,20 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import noop from 'lodash/noop';
 import { Dimensions, Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { readBundledContentFiles } from '../content/bundledContentFiles';
 import { classifyDevice } from '../domain/deviceClass';
 import { deviceBackupFiles } from './deviceBackupFiles';
+import { deviceDatabaseFile } from './deviceDatabaseFile';
 import { deviceThumbnailStorage } from './deviceThumbnailStorage';
 import type { Services } from './services';
-
-const DATABASE_NAME = 'cuspid.db';
 
 export function createDeviceServices(): Services {
   return {
     appVersion: Constants.expoConfig?.version ?? '',
-    databaseFile: {
-      open: () => openDatabaseAsync(DATABASE_NAME),
-      delete: () => deleteDatabaseAsync(DATABASE_NAME),
-    },
+    databaseFile: deviceDatabaseFile,
     preferenceStorage: AsyncStorage,
     thumbnailStorage: deviceThumbnailStorage,
     captureView: (viewRef) => captureRef(viewRef, { format: 'png', result: 'tmpfile' }),

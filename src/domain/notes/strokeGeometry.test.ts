@@ -2,7 +2,9 @@ import { buildStroke } from '../../../test/noteFixtures';
 import {
   buildCenterlinePath,
   buildOutlinePath,
+  calibratePencilPressure,
   createSweepTest,
+  DEFAULT_PRESSURE,
   encodePoint,
 } from './strokeGeometry';
 
@@ -37,4 +39,8 @@ test.each([
 test('an eraser touches a dot', () => {
   const dot = buildStroke(0, { points: [50, 50, 0.5] });
   expect(createSweepTest({ x: 0, y: 45 }, { x: 100, y: 45 }, 10)(dot)).toBe(true);
+});
+
+test("an Apple Pencil's average force, 1 of at most 4.17, draws the nominal width", () => {
+  expect(calibratePencilPressure(1 / 4.17)).toBeCloseTo(DEFAULT_PRESSURE, 1);
 });

@@ -26,6 +26,15 @@ const OUTLINE_OPTIONS = {
   last: true,
 };
 
+/**
+ * iOS reports an Apple Pencil's force as a fraction of its maximum, about 0.25 in normal writing.
+ * Maps that to DEFAULT_PRESSURE, and keeps the range from 0 to 1.
+ */
+export function calibratePencilPressure(forceFraction: number): number {
+  'worklet';
+  return Math.sqrt(forceFraction);
+}
+
 /** Rounds to 0.1 page units (0.025 mm) and 1% of pressure, which keeps the stored JSON short. */
 export function encodePoint({ x, y, pressure }: StrokePoint): number[] {
   return [round(x, 1), round(y, 1), round(pressure, 2)];

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import {
   Gesture,
   type GestureTouchEvent,
@@ -7,17 +8,31 @@ import {
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { PointerArbiter } from '../../domain/notes/pointerArbiter';
-import { DEFAULT_PRESSURE } from '../../domain/notes/strokeGeometry';
+import { calibratePencilPressure, DEFAULT_PRESSURE } from '../../domain/notes/strokeGeometry';
+
+const IS_IOS = Platform.OS === 'ios';
 
 /** Some styluses report 0 or NaN instead of a pressure. */
 function readPressure({ stylusData }: PanGestureHandlerEventPayload, fallback: number): number {
   'worklet';
-  return stylusData && stylusData.pressure > 0 ? Math.min(1, stylusData.pressure) : fallback;
+  if (!stylusData || !(stylusData.pressure > 0)) return fallback;
+  const pressure = Math.min(1, stylusData.pressure);
+  return IS_IOS ? calibratePencilPressure(pressure) : pressure;
 }
 
 /**
- * Follows a stylus and nothing else. A recognizer reports stylus data only for the first pointer it
- * tracks, so this one fails on a palm, and is then free to start again when the stylus lands.
+ * A UIKit recognizer that tracks a palm ignores the Pencil, so this one must never receive the palm.
+ * The `stylusOnly` option is added to iOS by the gesture-handler patch in patches/.
+ */
+function createStylusPan() {
+  const pan = Gesture.Pan();
+  Object.assign(pan.config, { stylusOnly: true });
+  return pan;
+}
+
+/**
+ * Follows a stylus and nothing else. Android reports stylus data only for a recognizer's first
+ * pointer, so this one fails on a palm, and is then free to start again when the stylus lands.
  * `pointerType` cannot serve instead: Android keeps the type of the first contact on the screen.
  */
 function useStylusGesture({ pressStylus, moveStylus, releaseStylus }: PointerArbiter) {
@@ -32,7 +47,7 @@ function useStylusGesture({ pressStylus, moveStylus, releaseStylus }: PointerArb
       return changedTouches.find((touch) => touch.id === pointerId.get());
     }
 
-    return Gesture.Pan()
+    return createStylusPan()
       .withTestId('stylus')
       .minDistance(0)
       .onBegin((event) => {
@@ -54,7 +69,7 @@ function useStylusGesture({ pressStylus, moveStylus, releaseStylus }: PointerArb
       .onTouchesMove((event, stateManager) => {
         'worklet';
         const touch = findStylus(event);
-        // iOS sends the first touch event before `onBegin`, so there a palm fails at its first move.
+        // Covers a first touch event that arrived before `onBegin`.
         if (contact.get() === 'other') stateManager.fail();
         else if (touch)
           scheduleOnRN(moveStylus, { x: touch.x, y: touch.y, pressure: pressure.get() });
