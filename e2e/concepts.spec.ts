@@ -30,8 +30,15 @@ function findUniqueBodyWord(cards) {
 async function openMaterialCard(page, cardIndex) {
   await openSubjectConcepts(page, 'dental-materials');
   await getConceptRow(page, MATERIAL_CARDS[cardIndex]).click();
-  // Waits for the end of the slide, during which the screen ignores touches.
+  // Waits for the end of the slide.
   await getCardTitle(page, MATERIAL_CARDS[cardIndex]).click();
+}
+
+async function pressNext(page, pressCount) {
+  for (let cardIndex = 1; cardIndex <= pressCount; cardIndex += 1) {
+    await press(page, 'Next concept');
+    await expect(getCardTitle(page, MATERIAL_CARDS[cardIndex])).toBeVisible();
+  }
 }
 
 function getScrollOffset(page) {
@@ -93,6 +100,13 @@ test.describe('on a phone', () => {
     await expect(getCardTitle(page, MATERIAL_CARDS[2])).toBeVisible();
   });
 
+  test('Back after paging shows the row of the last card', async ({ page }) => {
+    await openMaterialCard(page, 0);
+    await pressNext(page, 15);
+    await press(page, 'Back');
+    await expect(getConceptRow(page, MATERIAL_CARDS[15])).toBeInViewport();
+  });
+
   test('every screen passes the accessibility audit', async ({ page }) => {
     const card = CARDS.find(({ tables, needsCheck }) => needsCheck && tables.length > 0);
     const steps = [
@@ -134,13 +148,6 @@ test.describe('on a small phone', () => {
 test.describe('on a wide window', () => {
   test.use(TABLET_LANDSCAPE);
 
-  async function pressNext(page, pressCount) {
-    for (let cardIndex = 1; cardIndex <= pressCount; cardIndex += 1) {
-      await press(page, 'Next concept');
-      await expect(getCardTitle(page, MATERIAL_CARDS[cardIndex])).toBeVisible();
-    }
-  }
-
   async function expectSelectedRow(page, card) {
     const row = excludeCovered(page.getByTestId('selected-concept-row'));
     await expect(row).toContainText(card.title);
@@ -151,6 +158,12 @@ test.describe('on a wide window', () => {
     await openMaterialCard(page, 0);
     await pressNext(page, 12);
     await expectSelectedRow(page, MATERIAL_CARDS[12]);
+  });
+
+  test('the selected row stays in view when the search is cleared', async ({ page }) => {
+    await openConcept(page, MATERIAL_CARDS[60]);
+    await press(page, 'Clear search');
+    await expectSelectedRow(page, MATERIAL_CARDS[60]);
   });
 
   test('a selected row that was never rendered comes into view after a rotation', async ({

@@ -132,6 +132,15 @@ test.describe('small phone', () => {
     await expect(getText(page, 'Correct!')).toBeInViewport({ ratio: 1 });
   });
 
+  test('a cue leads to the choices that a diagram pushes out of view', async ({ page }) => {
+    await resumeSessionOf(page, [
+      QUESTIONS.find(({ type, imageAsset }) => type === 'mcq' && imageAsset),
+    ]);
+    await press(page, 'Choices below');
+    await expect(page.getByRole('radio').last()).toBeInViewport({ ratio: 1 });
+    await expect(getText(page, 'Choices below')).toHaveCount(0);
+  });
+
   test.describe('scenario 18: at 200% font size', () => {
     const measureLongestWord = (texts) =>
       Math.max(...texts.flatMap((text) => text.split(/[\s-]/)).map(({ length }) => length));

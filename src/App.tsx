@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { NoticeSnackbar } from './components/NoticeSnackbar';
 import { RenderErrorBoundary } from './components/RenderErrorBoundary';
 import { SaveFailureBoundary } from './components/SaveFailureBoundary';
+import { DoubleTapGuard } from './components/ui/DoubleTapGuard';
 import { ThemeProvider } from './components/ui/ThemeProvider';
 import { FONT_ASSETS } from './constants/fonts';
 import { RuntimeContext, useRuntime } from './hooks/useRuntime';
@@ -58,7 +59,9 @@ export function App({ services }: { services: Services }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <RuntimeContext value={startup.status === 'ready' ? startup.runtime : null}>
-          <ThemeProvider key={startCount}>{renderContent()}</ThemeProvider>
+          <DoubleTapGuard>
+            <ThemeProvider key={startCount}>{renderContent()}</ThemeProvider>
+          </DoubleTapGuard>
         </RuntimeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -10,6 +10,13 @@ export const PHONE_LANDSCAPE = defineDevice(844, 390);
 export const TABLET_PORTRAIT = defineDevice(820, 1180);
 export const TABLET_LANDSCAPE = defineDevice(1180, 820);
 
+/** Chromium keeps a row in view when the content above it changes size; devices do not. */
+function disableScrollAnchoring() {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync('* { overflow-anchor: none; }');
+  document.adoptedStyleSheets = [styleSheet];
+}
+
 /** Fails a test on an uncaught error, a console error or a request to another host. */
 export const test = base.extend({
   pageProblems: [
@@ -26,6 +33,7 @@ export const test = base.extend({
         if (url.protocol !== 'data:' && url.origin !== baseURL)
           problems.push(`Request to ${url.href}`);
       });
+      await context.addInitScript(disableScrollAnchoring);
       await runTest(problems);
       expect(problems).toEqual([]);
     },

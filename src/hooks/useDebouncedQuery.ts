@@ -1,23 +1,18 @@
 import debounce from 'lodash/debounce';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 
 const SEARCH_DEBOUNCE_MS = 200;
 
 /**
- * Returns the trimmed query and the `onChangeText` handler of its SearchField. The query follows
- * the text after a pause in typing, and at once when the text is cleared.
+ * Returns the `onChangeText` handler of a SearchField. `setQuery`, which must keep its identity,
+ * receives the trimmed text after a pause in typing, and at once when the text is cleared.
  */
-export function useDebouncedQuery() {
-  const [query, setQuery] = useState('');
-  const [scheduleQuery] = useState(() => debounce(setQuery, SEARCH_DEBOUNCE_MS));
+export function useDebouncedQuery(setQuery: (query: string) => void) {
+  const scheduleQuery = useMemo(() => debounce(setQuery, SEARCH_DEBOUNCE_MS), [setQuery]);
   useEffect(() => scheduleQuery.cancel, [scheduleQuery]);
 
-  const changeQuery = useCallback(
-    (text: string) => {
-      scheduleQuery(text.trim());
-      if (text === '') scheduleQuery.flush();
-    },
-    [scheduleQuery],
-  );
-  return [query, changeQuery] as const;
+  return (text: string) => {
+    scheduleQuery(text.trim());
+    if (text === '') scheduleQuery.flush();
+  };
 }

@@ -26,3 +26,11 @@ export function useDetailParams<Name extends keyof StackParamList>(name: Name) {
     return nextRoute?.name === name ? (nextRoute.params as StackParamList[Name]) : undefined;
   });
 }
+
+/** Returns the route directly below the calling screen. */
+export function usePreviousRoute() {
+  const { key } = useRoute();
+  return useNavigationState(
+    ({ routes }) => routes[routes.findIndex((route) => route.key === key) - 1],
+  );
+}

@@ -10,3 +10,11 @@ export function formatChoiceMarker({ type }: Question, choiceIndex: number): str
 export function listChoiceTexts({ type, choices }: Question): readonly string[] {
   return type === 'mcq' ? choices : [t('question.true'), t('question.false')];
 }
+
+/** Names the correct choice in a sentence, where a lone O would read as zero. */
+export function formatAnswer(question: Question): string {
+  const marker = formatChoiceMarker(question, question.answer);
+  if (question.type === 'mcq') return marker;
+  const text = t(question.answer === 0 ? 'question.true' : 'question.false');
+  return t('question.trueFalseAnswer', { text, marker });
+}

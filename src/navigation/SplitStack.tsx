@@ -18,6 +18,9 @@ import { assignPanes } from './routeLayouts';
 import type { StackNavigation, StackParamList } from './routes';
 import { StackCard } from './StackCard';
 
+/** Beside the root. A route further down keeps its parameters, and mounts again on the way back. */
+export const MAX_MOUNTED_ROUTE_COUNT = 6;
+
 type StackState = StackNavigationState<ParamListBase>;
 type NoEvents = Record<never, never>;
 type SplitStackProps = DefaultNavigatorOptions<
@@ -30,8 +33,8 @@ type SplitStackProps = DefaultNavigatorOptions<
 >;
 
 /**
- * Shows the top route on a narrow window, and a list beside its detail on a wide one. Every route
- * stays mounted in the same position of the tree, so rotation keeps its state and scroll offset.
+ * Shows the top route on a narrow window, and a list beside its detail on a wide one. A mounted
+ * route stays in the same position of the tree, so rotation keeps its state and scroll offset.
  * NavigationContainer handles Android's back button.
  */
 function SplitStackNavigator(props: SplitStackProps) {
@@ -47,23 +50,27 @@ function SplitStackNavigator(props: SplitStackProps) {
     useIsWide(),
   );
   const firstVisibleIndex = panes[state.index] === 'detail' ? state.index - 1 : state.index;
+  const isMounted = (index: number) => index === 0 || index > state.index - MAX_MOUNTED_ROUTE_COUNT;
   const popRoute = useCallback(() => navigation.dispatch(StackActions.pop()), [navigation]);
 
   return render(
     <View style={styles.stack}>
-      {state.routes.map((route, index) => (
-        <StackCard
-          key={route.key}
-          routeName={route.name}
-          pane={panes[index] ?? 'full'}
-          isRoot={index === 0}
-          isTop={index === state.index}
-          isVisible={index >= firstVisibleIndex}
-          onSwipeBack={popRoute}
-        >
-          {descriptors[route.key]?.render()}
-        </StackCard>
-      ))}
+      {state.routes.map(
+        (route, index) =>
+          isMounted(index) && (
+            <StackCard
+              key={route.key}
+              routeName={route.name}
+              pane={panes[index] ?? 'full'}
+              isRoot={index === 0}
+              isTop={index === state.index}
+              isVisible={index >= firstVisibleIndex}
+              onSwipeBack={popRoute}
+            >
+              {descriptors[route.key]?.render()}
+            </StackCard>
+          ),
+      )}
     </View>,
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { SlideInRight, SlideOutRight } from 'react-native-reanimated';
@@ -31,17 +31,6 @@ interface StackCardProps {
   children: ReactNode;
 }
 
-/** False during the slide, so that the second tap of a double tap does not hit the new screen. */
-function useHasEntered(isAnimated: boolean): boolean {
-  const [hasEntered, setHasEntered] = useState(!isAnimated);
-  useEffect(() => {
-    if (hasEntered) return;
-    const timeoutId = setTimeout(() => setHasEntered(true), TRANSITION_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [hasEntered]);
-  return hasEntered;
-}
-
 /** Removes the insets that the tab bar, the sidebar or the detail pane already covers. */
 function usePaneInsets(pane: Pane, { isImmersive, isFullScreen }: RouteLayout) {
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -70,7 +59,6 @@ export function StackCard({
   const layout = getRouteLayout(routeName);
   const { detail, isEdgeSwipeDisabled } = layout;
   const isAnimated = !isRoot && pane !== 'detail';
-  const hasEntered = useHasEntered(isAnimated);
   const isTabVisible = useIsScreenVisible();
   const insets = usePaneInsets(pane, layout);
   const { swipeGesture, swipeStyle } = useEdgeSwipe(
@@ -81,14 +69,10 @@ export function StackCard({
 
   return (
     <Animated.View
-      entering={isAnimated ? SLIDE_IN : undefined}
-      exiting={isAnimated ? SLIDE_OUT : undefined}
+      entering={isAnimated && isVisible ? SLIDE_IN : undefined}
+      exiting={isAnimated && isVisible ? SLIDE_OUT : undefined}
       aria-hidden={!isVisible}
-      style={[
-        styles.card,
-        pane === 'detail' && styles.detailCard,
-        !(isVisible && hasEntered) && styles.inert,
-      ]}
+      style={[styles.card, pane === 'detail' && styles.detailCard, !isVisible && styles.inert]}
     >
       <GestureDetector gesture={swipeGesture} touchAction="auto">
         <Animated.View style={[styles.panes, swipeStyle]}>

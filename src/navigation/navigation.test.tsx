@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { answerQuestion, startSubjectSession } from '../../test/practiceSteps';
 import {
   advanceTime,
   openTab,
@@ -11,6 +12,8 @@ import {
   TABLET_PORTRAIT_WINDOW,
 } from '../../test/renderApp';
 import { createServicesWithHistory } from '../../test/seedHistory';
+import { MAX_MOUNTED_ROUTE_COUNT } from './SplitStack';
+import { StackCard } from './StackCard';
 
 async function openFolder(window) {
   const services = await createServicesWithHistory(
@@ -82,4 +85,30 @@ test('a short edge swipe keeps the screen', async () => {
   await openFolder(TABLET_PORTRAIT_WINDOW);
   await swipeFromEdge(40);
   expect(screen.getByText('Re-solve folder')).toBeOnTheScreen();
+});
+
+describe('after a loop of Answer, Read and Practise', () => {
+  const LOOP_COUNT = 4;
+
+  beforeEach(async () => {
+    await renderApp();
+    await startSubjectSession();
+    for (let loopIndex = 0; loopIndex < LOOP_COUNT; loopIndex += 1) {
+      await answerQuestion(false);
+      await press(/^Read: /);
+      await press(/^Practise/);
+    }
+  }, 60_000);
+
+  test('only the root and the top routes are mounted', () => {
+    expect(screen.UNSAFE_getAllByType(StackCard)).toHaveLength(1 + MAX_MOUNTED_ROUTE_COUNT);
+  });
+
+  test('going back reaches the first question with its answer', async () => {
+    for (let loopIndex = 0; loopIndex < LOOP_COUNT; loopIndex += 1) {
+      await press('Leave session');
+      await press('Back');
+    }
+    expect(screen.getByRole('radio', { name: '1. Wrong, your answer, wrong' })).toBeChecked();
+  });
 });

@@ -9,6 +9,9 @@ import type { Licence } from '../content/licences';
 import type { SubjectId } from '../domain/contentModels';
 import type { LocalDate } from '../domain/localDate';
 
+/** Selects the cards of a list. A card that is opened from the list pages through the same ones. */
+export type CardFilter = { subjectId?: SubjectId; topic?: string; query?: string };
+
 /** Every tab has its own stack, and every stack can show any of these routes. */
 export type StackParamList = {
   PracticeHome: undefined;
@@ -20,10 +23,9 @@ export type StackParamList = {
   Exam: { sessionId: string };
   ExamResult: { sessionId: string };
 
-  ConceptsHome: undefined;
-  ConceptList: { subjectId: SubjectId; topic?: string };
-  /** `siblingIds` are the cards for previous and next; without it the card stands alone. */
-  ConceptDetail: { conceptId: string; siblingIds?: readonly string[] };
+  ConceptsHome: Pick<CardFilter, 'query'> | undefined;
+  ConceptList: CardFilter & { subjectId: SubjectId };
+  ConceptDetail: { conceptId: string };
   TableViewer: { conceptId: string; tableIndex: number };
 
   WrongNotesHome: undefined;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import type { Note } from '../../domain/notes/noteModels';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
@@ -9,6 +9,7 @@ import { useColors } from '../../hooks/useTheme';
 import { formatEditTime } from '../../localization/formatEditTime';
 import { t } from '../../localization/translate';
 import { LoadingState } from '../LoadingState';
+import { AppList } from '../ui/AppList';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { PressableCard } from '../ui/Card';
@@ -62,7 +63,7 @@ export function NotePickerDialog({ onPick, onClose }: NotePickerDialogProps) {
       {notes ? (
         <>
           <Button icon="plus" label={t('notes.newNote')} onPress={() => setIsCreating(true)} />
-          <FlatList
+          <AppList
             data={notes}
             style={styles.list}
             contentContainerStyle={styles.listContent}

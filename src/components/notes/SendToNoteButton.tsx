@@ -12,10 +12,11 @@ interface SendToNoteButtonProps {
   reference: BlockReference;
   /** Renders an icon button of this variant instead of a labelled button. */
   iconVariant?: IconButtonVariant;
+  isDisabled?: boolean;
 }
 
 /** Renders nothing on a phone. The editor opens in its own tab, so the calling screen stays open. */
-export function SendToNoteButton({ reference, iconVariant }: SendToNoteButtonProps) {
+export function SendToNoteButton({ reference, iconVariant, isDisabled }: SendToNoteButtonProps) {
   const navigation = useStackNavigation();
   const isTablet = useIsTablet();
   const { getPageStore } = useActions('note');
@@ -41,9 +42,9 @@ export function SendToNoteButton({ reference, iconVariant }: SendToNoteButtonPro
   return (
     <>
       {iconVariant ? (
-        <IconButton {...buttonProps} variant={iconVariant} />
+        <IconButton {...buttonProps} variant={iconVariant} disabled={isDisabled} />
       ) : (
-        <Button {...buttonProps} variant="secondary" isCompact />
+        <Button {...buttonProps} variant="secondary" isCompact isDisabled={isDisabled} />
       )}
       {isPickerOpen && (
         <NotePickerDialog onPick={sendToNote} onClose={() => setIsPickerOpen(false)} />

@@ -12,6 +12,7 @@ import { Icon } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';
 import { SpringPressable } from '../ui/SpringPressable';
 import { Column, Row } from '../ui/Stack';
+import { BookmarkButton } from './BookmarkButton';
 import { ChoiceList } from './ChoiceList';
 import { Explanation } from './Explanation';
 import { QuestionImage } from './QuestionImage';
@@ -22,7 +23,9 @@ interface ExpandableQuestionProps {
   chosen?: number | null;
   /** Shown below the stem. */
   caption?: string;
-  /** A control that is always visible at the right edge. */
+  /** Replaces the subject's icon at the left edge. */
+  leadingAccessory?: ReactNode;
+  /** Shown at the right edge, before the bookmark of an available question. */
   accessory?: ReactNode;
   /** Buttons below the explanation. */
   children?: ReactNode;
@@ -33,6 +36,7 @@ export function ExpandableQuestion({
   question,
   chosen = null,
   caption,
+  leadingAccessory,
   accessory,
   children,
 }: ExpandableQuestionProps) {
@@ -59,13 +63,14 @@ export function ExpandableQuestion({
   return (
     <Card style={styles.card}>
       <Row>
+        {leadingAccessory}
         <SpringPressable
           label={caption ? `${question.stem} ${caption}` : question.stem}
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.summary}
         >
-          <IconCircle {...SUBJECT_STYLES[question.subjectId]} />
+          {!leadingAccessory && <IconCircle {...SUBJECT_STYLES[question.subjectId]} />}
           <Column shouldFill>
             <AppText
               variant={isExpanded ? 'smallBold' : 'small'}
@@ -86,6 +91,7 @@ export function ExpandableQuestion({
           />
         </SpringPressable>
         {accessory}
+        <BookmarkButton questionId={question.id} variant="muted" isUndoable />
       </Row>
       {isExpanded && (
         <Column gap="md" style={styles.details}>

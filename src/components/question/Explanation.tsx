@@ -5,7 +5,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useContent } from '../../hooks/useRuntime';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useColors } from '../../hooks/useTheme';
-import { formatChoiceMarker } from '../../localization/choices';
+import { formatAnswer } from '../../localization/choices';
 import { t } from '../../localization/translate';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -18,11 +18,11 @@ interface ExplanationProps {
 }
 
 function describeVerdict({ question, chosen }: ExplanationProps) {
-  const marker = formatChoiceMarker(question, question.answer);
-  if (chosen === null) return { text: t('question.answerIs', { marker }), color: 'text' } as const;
+  const answer = formatAnswer(question);
+  if (chosen === null) return { text: t('question.answerIs', { answer }), color: 'text' } as const;
   if (chosen === question.answer)
     return { text: t('question.correct'), color: 'onCorrectContainer' } as const;
-  return { text: t('question.wrong', { marker }), color: 'onWrongContainer' } as const;
+  return { text: t('question.wrong', { answer }), color: 'onWrongContainer' } as const;
 }
 
 export function Explanation({ question, chosen }: ExplanationProps) {

@@ -1,19 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button as PaperButton, Dialog as PaperDialog, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../constants/layout';
 import { TEXT_STYLES } from '../../constants/typography';
 import { createThemedStyles, useColors } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
+import { AppScrollView } from './AppScrollView';
 import { AppText } from './AppText';
 import { useDialogRegistration } from './DialogBackground';
+import { useGuardPress } from './DoubleTapGuard';
 
 const MAX_WIDTH = 460;
 
@@ -77,6 +73,8 @@ export function Dialog({
 }: DialogProps) {
   const styles = useStyles();
   const colors = useColors();
+  const guardPress = useGuardPress();
+  const closeDialog = () => guardPress(onClose);
   useDialogRegistration();
   const body = (
     <>
@@ -85,7 +83,7 @@ export function Dialog({
       </AppText>
       {children}
       <PaperButton
-        onPress={onClose}
+        onPress={closeDialog}
         textColor={colors.accent}
         style={styles.closeButton}
         contentStyle={styles.closeButtonContent}
@@ -98,15 +96,15 @@ export function Dialog({
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <DialogFrame title={title} onClose={onClose} isDismissable={isDismissable}>
+        <DialogFrame title={title} onClose={closeDialog} isDismissable={isDismissable}>
           {isScrollable ? (
-            <ScrollView
+            <AppScrollView
               style={styles.frame}
               contentContainerStyle={styles.body}
               keyboardShouldPersistTaps="handled"
             >
               {body}
-            </ScrollView>
+            </AppScrollView>
           ) : (
             <View style={[styles.frame, styles.body]}>{body}</View>
           )}

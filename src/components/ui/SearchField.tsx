@@ -15,16 +15,22 @@ const BORDER_WIDTH = 2;
 interface SearchFieldProps {
   /** The placeholder and the accessibility label. */
   label: string;
+  initialText?: string;
   onChangeText(text: string): void;
   /** Use 'surfaceMuted' on a card or in a dialog. */
   color?: ColorName;
 }
 
 /** Keeps its own text, so a keystroke renders nothing else and Hangul composes inside a Portal. */
-export function SearchField({ label, onChangeText, color = 'surface' }: SearchFieldProps) {
+export function SearchField({
+  label,
+  initialText = '',
+  onChangeText,
+  color = 'surface',
+}: SearchFieldProps) {
   const styles = useStyles();
   const colors = useColors();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialText);
   const [isFocused, setIsFocused] = useState(false);
 
   function changeText(nextText: string) {

@@ -16,6 +16,12 @@ export async function insertBookmark(sql: SqlConnection, questionId: string, cre
   ]);
 }
 
+/** Returns the `createdAt` of the deleted bookmark. */
 export async function deleteBookmark(sql: SqlConnection, questionId: string) {
+  const [row] = await sql.getAllAsync<{ createdAt: number }>(
+    'SELECT createdAt FROM bookmarks WHERE questionId = ?',
+    [questionId],
+  );
   await sql.runAsync('DELETE FROM bookmarks WHERE questionId = ?', [questionId]);
+  return row?.createdAt;
 }

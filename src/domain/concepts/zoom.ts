@@ -3,7 +3,7 @@ import type { Point, Size } from '../geometry';
 // Every point in this file is relative to the centre of the viewport.
 
 /** `x` and `y` are the offset of the content's centre. A `zoom` of 1 fits the viewport. */
-interface ZoomTransform extends Point {
+export interface ZoomTransform extends Point {
   zoom: number;
 }
 
@@ -13,6 +13,9 @@ export interface ZoomBounds {
   fittedContent: Size;
   maxZoom: number;
 }
+
+/** A transform whose `x` and `y` are fractions of the fitted size, so that it outlasts a rotation. */
+type RelativeTransform = ZoomTransform;
 
 export const FITTED_TRANSFORM: ZoomTransform = { zoom: 1, x: 0, y: 0 };
 
@@ -51,4 +54,24 @@ export function zoomAboutPoint(
   const x = focalPoint.x + (transform.x - focalPoint.x) * appliedFactor;
   const y = focalPoint.y + (transform.y - focalPoint.y) * appliedFactor;
   return clampTransform({ zoom, x, y }, bounds);
+}
+
+export function toRelativeTransform(
+  { zoom, x, y }: ZoomTransform,
+  { fittedContent }: ZoomBounds,
+): RelativeTransform {
+  'worklet';
+  return { zoom, x: x / fittedContent.width, y: y / fittedContent.height };
+}
+
+export function toAbsoluteTransform(
+  { zoom, x, y }: RelativeTransform,
+  bounds: ZoomBounds,
+): ZoomTransform {
+  'worklet';
+  const { width, height } = bounds.fittedContent;
+  return clampTransform(
+    { zoom: Math.min(zoom, bounds.maxZoom), x: x * width, y: y * height },
+    bounds,
+  );
 }

@@ -81,3 +81,15 @@ test.each([
   arbiter.cancelTouches();
   expect(arbiter.strokes).toEqual(expectedStrokes);
 });
+
+test.each([
+  ['keeps a long finger stroke', [200], [[100, 200]]],
+  ['keeps a stroke that has returned to its start', [130, 100], [[100, 130, 100]]],
+  ['discards the short mark that starts a pinch', [120], []],
+])('a second finger %s', (_name, xValues, expectedStrokes) => {
+  const arbiter = createArbiter();
+  arbiter.pressTouches(buildTouch(0, 100));
+  xValues.forEach((x) => arbiter.moveTouches(buildTouch(0, x)));
+  arbiter.pressTouches(buildTouch(1, 500));
+  expect(arbiter.strokes).toEqual(expectedStrokes);
+});

@@ -5,6 +5,9 @@ import { DEFAULT_PRESSURE, type StrokePoint } from './strokeGeometry';
 // In dp. A resting palm drifts less than this, so it neither moves the page nor counts as writing.
 const PALM_DRIFT_DISTANCE = 12;
 
+// In dp. The first finger of a pinch travels less than this before the second one lands.
+const PINCH_LEAD_DISTANCE = 40;
+
 export interface Touch extends Point {
   id: number;
 }
@@ -39,6 +42,7 @@ export function createPointerArbiter(options: ArbiterOptions) {
   const fingers = new Map<number, Finger>();
   let isStylusDown = false;
   let drag: Drag | null = null;
+  let fingerDragLength = 0;
   let movePinch: ((fingers: FingerPair) => void) | null = null;
 
   function endDrag(outcome: 'commit' | 'cancel') {
@@ -88,7 +92,8 @@ export function createPointerArbiter(options: ArbiterOptions) {
       for (const touch of touches) {
         fingers.set(touch.id, { start: touch, position: touch, hasMoved: false });
       }
-      endDrag('cancel');
+      endDrag(fingerDragLength > PINCH_LEAD_DISTANCE ? 'commit' : 'cancel');
+      fingerDragLength = 0;
       resetPinch();
       const [touch] = touches;
       if (touch && fingers.size === 1 && !options.isPalmRejectionEnabled()) {
@@ -100,6 +105,7 @@ export function createPointerArbiter(options: ArbiterOptions) {
       for (const touch of touches) {
         const finger = fingers.get(touch.id);
         if (!finger) continue;
+        fingerDragLength += measureDistance(finger.position, touch);
         finger.position = touch;
         finger.hasMoved ||= measureDistance(finger.start, touch) > PALM_DRIFT_DISTANCE;
         drag?.move({ x: touch.x, y: touch.y, pressure: DEFAULT_PRESSURE });

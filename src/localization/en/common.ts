@@ -2,6 +2,7 @@ export const app = { name: 'Cuspid', subtitle: 'Dental technician exam study' };
 
 export const common = {
   back: 'Back',
+  undo: 'Undo',
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',

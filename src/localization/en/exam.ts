@@ -34,6 +34,7 @@ export const exam = {
   answeredCell: 'Question %{number}, answered',
   blankCell: 'Question %{number}, blank',
   flaggedCell: '%{label}, flagged',
+  currentCell: '%{label}, current question',
   submit: 'Submit exam',
   submitTitle: 'Submit your answers?',
   submitMessage: {
@@ -48,12 +49,13 @@ export const exam = {
   verdicts: {
     passed: {
       title: 'Pass',
-      message: 'You reached %{overallPercent}% overall and %{paperPercent}% in every paper.',
+      message:
+        'You scored at least %{overallPercent}% overall and at least %{paperPercent}% in every paper.',
     },
     belowOverall: {
       title: 'Not a pass yet',
       message:
-        'Every paper reached %{paperPercent}%, but a pass also needs %{overallPercent}% overall.',
+        'Every paper meets the %{paperPercent}% minimum, but a pass also needs %{overallPercent}% overall.',
     },
     belowPaperMinimum: {
       title: 'Not a pass yet',
@@ -63,13 +65,14 @@ export const exam = {
     meetsPaperMinimum: {
       title: 'Minimum met',
       message:
-        'This paper reached %{paperPercent}%. A pass also needs %{overallPercent}% across all three papers.',
+        'This paper meets the %{paperPercent}% minimum. A pass also needs %{overallPercent}% across all three papers.',
     },
   },
   meetsMinimum: '%{percent}% met',
   belowMinimum: 'Under %{percent}%',
   filterLabel: 'Show questions',
   filters: { all: 'All questions', missed: 'Missed only' },
+  nothingMissed: 'You missed nothing in this exam.',
   outcomes: {
     correct: 'Question %{number} · Correct',
     wrong: 'Question %{number} · Wrong',

@@ -45,8 +45,10 @@ export const question = {
   promptChoice: 'Tap the best answer',
   promptTrueFalse: 'True or false?',
   correct: 'Correct!',
-  wrong: 'Not quite. The answer is %{marker}.',
-  answerIs: 'The answer is %{marker}.',
+  wrong: 'Not quite. The answer is %{answer}.',
+  answerIs: 'The answer is %{answer}.',
+  trueFalseAnswer: '%{text} (%{marker})',
+  choicesBelow: 'Choices below',
   readConcept: 'Read: %{title}',
   next: 'Next',
   seeResults: 'See results',
@@ -88,6 +90,7 @@ export const review = {
 export const bookmarks = {
   savedCount: { zero: 'None saved', one: '1 saved', other: '%{formattedCount} saved' },
   practise: 'Practise bookmarks',
+  removed: 'Bookmark removed',
   emptyTitle: 'No bookmarks yet',
   emptyMessage: 'Tap the bookmark on any question to keep it here.',
 };

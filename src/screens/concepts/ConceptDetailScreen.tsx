@@ -5,20 +5,29 @@ import { SendToNoteButton } from '../../components/notes/SendToNoteButton';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { Column } from '../../components/ui/Stack';
+import type { ConceptCard } from '../../domain/contentModels';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { useContent } from '../../hooks/useRuntime';
 import { useIsDetailPane } from '../../hooks/useScreenPlacement';
+import { usePreviousRoute, useStackNavigation } from '../../hooks/useStackNavigation';
 import { formatInteger, t } from '../../localization/translate';
-import type { ScreenProps } from '../../navigation/routes';
+import type { CardFilter, ScreenProps } from '../../navigation/routes';
 import { ConceptBody } from './ConceptBody';
 import { ConceptUnavailableScreen } from './ConceptUnavailableScreen';
 import { SwipePage, type PageStep } from './SwipePage';
+import { useListedCards } from './useListedCards';
 
 // Below this width, at the default font size, the header has no room for a labelled button.
 const LABELLED_ACTION_MIN_WIDTH = 560;
 
-export function ConceptDetailScreen({ route, navigation }: ScreenProps<'ConceptDetail'>) {
-  const { conceptId, siblingIds } = route.params;
+interface ConceptPageProps {
+  conceptId: string;
+  /** The cards for previous and next; without them the card stands alone. */
+  siblings?: readonly ConceptCard[];
+}
+
+function ConceptPage({ conceptId, siblings }: ConceptPageProps) {
+  const navigation = useStackNavigation();
   const content = useContent();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [measuredWidth, measureWidth] = useMeasuredWidth();
@@ -29,20 +38,20 @@ export function ConceptDetailScreen({ route, navigation }: ScreenProps<'ConceptD
 
   const width = measuredWidth || windowWidth;
   // -1 when a new search excludes the open card. Next then leads to the first result.
-  const siblingIndex = siblingIds?.indexOf(conceptId) ?? -1;
+  const siblingIndex = siblings?.findIndex(({ id }) => id === conceptId) ?? -1;
   const hasPrevious = siblingIndex > 0;
-  const hasNext = siblingIndex + 1 < (siblingIds?.length ?? 0);
+  const hasNext = siblingIndex + 1 < (siblings?.length ?? 0);
   const caption =
-    siblingIds && siblingIndex >= 0
+    siblings && siblingIndex >= 0
       ? t('concepts.position', {
           topic: card.topic,
           number: formatInteger(siblingIndex + 1),
-          total: formatInteger(siblingIds.length),
+          total: formatInteger(siblings.length),
         })
       : card.topic;
 
   function showSibling(step: PageStep) {
-    const sibling = content.findCard(siblingIds?.[siblingIndex + step] ?? '');
+    const sibling = siblings?.[siblingIndex + step];
     if (!sibling) return;
     setLastStep(step);
     navigation.setParams({ conceptId: sibling.id });
@@ -54,18 +63,20 @@ export function ConceptDetailScreen({ route, navigation }: ScreenProps<'ConceptD
       <Column shouldFill onLayout={measureWidth}>
         {/* The list's header already names the subject beside a detail pane. */}
         <ScreenHeader title={isDetailPane ? undefined : content.getSubject(card.subjectId).name}>
-          {siblingIds && (
+          {siblings && (
             <>
               <IconButton
                 icon="chevron-left"
                 label={t('concepts.previous')}
                 disabled={!hasPrevious}
+                isRepeatable
                 onPress={() => showSibling(-1)}
               />
               <IconButton
                 icon="chevron-right"
                 label={t('concepts.next')}
                 disabled={!hasNext}
+                isRepeatable
                 onPress={() => showSibling(1)}
               />
             </>
@@ -87,5 +98,19 @@ export function ConceptDetailScreen({ route, navigation }: ScreenProps<'ConceptD
         </SwipePage>
       </Column>
     </Screen>
+  );
+}
+
+function ListedConceptPage({ conceptId, filter }: { conceptId: string; filter: CardFilter }) {
+  return <ConceptPage conceptId={conceptId} siblings={useListedCards(filter)} />;
+}
+
+export function ConceptDetailScreen({ route }: ScreenProps<'ConceptDetail'>) {
+  const { conceptId } = route.params;
+  const list = usePreviousRoute();
+  return list?.name === 'ConceptList' || list?.name === 'ConceptsHome' ? (
+    <ListedConceptPage conceptId={conceptId} filter={list.params ?? {}} />
+  ) : (
+    <ConceptPage conceptId={conceptId} />
   );
 }

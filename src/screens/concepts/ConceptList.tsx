@@ -1,11 +1,13 @@
 import { useCallback } from 'react';
-import { FlatList, Keyboard, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { Keyboard, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { AppList } from '../../components/ui/AppList';
 import { AppText } from '../../components/ui/AppText';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { GUTTER, SPACING } from '../../constants/layout';
 import type { ConceptCard } from '../../domain/contentModels';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useIsWide } from '../../hooks/useDeviceLayout';
+import { useDetailParams, useStackNavigation } from '../../hooks/useStackNavigation';
 import { t } from '../../localization/translate';
 import { ConceptRow } from './ConceptRow';
 import { useScrollToSelection } from './useScrollToSelection';
@@ -17,18 +19,20 @@ interface ConceptListProps {
   cards: readonly ConceptCard[];
   /** When it is empty, `cards` are in teaching order and are grouped by topic. */
   query: string;
-  /** The card that is open beside the list. */
-  selectedId?: string;
   hasSubjectBadges?: boolean;
 }
 
 /** Give it a new `key` with new `cards`, so that the list starts from the top. */
-export function ConceptList({ cards, query, selectedId, hasSubjectBadges }: ConceptListProps) {
+export function ConceptList({ cards, query, hasSubjectBadges }: ConceptListProps) {
   const navigation = useStackNavigation();
-  const scrollProps = useScrollToSelection<ConceptCard>(
-    cards.findIndex((card) => card.id === selectedId),
-  );
   const isSearching = query !== '';
+  const openCardId = useDetailParams('ConceptDetail')?.conceptId;
+  const selectedId = useIsWide() ? openCardId : undefined;
+  const scrollProps = useScrollToSelection<ConceptCard>(
+    cards.findIndex((card) => card.id === openCardId),
+    // New search results stay at the top, where the best ones are.
+    { shouldScrollOnMount: !isSearching },
+  );
   const resultCount = t('concepts.resultCount', { count: cards.length });
 
   useAnnouncement(isSearching ? resultCount : undefined);
@@ -36,9 +40,9 @@ export function ConceptList({ cards, query, selectedId, hasSubjectBadges }: Conc
   const openCard = useCallback(
     (conceptId: string) => {
       Keyboard.dismiss();
-      navigation.navigate('ConceptDetail', { conceptId, siblingIds: cards.map(({ id }) => id) });
+      navigation.navigate('ConceptDetail', { conceptId });
     },
-    [navigation, cards],
+    [navigation],
   );
 
   function renderRow({ item: card, index }: ListRenderItemInfo<ConceptCard>) {
@@ -66,7 +70,7 @@ export function ConceptList({ cards, query, selectedId, hasSubjectBadges }: Conc
     );
   }
   return (
-    <FlatList
+    <AppList
       {...scrollProps}
       testID="concept-list"
       data={cards}

@@ -1,25 +1,23 @@
 import uniq from 'lodash/uniq';
-import { useMemo } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SubjectGrid, type SubjectTileContent } from '../../components/SubjectGrid';
+import { AppScrollView } from '../../components/ui/AppScrollView';
 import { Screen, screenStyles } from '../../components/ui/Screen';
-import { SearchField } from '../../components/ui/SearchField';
 import type { Subject } from '../../domain/contentModels';
-import { useDebouncedQuery } from '../../hooks/useDebouncedQuery';
 import { useIsTablet } from '../../hooks/useDeviceLayout';
 import { useContent } from '../../hooks/useRuntime';
-import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
 import { ConceptList } from './ConceptList';
+import { ConceptSearchField } from './ConceptSearchField';
+import { useListedCards } from './useListedCards';
 
-export function ConceptsHomeScreen({ navigation }: ScreenProps<'ConceptsHome'>) {
+export function ConceptsHomeScreen({ route, navigation }: ScreenProps<'ConceptsHome'>) {
   const content = useContent();
   const isTablet = useIsTablet();
-  const searchIndex = useSearchIndex('cards');
-  const [query, changeQuery] = useDebouncedQuery();
-  const matches = useMemo(() => searchIndex.search(query), [searchIndex, query]);
+  const query = route.params?.query ?? '';
+  const matches = useListedCards({ query });
 
   function describeSubject({ id, name }: Subject): SubjectTileContent {
     const cards = content.listSubjectCards(id);
@@ -44,16 +42,16 @@ export function ConceptsHomeScreen({ navigation }: ScreenProps<'ConceptsHome'>) 
         })}
       />
       <View style={screenStyles.toolbar}>
-        <SearchField label={t('concepts.searchAll')} onChangeText={changeQuery} />
+        <ConceptSearchField label={t('concepts.searchAll')} query={query} />
       </View>
       {query === '' ? (
-        <ScrollView
+        <AppScrollView
           contentContainerStyle={screenStyles.content}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
         >
           <SubjectGrid describeSubject={describeSubject} onSelect={openSubject} />
-        </ScrollView>
+        </AppScrollView>
       ) : (
         <ConceptList key={query} cards={matches} query={query} hasSubjectBadges />
       )}

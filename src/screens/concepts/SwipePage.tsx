@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { AppScrollView } from '../../components/ui/AppScrollView';
 import { screenStyles } from '../../components/ui/Screen';
 import { TRANSITION_DURATION_MS } from '../../constants/layout';
 import { EDGE_SWIPE_WIDTH } from '../../navigation/useEdgeSwipe';
@@ -65,13 +66,13 @@ export function SwipePage({
     });
 
   return (
-    <ScrollView testID="concept-page" contentContainerStyle={styles.fill} tabIndex={0}>
+    <AppScrollView testID="concept-page" contentContainerStyle={styles.fill} tabIndex={0}>
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false} style={styles.fill}>
           <Animated.View style={[screenStyles.content, offsetStyle]}>{children}</Animated.View>
         </View>
       </GestureDetector>
-    </ScrollView>
+    </AppScrollView>
   );
 }
 

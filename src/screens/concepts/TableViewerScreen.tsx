@@ -45,12 +45,14 @@ function TableViewer({ table }: { table: TableBlock }) {
           variant="primary"
           label={t('concepts.table.zoomOut')}
           disabled={isFitted}
+          isRepeatable
           onPress={() => zoomAboutCenter(1 / ZOOM_BUTTON_FACTOR)}
         />
         <IconButton
           icon="magnifying-glass-plus"
           variant="primary"
           label={t('concepts.table.zoomIn')}
+          isRepeatable
           onPress={() => zoomAboutCenter(ZOOM_BUTTON_FACTOR)}
         />
       </Row>

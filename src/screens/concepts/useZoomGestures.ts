@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { LayoutRectangle } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import {
@@ -14,8 +14,11 @@ import {
   calculateFitScale,
   clampTransform,
   FITTED_TRANSFORM,
+  toAbsoluteTransform,
+  toRelativeTransform,
   zoomAboutPoint,
   type ZoomBounds,
+  type ZoomTransform,
 } from '../../domain/concepts/zoom';
 
 const MIN_ZOOM_RANGE = 3;
@@ -38,13 +41,22 @@ export function useZoomGestures(viewport: LayoutRectangle, content: Size) {
   const centerX = viewport.x + viewport.width / 2;
   const centerY = viewport.y + viewport.height / 2;
 
-  const transform = useSharedValue(FITTED_TRANSFORM);
-  // A rotation changes the bounds, so the content is fitted again.
-  useEffect(() => transform.set(FITTED_TRANSFORM), [transform, viewport.width, viewport.height]);
+  const relativeTransform = useSharedValue(FITTED_TRANSFORM);
+
+  function getTransform() {
+    'worklet';
+    return toAbsoluteTransform(relativeTransform.get(), bounds);
+  }
+
+  function setTransform(transform: ZoomTransform, isAnimated = false) {
+    'worklet';
+    const target = toRelativeTransform(transform, bounds);
+    relativeTransform.set(isAnimated ? withTiming({ ...target }, TIMING) : target);
+  }
 
   const [isFitted, setIsFitted] = useState(true);
   useAnimatedReaction(
-    () => transform.get().zoom <= 1,
+    () => relativeTransform.get().zoom <= 1,
     (isFittedNow, wasFitted) => {
       if (isFittedNow !== wasFitted) scheduleOnRN(setIsFitted, isFittedNow);
     },
@@ -54,7 +66,7 @@ export function useZoomGestures(viewport: LayoutRectangle, content: Size) {
     .withTestId('table-pinch')
     .onChange(({ scaleChange, focalX, focalY }) => {
       const focalPoint = { x: focalX - centerX, y: focalY - centerY };
-      transform.set(zoomAboutPoint(transform.get(), scaleChange, focalPoint, bounds));
+      setTransform(zoomAboutPoint(getTransform(), scaleChange, focalPoint, bounds));
     });
 
   const pan = Gesture.Pan()
@@ -62,8 +74,8 @@ export function useZoomGestures(viewport: LayoutRectangle, content: Size) {
     // Android otherwise follows one finger, and a pinch would also drag the content.
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
-      const { zoom, x, y } = transform.get();
-      transform.set(clampTransform({ zoom, x: x + changeX, y: y + changeY }, bounds));
+      const { zoom, x, y } = getTransform();
+      setTransform(clampTransform({ zoom, x: x + changeX, y: y + changeY }, bounds));
     });
 
   const doubleTap = Gesture.Tap()
@@ -71,22 +83,22 @@ export function useZoomGestures(viewport: LayoutRectangle, content: Size) {
     .numberOfTaps(2)
     .maxDistance(TAP_MAX_DISTANCE)
     .onStart(({ x, y }) => {
-      const current = transform.get();
+      const current = getTransform();
       const focalPoint = { x: x - centerX, y: y - centerY };
       const target =
         current.zoom > 1
           ? FITTED_TRANSFORM
           : zoomAboutPoint(current, DOUBLE_TAP_FACTOR, focalPoint, bounds);
-      transform.set(withTiming({ ...target }, TIMING));
+      setTransform(target, true);
     });
 
   function zoomAboutCenter(factor: number) {
-    const target = zoomAboutPoint(transform.get(), factor, { x: 0, y: 0 }, bounds);
-    transform.set(withTiming({ ...target }, TIMING));
+    const target = zoomAboutPoint(getTransform(), factor, { x: 0, y: 0 }, bounds);
+    setTransform(target, true);
   }
 
   const contentStyle = useAnimatedStyle(() => {
-    const { zoom, x, y } = transform.get();
+    const { zoom, x, y } = toAbsoluteTransform(relativeTransform.get(), bounds);
     return { transform: [{ translateX: x }, { translateY: y }, { scale: fitScale * zoom }] };
   });
 

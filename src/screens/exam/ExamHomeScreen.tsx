@@ -1,6 +1,6 @@
-import { FlatList } from 'react-native';
 import { LoadingState } from '../../components/LoadingState';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { AppList } from '../../components/ui/AppList';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Mascot } from '../../components/ui/Mascot';
@@ -36,7 +36,7 @@ export function ExamHomeScreen() {
       {!history || query.isError ? (
         <LoadingState query={query} />
       ) : (
-        <FlatList
+        <AppList
           data={history.results}
           initialNumToRender={ROWS_BELOW_HEADER_COUNT}
           keyExtractor={(result) => result.sessionId}

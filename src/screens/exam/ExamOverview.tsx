@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 import range from 'lodash/range';
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
@@ -13,6 +13,9 @@ import { t } from '../../localization/translate';
 import type { ExamProps } from './useOpenExam';
 
 const CELL_HEIGHT = 48;
+const ROW_HEIGHT = CELL_HEIGHT + SPACING.sm;
+// The overview opens with this many rows above the current question's.
+const LEADING_ROW_COUNT = 2;
 const MIN_COLUMN_COUNT = 5;
 const MIN_COLUMN_WIDTH = 64;
 
@@ -20,6 +23,7 @@ interface OverviewCellProps {
   index: number;
   isAnswered: boolean;
   isFlagged: boolean;
+  isCurrent: boolean;
   onSelect(index: number): void;
 }
 
@@ -27,17 +31,21 @@ const OverviewCell = memo(function OverviewCell({
   index,
   isAnswered,
   isFlagged,
+  isCurrent,
   onSelect,
 }: OverviewCellProps) {
   const styles = useStyles();
   const colors = useColors();
-  const label = t(isAnswered ? 'exam.answeredCell' : 'exam.blankCell', { number: index + 1 });
+  let label = t(isAnswered ? 'exam.answeredCell' : 'exam.blankCell', { number: index + 1 });
+  if (isFlagged) label = t('exam.flaggedCell', { label });
+  if (isCurrent) label = t('exam.currentCell', { label });
   return (
     <SpringPressable
-      label={isFlagged ? t('exam.flaggedCell', { label }) : label}
+      label={label}
       onPress={() => onSelect(index)}
       style={[styles.cell, isAnswered && styles.answeredCell]}
     >
+      {isCurrent && <View style={styles.currentRing} />}
       <AppText
         variant="smallBold"
         color={isAnswered ? 'onPrimary' : 'text'}
@@ -54,15 +62,22 @@ const OverviewCell = memo(function OverviewCell({
   );
 });
 
-/** A grid of every question, showing which are answered and which are flagged. */
+/** A grid of every question, marking the current, the answered and the flagged ones. */
 export function ExamOverview({
-  openSession: { questions },
+  openSession: { questions, questionIndex },
   exam: { drafts },
   onSelect,
 }: ExamProps & Pick<OverviewCellProps, 'onSelect'>) {
   const styles = useStyles();
   const [width, measureWidth] = useMeasuredWidth();
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / MIN_COLUMN_WIDTH));
+  const list = useRef<FlatList<number[]>>(null);
+
+  useEffect(() => {
+    const topRowIndex = Math.max(0, Math.floor(questionIndex / columnCount) - LEADING_ROW_COUNT);
+    if (width > 0)
+      list.current?.scrollToOffset({ offset: topRowIndex * ROW_HEIGHT, animated: false });
+  }, [questionIndex, columnCount, width]);
 
   function renderCell(index: number) {
     const question = questions[index];
@@ -73,6 +88,7 @@ export function ExamOverview({
         index={index}
         isAnswered={chosen !== null}
         isFlagged={isFlagged}
+        isCurrent={index === questionIndex}
         onSelect={onSelect}
       />
     );
@@ -83,7 +99,9 @@ export function ExamOverview({
   return (
     <View onLayout={measureWidth} style={styles.card}>
       <FlatList
+        ref={list}
         data={rows}
+        getItemLayout={(_, index) => ({ index, length: ROW_HEIGHT, offset: index * ROW_HEIGHT })}
         keyExtractor={(_, rowIndex) => String(rowIndex)}
         contentContainerStyle={styles.grid}
         ListHeaderComponent={
@@ -118,8 +136,8 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.surface,
   },
-  grid: { padding: SPACING.lg, gap: SPACING.sm },
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  grid: { padding: SPACING.lg },
+  row: { flexDirection: 'row', gap: SPACING.sm, paddingTop: SPACING.sm },
   column: { flex: 1 },
   cell: {
     height: CELL_HEIGHT,
@@ -130,6 +148,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
   },
   answeredCell: { borderColor: colors.primary, backgroundColor: colors.primary },
+  currentRing: {
+    position: 'absolute',
+    inset: -7,
+    borderRadius: RADIUS.control + 5,
+    borderWidth: 3,
+    borderColor: colors.text,
+  },
   flag: {
     position: 'absolute',
     top: -6,

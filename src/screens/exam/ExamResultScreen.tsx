@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
+import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Row } from '../../components/ui/Stack';
@@ -34,6 +35,7 @@ function ExamResult({ openSession, exam }: ExamProps) {
   const grade = gradeExam(exam, useContent().subjects);
   const colors = useColors();
   const [filter, setFilter] = useState<(typeof QUESTION_FILTERS)[number]>('all');
+  const questions = filter === 'all' ? openSession.questions : listMissedQuestions(openSession);
 
   function getOutcome({ id }: Question) {
     const answer = openSession.answers[id];
@@ -54,7 +56,7 @@ function ExamResult({ openSession, exam }: ExamProps) {
   return (
     <ResultList
       openSession={openSession}
-      questions={filter === 'all' ? openSession.questions : listMissedQuestions(openSession)}
+      questions={questions}
       getCaption={describeOutcome}
       renderAccessory={renderOutcomeIcon}
       closeLabel={t('exam.backToExams')}
@@ -88,6 +90,11 @@ function ExamResult({ openSession, exam }: ExamProps) {
         getLabel={(value) => t(`exam.filters.${value}`)}
         onSelect={setFilter}
       />
+      {questions.length === 0 && (
+        <Card>
+          <AppText isCentered>{t('exam.nothingMissed')}</AppText>
+        </Card>
+      )}
     </ResultList>
   );
 }

@@ -72,7 +72,11 @@ test('the overview shows answered, flagged and blank questions', async () => {
     screen
       .getAllByRole('button', { name: /^Question \d/ })
       .map((cell) => cell.props.accessibilityLabel),
-  ).toEqual(['Question 1, answered', 'Question 2, blank, flagged', 'Question 3, blank']);
+  ).toEqual([
+    'Question 1, answered',
+    'Question 2, blank, flagged, current question',
+    'Question 3, blank',
+  ]);
 });
 
 test('a cell of the overview opens its question', async () => {
@@ -207,4 +211,21 @@ test('the result explains a submission at the deadline', async () => {
   await renderExam();
   await skipTime(60 * MINUTE_MS);
   expect(screen.getByText(/^Time ran out/)).toBeOnTheScreen();
+});
+
+describe('a paper without a miss', () => {
+  beforeEach(async () => {
+    await renderExam({ content: { questions: buildQuestions(1) } });
+    await answerQuestion(true);
+    await submitExam();
+  });
+
+  test('names 40% as the minimum, not as its score', () => {
+    expect(screen.getByText(/^This paper meets the 40% minimum/)).toBeOnTheScreen();
+  });
+
+  test('says so under "Missed only"', async () => {
+    await press('Missed only', 'radio');
+    expect(screen.getByText('You missed nothing in this exam.')).toBeOnTheScreen();
+  });
 });

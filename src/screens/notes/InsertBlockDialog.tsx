@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SubjectBadge } from '../../components/SubjectBadge';
+import { AppList } from '../../components/ui/AppList';
 import { AppText } from '../../components/ui/AppText';
 import { PressableCard } from '../../components/ui/Card';
 import { Dialog } from '../../components/ui/Dialog';
@@ -50,7 +51,8 @@ function ResultRow({ record, query, onPress }: ResultRowProps) {
 
 function BlockSearch({ onSelect }: { onSelect(reference: BlockReference): void }) {
   const [kind, setKind] = useState<BlockKind>('concept');
-  const [query, changeQuery] = useDebouncedQuery();
+  const [query, setQuery] = useState('');
+  const changeQuery = useDebouncedQuery(setQuery);
   const index = useSearchIndex(kind === 'concept' ? 'cards' : 'questions');
   const records = useMemo(() => index.search(query), [index, query]);
   return (
@@ -67,7 +69,7 @@ function BlockSearch({ onSelect }: { onSelect(reference: BlockReference): void }
         color="surfaceMuted"
         onChangeText={changeQuery}
       />
-      <FlatList<ConceptCard | Question>
+      <AppList<ConceptCard | Question>
         // New results start at the top.
         key={`${kind} ${query}`}
         data={records}

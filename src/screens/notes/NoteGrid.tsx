@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk';
 import { useMemo } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppList } from '../../components/ui/AppList';
 import { screenStyles } from '../../components/ui/Screen';
 import { GUTTER, SPACING } from '../../constants/layout';
 import type { Note } from '../../domain/notes/noteModels';
@@ -25,7 +26,7 @@ export function NoteGrid({ notes, ...cardProps }: NoteGridProps) {
   const columnCount = Math.max(1, Math.floor(rowWidth / (MIN_CARD_WIDTH * fontScale + CARD_GAP)));
   const rows = useMemo(() => chunk(notes, columnCount), [notes, columnCount]);
   return (
-    <FlatList
+    <AppList
       data={rows}
       onLayout={measureWidth}
       initialNumToRender={3}

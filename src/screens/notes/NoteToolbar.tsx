@@ -49,8 +49,20 @@ function HistoryButtons({ page }: { page: NotePageStore }) {
   const { undo, redo } = page.getState();
   return (
     <View style={styles.group}>
-      <IconButton icon="rotate-left" label={t('notes.undo')} disabled={!canUndo} onPress={undo} />
-      <IconButton icon="rotate-right" label={t('notes.redo')} disabled={!canRedo} onPress={redo} />
+      <IconButton
+        icon="rotate-left"
+        label={t('notes.undo')}
+        disabled={!canUndo}
+        isRepeatable
+        onPress={undo}
+      />
+      <IconButton
+        icon="rotate-right"
+        label={t('notes.redo')}
+        disabled={!canRedo}
+        isRepeatable
+        onPress={redo}
+      />
     </View>
   );
 }

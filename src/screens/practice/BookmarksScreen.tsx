@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { FlatList } from 'react-native';
 import { NothingPractisedState } from '../../components/NothingPractisedState';
 import { BookmarkButton } from '../../components/question/BookmarkButton';
 import { ExpandableQuestion } from '../../components/question/ExpandableQuestion';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { AppList } from '../../components/ui/AppList';
 import { Button } from '../../components/ui/Button';
 import { Screen, ScreenFooter, screenStyles } from '../../components/ui/Screen';
 import { useAppStore, useContent } from '../../hooks/useRuntime';
@@ -17,7 +17,7 @@ const BookmarkRow = memo(function BookmarkRow({ questionId }: { questionId: stri
     <ExpandableQuestion
       question={question}
       caption={question && content.getSubject(question.subjectId).name}
-      accessory={<BookmarkButton questionId={questionId} variant="muted" />}
+      accessory={!question && <BookmarkButton questionId={questionId} variant="muted" isUndoable />}
     />
   );
 });
@@ -40,7 +40,7 @@ export function BookmarksScreen() {
           message={t('bookmarks.emptyMessage')}
         />
       ) : (
-        <FlatList
+        <AppList
           data={questionIds}
           keyExtractor={(questionId) => questionId}
           contentContainerStyle={screenStyles.content}

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { ScrollView } from 'react-native';
 import { SubjectGrid, type SubjectTileContent } from '../../components/SubjectGrid';
+import { AppScrollView } from '../../components/ui/AppScrollView';
 import { AppText } from '../../components/ui/AppText';
 import { screenStyles } from '../../components/ui/Screen';
 import { calculateAccuracy, NO_ATTEMPTS } from '../../domain/stats/accuracy';
@@ -46,7 +46,7 @@ export const PracticeMenu = memo(function PracticeMenu({
   }
 
   return (
-    <ScrollView contentContainerStyle={screenStyles.content}>
+    <AppScrollView contentContainerStyle={screenStyles.content}>
       {progress.resumable && <ResumeCard resumable={progress.resumable} />}
       <RandomAllCard
         onPress={() => onRequestSession({ mode: 'random', questions: content.questions })}
@@ -56,6 +56,6 @@ export const PracticeMenu = memo(function PracticeMenu({
         {t('practice.subjects')}
       </AppText>
       <SubjectGrid describeSubject={describeSubject} onSelect={selectSubject} />
-    </ScrollView>
+    </AppScrollView>
   );
 });

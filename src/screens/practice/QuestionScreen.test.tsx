@@ -104,3 +104,18 @@ describe('scenario 19: the disk is full during an answer', () => {
     expect(screen.queryByText("Couldn't save – free up space")).toBeNull();
   });
 });
+
+test('names the answer of a true/false question in words', async () => {
+  await renderApp({
+    content: { questions: [buildQuestion(1, { type: 'ox', choices: [], answer: 0 })] },
+  });
+  await startSubjectSession();
+  await press('X. False', 'radio');
+  expect(screen.getByText('Not quite. The answer is True (O).')).toBeOnTheScreen();
+});
+
+test('Send to note is disabled before the answer, which its block would show', async () => {
+  await renderApp({ deviceClass: 'tablet' });
+  await startSubjectSession();
+  expect(screen.getByRole('button', { name: 'Send to note' })).toBeDisabled();
+});

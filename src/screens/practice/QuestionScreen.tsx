@@ -37,6 +37,8 @@ function CurrentQuestion({ openSession }: { openSession: OpenSession }) {
         <SendToNoteButton
           reference={{ kind: 'question', refId: question.id }}
           iconVariant="question"
+          // The block would show the answer.
+          isDisabled={!answer}
         />
         <BookmarkButton questionId={question.id} variant="question" />
       </SessionHeader>
@@ -46,7 +48,7 @@ function CurrentQuestion({ openSession }: { openSession: OpenSession }) {
         chosen={answer?.chosen ?? null}
         onChoose={answer ? undefined : (chosen) => answerQuestion(session.id, chosen)}
       />
-      {/* The prompt holds the button's space, so a double tap on Next cannot reach a choice. */}
+      {/* The prompt holds the button's space, so the choices do not move on an answer. */}
       <ScreenFooter>
         {answer ? (
           <Button

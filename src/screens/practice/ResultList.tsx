@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ExpandableQuestion } from '../../components/question/ExpandableQuestion';
+import { AppList } from '../../components/ui/AppList';
 import { Button } from '../../components/ui/Button';
 import { ScreenFooter, screenStyles } from '../../components/ui/Screen';
 import { Column, Row } from '../../components/ui/Stack';
@@ -46,7 +47,7 @@ export function ResultList({
 
   return (
     <>
-      <FlatList
+      <AppList
         data={questions}
         initialNumToRender={ROWS_BELOW_HEADER_COUNT}
         contentContainerStyle={[
@@ -60,7 +61,7 @@ export function ResultList({
             question={item}
             chosen={openSession.answers[item.id]?.chosen}
             caption={getCaption?.(item)}
-            accessory={renderAccessory?.(item)}
+            leadingAccessory={renderAccessory?.(item)}
           />
         )}
       />

@@ -45,3 +45,12 @@ test('does not count a question that a content update removed', async () => {
   await renderApp({ services });
   expect(screen.getByLabelText('Review, 1 due')).toBeOnTheScreen();
 });
+
+test("the length of a review does not change Practice's", async () => {
+  await renderApp({ services: await createServicesWithHistory(TWO_OVERDUE_MISSES) });
+  await press('Review, 2 due');
+  await press('50', 'radio');
+  await press('Back');
+  await press(/^Dental Materials/);
+  expect(screen.getByRole('radio', { name: '10' })).toBeChecked();
+});

@@ -1,8 +1,8 @@
 import countBy from 'lodash/countBy';
-import { ScrollView } from 'react-native';
 import { LoadingState } from '../../components/LoadingState';
 import { NothingPractisedState } from '../../components/NothingPractisedState';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { AppScrollView } from '../../components/ui/AppScrollView';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -35,7 +35,7 @@ function DueQuestions({ questionIds }: { questionIds: readonly string[] }) {
   }
 
   return (
-    <ScrollView contentContainerStyle={screenStyles.content}>
+    <AppScrollView contentContainerStyle={screenStyles.content}>
       <Card>
         <Row gap="md">
           <Column shouldFill gap="xs">
@@ -49,7 +49,11 @@ function DueQuestions({ questionIds }: { questionIds: readonly string[] }) {
           <Mascot size={80} />
         </Row>
         <Column gap="md">
-          <SessionLengthPicker poolSize={questions.length} onStart={startReview} />
+          <SessionLengthPicker
+            preferenceName="reviewLength"
+            poolSize={questions.length}
+            onStart={startReview}
+          />
         </Column>
       </Card>
       <Card>
@@ -70,7 +74,7 @@ function DueQuestions({ questionIds }: { questionIds: readonly string[] }) {
           );
         })}
       </Card>
-    </ScrollView>
+    </AppScrollView>
   );
 }
 

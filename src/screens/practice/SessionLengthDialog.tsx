@@ -22,7 +22,11 @@ export function SessionLengthDialog({ request, onClose }: SessionLengthDialogPro
   return (
     <Dialog title={useSessionName(request)} onClose={onClose}>
       <AppText color="textSecondary">{t('practice.lengthPrompt')}</AppText>
-      <SessionLengthPicker poolSize={request.questions.length} onStart={closeAndStart} />
+      <SessionLengthPicker
+        preferenceName="sessionLength"
+        poolSize={request.questions.length}
+        onStart={closeAndStart}
+      />
     </Dialog>
   );
 }

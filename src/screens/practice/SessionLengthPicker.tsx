@@ -6,13 +6,19 @@ import { useActions, useAppStore } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
 
 interface SessionLengthPickerProps {
+  /** The preference that remembers the choice. */
+  preferenceName: 'sessionLength' | 'reviewLength';
   poolSize: number;
   onStart(questionCount: number): void;
 }
 
 /** The remembered session length, with the button that starts the session. */
-export function SessionLengthPicker({ poolSize, onStart }: SessionLengthPickerProps) {
-  const length = useAppStore('preference', (state) => state.preferences.sessionLength);
+export function SessionLengthPicker({
+  preferenceName,
+  poolSize,
+  onStart,
+}: SessionLengthPickerProps) {
+  const length = useAppStore('preference', (state) => state.preferences[preferenceName]);
   const { setPreference } = useActions('preference');
   const questionCount = getSampleSize(poolSize, length);
   return (
@@ -22,7 +28,7 @@ export function SessionLengthPicker({ poolSize, onStart }: SessionLengthPickerPr
         values={SESSION_LENGTHS}
         selectedValue={length}
         getLabel={(value) => (value === 'all' ? t('practice.lengthAll') : String(value))}
-        onSelect={(value) => setPreference('sessionLength', value)}
+        onSelect={(value) => setPreference(preferenceName, value)}
       />
       <Button
         label={t('practice.start', { count: questionCount })}

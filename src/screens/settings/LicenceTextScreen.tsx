@@ -1,5 +1,5 @@
-import { ScrollView } from 'react-native';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { AppScrollView } from '../../components/ui/AppScrollView';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Screen, screenStyles } from '../../components/ui/Screen';
@@ -12,7 +12,7 @@ export function LicenceTextScreen({ route }: ScreenProps<'LicenceText'>) {
     <Screen>
       <ScreenHeader title={name} subtitle={licence} />
       {/* The text has no control that a hardware keyboard could focus in order to scroll. */}
-      <ScrollView key={name} tabIndex={0} contentContainerStyle={screenStyles.content}>
+      <AppScrollView key={name} tabIndex={0} contentContainerStyle={screenStyles.content}>
         <Card>
           {splitParagraphs(text).map((paragraph, index) => (
             <AppText key={index} variant="small" selectable>
@@ -20,7 +20,7 @@ export function LicenceTextScreen({ route }: ScreenProps<'LicenceText'>) {
             </AppText>
           ))}
         </Card>
-      </ScrollView>
+      </AppScrollView>
     </Screen>
   );
 }

@@ -1,13 +1,14 @@
 import { useState } from 'react';
-import { SectionList } from 'react-native';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { AppList } from '../../components/ui/AppList';
 import { Screen, screenStyles } from '../../components/ui/Screen';
 import { readLicences, type Licence } from '../../content/licences';
 import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
 import { SettingsGroup, SettingsHeading, SettingsRow } from './SettingsRow';
 
-function listSections(): { title: string; data: Licence[] }[] {
+/** Each section's heading, followed by its licences. */
+function listRows(): (string | Licence)[] {
   const { fonts, packages } = readLicences();
   const statutes = {
     name: t('licences.statutes.name'),
@@ -15,31 +16,36 @@ function listSections(): { title: string; data: Licence[] }[] {
     text: t('licences.statutes.text'),
   };
   return [
-    { title: t('licences.statutesHeading'), data: [statutes] },
-    { title: t('licences.fontsHeading'), data: fonts },
-    { title: t('licences.packagesHeading'), data: packages },
+    t('licences.statutesHeading'),
+    statutes,
+    t('licences.fontsHeading'),
+    ...fonts,
+    t('licences.packagesHeading'),
+    ...packages,
   ];
 }
 
 export function LicencesScreen({ navigation }: ScreenProps<'Licences'>) {
-  const [sections] = useState(listSections);
+  const [rows] = useState(listRows);
   return (
     <Screen>
       <ScreenHeader title={t('licences.title')} />
-      <SectionList
-        sections={sections}
-        stickySectionHeadersEnabled={false}
+      <AppList
+        data={rows}
         contentContainerStyle={screenStyles.content}
-        renderSectionHeader={({ section }) => <SettingsHeading title={section.title} />}
-        renderItem={({ item }) => (
-          <SettingsGroup>
-            <SettingsRow
-              title={item.name}
-              description={item.licence}
-              onPress={() => navigation.navigate('LicenceText', item)}
-            />
-          </SettingsGroup>
-        )}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <SettingsHeading title={item} />
+          ) : (
+            <SettingsGroup>
+              <SettingsRow
+                title={item.name}
+                description={item.licence}
+                onPress={() => navigation.navigate('LicenceText', item)}
+              />
+            </SettingsGroup>
+          )
+        }
       />
     </Screen>
   );

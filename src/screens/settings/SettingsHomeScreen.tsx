@@ -1,6 +1,6 @@
-import { ScrollView } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { AppScrollView } from '../../components/ui/AppScrollView';
 import { Screen, screenStyles } from '../../components/ui/Screen';
 import { useIsWide } from '../../hooks/useDeviceLayout';
 import { t } from '../../localization/translate';
@@ -18,7 +18,7 @@ export function SettingsHomeScreen({ navigation }: ScreenProps<'SettingsHome'>) 
   return (
     <Screen>
       <ScreenHeader isRoot={isWide} title={t('tabs.SettingsTab')} />
-      <ScrollView contentContainerStyle={screenStyles.content}>
+      <AppScrollView contentContainerStyle={screenStyles.content}>
         <SettingsHeading title={t('settings.dataHeading')} />
         <SettingsGroup>
           <ExportRow />
@@ -39,7 +39,7 @@ export function SettingsHomeScreen({ navigation }: ScreenProps<'SettingsHome'>) 
           <Divider />
           <ErrorLogRow />
         </SettingsGroup>
-      </ScrollView>
+      </AppScrollView>
     </Screen>
   );
 }

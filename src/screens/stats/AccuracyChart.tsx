@@ -63,6 +63,10 @@ export function AccuracyChart({ points, firstDate, dayCount, color }: AccuracyCh
             height={PLOT_HEIGHT}
             maxValue={100}
             noOfSections={2}
+            // The library adds decimals when all values are within 1 of each other.
+            showFractionalValues={false}
+            // Part of a section adds room for the lower half of a 0% point, and no rule or label.
+            noOfSectionsBelowXAxis={0.1}
             initialSpacing={getX(points[0]?.dayIndex ?? 0)}
             endSpacing={PLOT_PADDING}
             disableScroll

@@ -35,6 +35,10 @@ describe('acceptance 7: after 3 correct of 4 in one subject', () => {
   beforeEach(async () => {
     await openStats({ '2027-01-11': THREE_OF_FOUR });
     await selectChartSubject('Dental Materials');
+    fireEvent(screen.getByLabelText('Daily accuracy: 11 Jan 75.0%'), 'layout', {
+      nativeEvent: { layout: { width: 320 } },
+    });
+    await advanceTime();
   });
 
   test('the subject shows 4 attempts and 75.0%', () => {
@@ -43,11 +47,13 @@ describe('acceptance 7: after 3 correct of 4 in one subject', () => {
     ).toBeOnTheScreen();
   });
 
-  test("the chart plots today's point, alone, at 75", async () => {
-    fireEvent(screen.getByLabelText('Daily accuracy: 11 Jan 75.0%'), 'layout', {
-      nativeEvent: { layout: { width: 320 } },
-    });
-    await advanceTime();
+  test('the axis has whole numbers', () => {
+    expect(screen.getAllByText(/^(0|50|100)(\.0)?$/).map(({ props }) => props.children)).toEqual(
+      expect.arrayContaining(['0', '50', '100']),
+    );
+  });
+
+  test("the chart plots today's point, alone, at 75", () => {
     const { data, initialSpacing, endSpacing, width } = screen.UNSAFE_getByType(LineChart).props;
     expect(data.map(({ value }) => value)).toEqual([75]);
     expect(initialSpacing).toBeCloseTo(width - endSpacing);

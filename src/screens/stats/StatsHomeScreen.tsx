@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { ScrollView } from 'react-native';
 import { LoadingState } from '../../components/LoadingState';
 import { NothingPractisedState } from '../../components/NothingPractisedState';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { AppScrollView } from '../../components/ui/AppScrollView';
 import { AppText } from '../../components/ui/AppText';
 import { Grid } from '../../components/ui/Grid';
 import { Screen, screenStyles } from '../../components/ui/Screen';
@@ -40,7 +40,7 @@ const StatsContent = memo(function StatsContent({
     { label: t('stats.accuracy'), value: formatAccuracy(totals) },
   ];
   return (
-    <ScrollView contentContainerStyle={screenStyles.content}>
+    <AppScrollView contentContainerStyle={screenStyles.content}>
       <StatTiles variant="solid" stats={tiles} />
       <Grid {...TWO_COLUMN_GRID}>
         <DailyAccuracyCard dailyTotals={dailyTotals} />
@@ -59,7 +59,7 @@ const StatsContent = memo(function StatsContent({
           />
         ))}
       </Grid>
-    </ScrollView>
+    </AppScrollView>
   );
 });
 

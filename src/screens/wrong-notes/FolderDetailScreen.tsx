@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { FlatList } from 'react-native';
 import { LoadingState } from '../../components/LoadingState';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { AppList } from '../../components/ui/AppList';
 import { Button } from '../../components/ui/Button';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { IconButton } from '../../components/ui/IconButton';
@@ -31,7 +31,7 @@ function FolderItems({ folderId, items }: { folderId: string; items: readonly Wr
 
   return (
     <>
-      <FlatList
+      <AppList
         data={items}
         contentContainerStyle={screenStyles.content}
         renderItem={({ item }) => <WrongItemRow item={item} onDelete={setItemToDelete} />}

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { FlatList } from 'react-native';
+import { AppList } from '../../components/ui/AppList';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { screenStyles } from '../../components/ui/Screen';
 import { useIsWide } from '../../hooks/useDeviceLayout';
@@ -32,7 +32,7 @@ export function FolderList({ listing: { filter, folders }, onEndReached }: Folde
     );
   }
   return (
-    <FlatList
+    <AppList
       testID="folder-list"
       data={folders}
       contentContainerStyle={screenStyles.content}

@@ -62,7 +62,7 @@ export const WrongItemRow = memo(function WrongItemRow({ item, onDelete }: Wrong
     <ExpandableQuestion
       question={question}
       caption={`${subjectName} · ${t('wrongNotes.wrongCount', { count: item.wrongCount })}`}
-      accessory={<ResolvedToggle item={item} stem={question.stem} />}
+      leadingAccessory={<ResolvedToggle item={item} stem={question.stem} />}
     >
       <Button {...deleteProps} variant="danger" isCompact />
     </ExpandableQuestion>

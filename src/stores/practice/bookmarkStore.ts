@@ -5,22 +5,38 @@ import type { StoreContext } from '../storeContext';
 interface BookmarkState {
   /** Newest first. */
   questionIds: readonly string[];
-  toggleBookmark(questionId: string): void;
+  /** Returns the function that undoes a removal, or undefined when the bookmark was added. */
+  toggleBookmark(questionId: string): (() => void) | undefined;
 }
 
 export function createBookmarkStore({ services, save }: StoreContext, storedIds: string[]) {
-  return createStore<BookmarkState>()((set, get) => ({
-    questionIds: storedIds,
-    toggleBookmark(questionId) {
+  return createStore<BookmarkState>()((set, get) => {
+    function addBookmark(questionId: string, index: number, getCreatedAt: () => number) {
       const { questionIds } = get();
-      if (questionIds.includes(questionId)) {
+      if (questionIds.includes(questionId)) return;
+      set({
+        questionIds: [...questionIds.slice(0, index), questionId, ...questionIds.slice(index)],
+      });
+      void save((sql) => insertBookmark(sql, questionId, getCreatedAt()));
+    }
+
+    return {
+      questionIds: storedIds,
+      toggleBookmark(questionId) {
+        const { questionIds } = get();
+        const index = questionIds.indexOf(questionId);
+        let createdAt = services.getTime();
+        if (index < 0) {
+          addBookmark(questionId, 0, () => createdAt);
+          return undefined;
+        }
         set({ questionIds: questionIds.filter((id) => id !== questionId) });
-        void save((sql) => deleteBookmark(sql, questionId));
-      } else {
-        const createdAt = services.getTime();
-        set({ questionIds: [questionId, ...questionIds] });
-        void save((sql) => insertBookmark(sql, questionId, createdAt));
-      }
-    },
-  }));
+        void save(async (sql) => {
+          createdAt = (await deleteBookmark(sql, questionId)) ?? createdAt;
+        });
+        // Writes run in order, so the undo's write sees the `createdAt` of the deleted row.
+        return () => addBookmark(questionId, index, () => createdAt);
+      },
+    };
+  });
 }

@@ -5,6 +5,7 @@ import { readPreferences } from './preferenceStore';
 const DEFAULTS = {
   isPalmRejectionEnabled: false,
   sessionLength: 10,
+  reviewLength: 10,
   folderFilter: 'all',
   lastSeenContentVersion: null,
 };

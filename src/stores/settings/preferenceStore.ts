@@ -9,6 +9,7 @@ import type { WriteStore } from '../writeStore';
 export const preferencesSchema = z.object({
   isPalmRejectionEnabled: z.boolean().catch(false),
   sessionLength: z.literal(SESSION_LENGTHS).catch(10),
+  reviewLength: z.literal(SESSION_LENGTHS).catch(10),
   folderFilter: z.enum(FOLDER_FILTERS).catch('all'),
   lastSeenContentVersion: z.string().nullable().catch(null),
 });
