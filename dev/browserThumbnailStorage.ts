@@ -6,7 +6,7 @@ const MISSING_FILE_URI = 'data:,';
 
 /** In a browser, view-shot returns a data URI, which localStorage holds in place of a file. */
 export const browserThumbnailStorage: ThumbnailStorage = {
-  async save(fileName, dataUri) {
+  async saveImage(fileName, dataUri) {
     localStorage.setItem(PATH_PREFIX + fileName, dataUri);
     return PATH_PREFIX + fileName;
   },

@@ -1,6 +1,6 @@
 import { scanAccessibility } from './support/accessibility';
 import { expect, PHONE, TABLET_LANDSCAPE, test } from './support/fixtures';
-import { defineTourTests } from './tours/defineTourTests';
+import { defineFlowTests } from './flows/defineFlowTests';
 
 async function expectNoViolations(page, stateName) {
   const { violations, passes } = await scanAccessibility(page);
@@ -15,9 +15,9 @@ async function expectNoViolations(page, stateName) {
 }
 
 test.describe('axe finds no violation on a light phone', () => {
-  defineTourTests({ ...PHONE, colorScheme: 'light' }, expectNoViolations);
+  defineFlowTests({ ...PHONE, colorScheme: 'light' }, expectNoViolations);
 });
 
 test.describe('axe finds no violation on a dark tablet', () => {
-  defineTourTests({ ...TABLET_LANDSCAPE, colorScheme: 'dark' }, expectNoViolations);
+  defineFlowTests({ ...TABLET_LANDSCAPE, colorScheme: 'dark' }, expectNoViolations);
 });

@@ -1,4 +1,4 @@
-import { openApp, openTab, press } from './support/app';
+import { openApp, openTab, pressControl } from './support/app';
 import { waitForRowCount } from './support/database';
 import { expect, PHONE, TABLET_LANDSCAPE, test } from './support/fixtures';
 import { answerQuestion, answerQuestions, startSession } from './support/practice';
@@ -31,7 +31,7 @@ test.describe('in Berlin', () => {
     await missOneQuestionAt(page, '2026-10-11T00:30+02:00', 3);
     await openAppAt(page, '2026-11-15T23:30+01:00');
     await openTab(page, 'Stats');
-    await press(page, '90 days', 'radio');
+    await pressControl(page, '90 days', 'radio');
     await expect(
       page.getByLabel('Daily accuracy: 18 Aug 0.0%, 11 Oct 0.0%', { exact: true }),
     ).toBeVisible();
@@ -49,7 +49,7 @@ test('scenario 2: a miss in Seoul keeps its date in Los Angeles', async ({ page,
   await openTab(page, 'Stats');
   await expect(page.getByLabel('Daily accuracy: 11 Jan 0.0%', { exact: true })).toBeVisible();
   await openTab(page, 'Wrong Notes');
-  await press(page, /1 question, 1 unresolved$/);
+  await pressControl(page, /1 question, 1 unresolved$/);
   await expect(page.getByRole('heading', { name: '11 January 2027' })).toBeVisible();
 });
 
@@ -60,10 +60,10 @@ for (const [deviceName, device] of Object.entries({ phone: PHONE, tablet: TABLET
     test('a missed question comes up for review on the next day', async ({ page }) => {
       const question = await missOneQuestionAt(page, '2027-01-11T21:00');
       await openAppAt(page, '2027-01-12T07:00');
-      await press(page, 'Review, 1 due');
-      await press(page, 'Start 1 question');
+      await pressControl(page, 'Review, 1 due');
+      await pressControl(page, 'Start 1 question');
       expect(await answerQuestions(page, [true])).toEqual([question]);
-      await press(page, 'Back to home');
+      await pressControl(page, 'Back to home');
       await expect(page.getByRole('button', { name: 'Review, Nothing due' })).toBeVisible();
     });
   });

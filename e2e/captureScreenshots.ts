@@ -6,7 +6,7 @@ import {
   TABLET_PORTRAIT,
   test,
 } from './support/fixtures';
-import { defineTourTests } from './tours/defineTourTests';
+import { defineFlowTests } from './flows/defineFlowTests';
 
 const DEVICES = {
   'phone-320': SMALL_PHONE,
@@ -20,7 +20,7 @@ for (const [deviceName, device] of Object.entries(DEVICES)) {
   for (const colorScheme of ['light', 'dark']) {
     const directoryName = `${deviceName}-${colorScheme}`;
     test.describe(directoryName, () => {
-      defineTourTests({ ...device, colorScheme }, (page, stateName) =>
+      defineFlowTests({ ...device, colorScheme }, (page, stateName) =>
         page.screenshot({ path: `screenshots/${directoryName}/${stateName}.png` }),
       );
     });

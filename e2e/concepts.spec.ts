@@ -1,5 +1,5 @@
 import { expectNoAxeViolations } from './support/accessibility';
-import { excludeCovered, getText, openApp, openTab, press } from './support/app';
+import { excludeCovered, getText, openApp, openTab, pressControl } from './support/app';
 import {
   CARDS,
   getCardTitle,
@@ -36,7 +36,7 @@ async function openMaterialCard(page, cardIndex) {
 
 async function pressNext(page, pressCount) {
   for (let cardIndex = 1; cardIndex <= pressCount; cardIndex += 1) {
-    await press(page, 'Next concept');
+    await pressControl(page, 'Next concept');
     await expect(getCardTitle(page, MATERIAL_CARDS[cardIndex])).toBeVisible();
   }
 }
@@ -96,14 +96,14 @@ test.describe('on a phone', () => {
   test('a swipe from the left edge is left to the back gesture', async ({ page }) => {
     await openMaterialCard(page, 1);
     await dragFinger(page, { x: 10, y: 400 }, { x: 300, y: 400 });
-    await press(page, 'Next concept');
+    await pressControl(page, 'Next concept');
     await expect(getCardTitle(page, MATERIAL_CARDS[2])).toBeVisible();
   });
 
   test('Back after paging shows the row of the last card', async ({ page }) => {
     await openMaterialCard(page, 0);
     await pressNext(page, 15);
-    await press(page, 'Back');
+    await pressControl(page, 'Back');
     await expect(getConceptRow(page, MATERIAL_CARDS[15])).toBeInViewport();
   });
 
@@ -113,7 +113,7 @@ test.describe('on a phone', () => {
       () => openTab(page, 'Concepts'),
       () => openConcept(page, card),
       () => openTableViewer(page),
-      () => press(page, 'Close table').then(() => press(page, 'Back')),
+      () => pressControl(page, 'Close table').then(() => pressControl(page, 'Back')),
     ];
     for (const runStep of steps) {
       await runStep();
@@ -162,7 +162,7 @@ test.describe('on a wide window', () => {
 
   test('the selected row stays in view when the search is cleared', async ({ page }) => {
     await openConcept(page, MATERIAL_CARDS[60]);
-    await press(page, 'Clear search');
+    await pressControl(page, 'Clear search');
     await expectSelectedRow(page, MATERIAL_CARDS[60]);
   });
 

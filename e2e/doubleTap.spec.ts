@@ -1,4 +1,4 @@
-import { getText, openApp, openTab, press, queryRows } from './support/app';
+import { getText, openApp, openTab, pressControl, queryRows } from './support/app';
 import { CARDS, getCardTitle, openConcept, openTableViewer } from './support/concepts';
 import { expect, PHONE, TABLET_LANDSCAPE, test } from './support/fixtures';
 import { buildDashes, createNote, getInkPaths, seedNote } from './support/notes';
@@ -28,8 +28,8 @@ async function doubleTap(page, name, intervalMs = 150) {
 
 async function startExam(page) {
   await openApp(page);
-  await press(page, /^Mock exam/);
-  await press(page, 'Start exam');
+  await pressControl(page, /^Mock exam/);
+  await pressControl(page, 'Start exam');
 }
 
 test.beforeEach(({ page }) => page.clock.install());
@@ -47,7 +47,7 @@ test.describe('on a phone, a double tap', () => {
 
   test('on a number in the exam overview opens the question unanswered', async ({ page }) => {
     await startExam(page);
-    await press(page, 'Overview');
+    await pressControl(page, 'Overview');
     await doubleTap(page, 'Question 23, blank');
     await expect(getText(page, '23/205')).toBeVisible();
     await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
@@ -55,7 +55,7 @@ test.describe('on a phone, a double tap', () => {
 
   test('on a bookmark in the list removes one', async ({ page }) => {
     await openApp(page, '?sample=week');
-    await press(page, 'Bookmarks, 6 saved');
+    await pressControl(page, 'Bookmarks, 6 saved');
     await doubleTap(page, 'Remove bookmark');
     await expect(getText(page, '5 saved')).toBeVisible();
   });
@@ -92,7 +92,7 @@ test.describe('on a tablet, a double tap', () => {
   test('on Delete note leaves the confirmation open', async ({ page }) => {
     await seedNote(page, 'Gypsum', buildDashes(3));
     await openTab(page, 'Notes');
-    await press(page, 'Options for Gypsum');
+    await pressControl(page, 'Options for Gypsum');
     await doubleTap(page, 'Delete note');
     await expect(page.getByRole('button', { name: 'Delete', exact: true })).toBeVisible();
     expect(await queryRows(page, 'SELECT id FROM notes')).toHaveLength(1);
@@ -100,7 +100,7 @@ test.describe('on a tablet, a double tap', () => {
 
   test('on Done over a note page adds no ink', async ({ page }) => {
     await createNote(page);
-    await press(page, 'Page settings');
+    await pressControl(page, 'Page settings');
     await doubleTap(page, 'Done');
     await expect(page.getByRole('dialog')).toHaveCount(0);
     await expect(getInkPaths(page)).toHaveCount(0);

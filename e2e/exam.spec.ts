@@ -1,4 +1,4 @@
-import { getText, openApp, openTab, press } from './support/app';
+import { getText, openApp, openTab, pressControl } from './support/app';
 import { waitForRowCount } from './support/database';
 import { expect, PHONE, TABLET_LANDSCAPE, test } from './support/fixtures';
 import { answerQuestions } from './support/practice';
@@ -9,23 +9,23 @@ for (const [deviceName, device] of Object.entries({ phone: PHONE, tablet: TABLET
 
     test('a paper survives a kill, and is marked and filed on submission', async ({ page }) => {
       await openApp(page);
-      await press(page, /^Mock exam/);
-      await press(page, /^Medical law paper/, 'radio');
-      await press(page, 'Start exam');
+      await pressControl(page, /^Mock exam/);
+      await pressControl(page, /^Medical law paper/, 'radio');
+      await pressControl(page, 'Start exam');
       await answerQuestions(page, [true, true, true, true, false]);
       await waitForRowCount(page, 'examDrafts', 5);
 
       await openApp(page);
-      await press(page, 'Mock exam, In progress');
-      await press(page, 'Resume exam');
+      await pressControl(page, 'Mock exam, In progress');
+      await pressControl(page, 'Resume exam');
       await answerQuestions(page, [true, true, true, true]);
-      await press(page, 'Overview');
-      await press(page, 'Submit exam');
-      await press(page, 'Submit');
+      await pressControl(page, 'Overview');
+      await pressControl(page, 'Submit exam');
+      await pressControl(page, 'Submit');
       await expect(page.getByRole('img', { name: '8 of 20 correct' })).toBeVisible();
       await expect(getText(page, 'Minimum met')).toBeVisible();
 
-      await press(page, 'Back to mock exams');
+      await pressControl(page, 'Back to mock exams');
       await openTab(page, 'Wrong Notes');
       await expect(
         page.getByRole('button', { name: 'Today, 1 question, 1 unresolved' }),
@@ -34,8 +34,8 @@ for (const [deviceName, device] of Object.entries({ phone: PHONE, tablet: TABLET
 
     test('the full exam has 205 questions and 165 minutes', async ({ page }) => {
       await openApp(page);
-      await press(page, /^Mock exam/);
-      await press(page, 'Start exam');
+      await pressControl(page, /^Mock exam/);
+      await pressControl(page, 'Start exam');
       await expect(getText(page, '1/205')).toBeVisible();
       await expect(page.getByRole('timer')).toHaveAccessibleName(/^Time left 2:4[45]:\d\d$/);
     });

@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues';
-import { getText, openApp, openTab, press } from './support/app';
+import { getText, openApp, openTab, pressControl } from './support/app';
 import { expect, TABLET_LANDSCAPE, TABLET_PORTRAIT, test } from './support/fixtures';
 import { createPointers, interpolatePoints } from './support/notePointers';
 import {
@@ -71,7 +71,7 @@ test('a second finger zooms the page and leaves no mark', async ({ page }) => {
 
 test('writes in page coordinates after zooming and panning', async ({ page }) => {
   const { pen, fingers } = await createPointers(page);
-  await press(page, 'Zoom in');
+  await pressControl(page, 'Zoom in');
   await fingers.press({ 1: [300, 500], 2: [500, 500] });
   await fingers.move({ 1: [300, 100], 2: [500, 100] });
   await fingers.releaseAll();
@@ -151,7 +151,7 @@ test('scenario 11: two eraser samples 200 units apart erase the line between the
   const { pen } = await createPointers(page);
   await pen.draw(LINE);
   await pen.draw(interpolatePoints([100, 500], [500, 500]));
-  await press(page, 'Eraser', 'radio');
+  await pressControl(page, 'Eraser', 'radio');
   await pen.draw([
     [300, 100],
     [300, 300],
@@ -161,7 +161,7 @@ test('scenario 11: two eraser samples 200 units apart erase the line between the
 
 test('a stroke stays in position on a zoomed page when the pen is lifted', async ({ page }) => {
   const { pen } = await createPointers(page);
-  await press(page, 'Zoom in');
+  await pressControl(page, 'Zoom in');
   await pen.press(LINE[0]);
   await pen.move(LINE.slice(1));
   const activePath = page.getByTestId('active-stroke').locator('path');

@@ -1,4 +1,4 @@
-import { getText, openApp, openTab, press } from './support/app';
+import { getText, openApp, openTab, pressControl } from './support/app';
 import { fillDisk, freeDisk } from './support/database';
 import { expect, TABLET_LANDSCAPE, test } from './support/fixtures';
 import { createPointers, interpolatePoints } from './support/notePointers';
@@ -69,7 +69,7 @@ test('scenario 9: leaving the editor while it loads keeps the saved ink', async 
   await openTab(page, 'Notes');
   await getNoteCard(page).click();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await press(page, 'Back');
+  await pressControl(page, 'Back');
   await unblock();
   await openNote(page);
   await expect(getInkPaths(page)).toHaveCount(3);
@@ -98,10 +98,10 @@ test('scenario 12: undoing a saved erasure restores three strokes in their order
   for (const y of [300, 200, 400, 600]) await pen.draw(buildLine(y));
   await waitUntilSaved(page);
   const originalStrokes = await readStrokes(page);
-  await press(page, 'Eraser', 'radio');
+  await pressControl(page, 'Eraser', 'radio');
   await pen.draw(interpolatePoints([300, 150], [300, 450]));
   await expect.poll(() => readStrokes(page)).toHaveLength(1);
-  await press(page, 'Undo');
+  await pressControl(page, 'Undo');
   await reopenNote(page);
   await expect(getInkPaths(page)).toHaveCount(4);
   await waitUntilSaved(page);
@@ -161,7 +161,7 @@ test('scenario 19: ink stays on a full disk, and Retry writes it once', async ({
   await expect(getText(page, 'Not saved')).toBeVisible();
 
   await freeDisk(page);
-  await press(page, 'Retry');
+  await pressControl(page, 'Retry');
   await waitUntilSaved(page);
   expect(await readStrokes(page)).toHaveLength(1);
 });

@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy';
 import { PAGE_PALETTES } from '../src/domain/notes/noteStyles';
 import { expectNoAxeViolations } from './support/accessibility';
-import { getText, openApp, openTab, press, queryRows } from './support/app';
+import { getText, openApp, openTab, pressControl, queryRows } from './support/app';
 import { CARDS, openConcept } from './support/concepts';
 import { waitForRowCount } from './support/database';
 import { expect, TABLET_LANDSCAPE, test } from './support/fixtures';
@@ -48,14 +48,14 @@ test('acceptance 11: a concept sent to a new grid, cream note keeps its block, i
   page,
 }) => {
   await openConcept(page, CARD);
-  await press(page, 'Send to note');
-  await press(page, 'New note');
+  await pressControl(page, 'Send to note');
+  await pressControl(page, 'New note');
   await submitNewNote(page, { paper: 'Grid', background: 'Cream' });
   await expect(getBlocks(page)).toContainText(CARD.definition);
   const { pen } = await createPointers(page);
   await pen.draw(LINE_OVER_BLOCK);
 
-  await press(page, 'Back');
+  await pressControl(page, 'Back');
   await waitForRowCount(page, 'strokes', 1);
   await openApp(page);
   await openTab(page, 'Notes');
@@ -89,7 +89,7 @@ test.describe('with the Move tool', () => {
       const corner = [frame.x + frame.w, frame.y + frame.h];
       await pen.draw(interpolatePoints(corner, [corner[0] - 300, corner[1]]));
     },
-    removal: (page) => press(page, /^Remove block/),
+    removal: (page) => pressControl(page, /^Remove block/),
   };
 
   test.beforeEach(async ({ page }) => {
@@ -97,7 +97,7 @@ test.describe('with the Move tool', () => {
     await insertBlock(page, 'Concepts', CARD.title);
     await waitUntilSaved(page);
     [frame] = await readBlockFrames(page);
-    await press(page, 'Move blocks', 'radio');
+    await pressControl(page, 'Move blocks', 'radio');
   });
 
   test('a drag moves a block', async ({ page }) => {
@@ -122,7 +122,7 @@ test.describe('with the Move tool', () => {
     test(`Undo reverts a saved ${editName}`, async ({ page }) => {
       await applyEdit(page);
       await expect.poll(() => readBlockFrames(page)).not.toEqual([frame]);
-      await press(page, 'Undo');
+      await pressControl(page, 'Undo');
       await expect.poll(() => readBlockFrames(page)).toEqual([frame]);
     });
   }
@@ -139,10 +139,10 @@ test.describe('on a high-density screen', () => {
     await createNote(page);
     await insertBlock(page, 'Concepts', CARD.title);
     const { pen } = await createPointers(page);
-    await press(page, 'Blue ink', 'radio');
+    await pressControl(page, 'Blue ink', 'radio');
     await pen.draw(LINE_OVER_BLOCK);
     const colorsBefore = await countBlockColors(page);
-    await press(page, 'Highlighter', 'radio');
+    await pressControl(page, 'Highlighter', 'radio');
     await pen.draw(LINE_OVER_BLOCK);
     return colorsBefore;
   }
@@ -167,7 +167,7 @@ test.describe('on a high-density screen', () => {
       expect(colors[color]).toBeGreaterThan(1000);
     }
 
-    await press(page, 'Back');
+    await pressControl(page, 'Back');
     const thumbnail = page.getByTestId('note-thumbnail');
     await expect(thumbnail.locator('img')).toBeAttached();
     await expect(page.getByTestId('note-canvas')).toHaveCount(0);
@@ -182,7 +182,7 @@ test.describe('on a high-density screen', () => {
 
 test('scenario 15: Hangul syllables compose in a title', async ({ page }) => {
   await openTab(page, 'Notes');
-  await press(page, 'New note');
+  await pressControl(page, 'New note');
   await page.getByRole('textbox', { name: 'Title' }).fill('');
   const session = await page.context().newCDPSession(page);
   for (const steps of [
@@ -194,7 +194,7 @@ test('scenario 15: Hangul syllables compose in a title', async ({ page }) => {
     }
     await session.send('Input.insertText', { text: steps.at(-1) });
   }
-  await press(page, 'Create note');
+  await pressControl(page, 'Create note');
   await expect.poll(() => queryRows(page, 'SELECT title FROM notes')).toEqual([{ title: '석고' }]);
 });
 
@@ -211,9 +211,9 @@ test.describe('a note whose thumbnail file is missing', () => {
 
   test('leaves no file when it is deleted', async ({ page }) => {
     await expect.poll(() => listThumbnailFiles(page)).toHaveLength(1);
-    await press(page, 'Options for Gypsum');
-    await press(page, 'Delete note');
-    await press(page, 'Delete');
+    await pressControl(page, 'Options for Gypsum');
+    await pressControl(page, 'Delete note');
+    await pressControl(page, 'Delete');
     await expect(getText(page, 'No notes yet')).toBeVisible();
     expect(await listThumbnailFiles(page)).toEqual([]);
   });
@@ -222,17 +222,17 @@ test.describe('a note whose thumbnail file is missing', () => {
 test('the grid, the editor and its dialogs have no accessibility violations', async ({ page }) => {
   await createNote(page);
   await insertBlock(page, 'Concepts', CARD.title);
-  await press(page, 'Move blocks', 'radio');
+  await pressControl(page, 'Move blocks', 'radio');
   await expectNoAxeViolations(page);
   for (const [name, closeLabel] of [
     ['Page settings', 'Done'],
     ['Insert a concept or question', 'Cancel'],
   ]) {
-    await press(page, name);
+    await pressControl(page, name);
     await expectNoAxeViolations(page);
-    await press(page, closeLabel);
+    await pressControl(page, closeLabel);
   }
-  await press(page, 'Back');
+  await pressControl(page, 'Back');
   await expect(page.getByTestId('note-canvas')).toHaveCount(0);
   await expectNoAxeViolations(page);
 });

@@ -1,5 +1,5 @@
 import maxBy from 'lodash/maxBy';
-import { getText, openApp, openTab, press, queryRows } from './support/app';
+import { getText, openApp, openTab, pressControl, queryRows } from './support/app';
 import { fillDisk, freeDisk, waitForRowCount } from './support/database';
 import { expect, PHONE, SMALL_PHONE, TABLET_LANDSCAPE, test } from './support/fixtures';
 import { listOverflowingTexts, scaleFonts } from './support/fontScale';
@@ -37,22 +37,22 @@ for (const [deviceName, device] of Object.entries({ phone: PHONE, tablet: TABLET
     test('a correct answer in a re-solve resolves the item', async ({ page }) => {
       await startSession(page);
       await answerQuestion(page, false);
-      await press(page, 'Leave session');
+      await pressControl(page, 'Leave session');
       await openTab(page, 'Wrong Notes');
-      await press(page, /^Today/);
-      await press(page, 'Re-solve folder');
+      await pressControl(page, /^Today/);
+      await pressControl(page, 'Re-solve folder');
       await answerQuestions(page, [true]);
-      await press(page, 'Done');
+      await pressControl(page, 'Done');
       await expect(page.getByRole('checkbox')).toBeChecked();
     });
 
     test('a bookmarked question can be practised from the list', async ({ page }) => {
       await startSession(page);
       const question = await getCurrentQuestion(page);
-      await press(page, 'Bookmark this question');
-      await press(page, 'Leave session');
-      await press(page, 'Bookmarks, 1 saved');
-      await press(page, 'Practise bookmarks');
+      await pressControl(page, 'Bookmark this question');
+      await pressControl(page, 'Leave session');
+      await pressControl(page, 'Bookmarks, 1 saved');
+      await pressControl(page, 'Practise bookmarks');
       expect(await answerQuestions(page, [true])).toEqual([question]);
     });
   });
@@ -100,7 +100,7 @@ test.describe('phone', () => {
     const [{ questionIds }] = await queryRows(page, 'SELECT questionIds FROM sessions');
 
     await openApp(page);
-    await press(page, 'Resume');
+    await pressControl(page, 'Resume');
     await expect(getText(page, '6/10')).toBeVisible();
     const remainingQuestions = await answerQuestions(page, Array(5).fill(true));
     expect(remainingQuestions.map(({ id }) => id)).toEqual(JSON.parse(questionIds).slice(5));
@@ -114,7 +114,7 @@ test.describe('phone', () => {
     await answerQuestion(page, false);
     await expect(getText(page, "Couldn't save – free up space")).toBeVisible();
     await freeDisk(page);
-    await press(page, 'Retry');
+    await pressControl(page, 'Retry');
     await expect(getText(page, "Couldn't save – free up space")).toBeHidden();
     expect(await queryRows(page, 'SELECT wrongCount FROM wrongItems, attempts')).toEqual([
       { wrongCount: 1 },
@@ -136,7 +136,7 @@ test.describe('small phone', () => {
     await resumeSessionOf(page, [
       QUESTIONS.find(({ type, imageAsset }) => type === 'mcq' && imageAsset),
     ]);
-    await press(page, 'Choices below');
+    await pressControl(page, 'Choices below');
     await expect(page.getByRole('radio').last()).toBeInViewport({ ratio: 1 });
     await expect(getText(page, 'Choices below')).toHaveCount(0);
   });

@@ -1,4 +1,11 @@
-import { excludeCovered, getText, openApp, openSettings, openTab, press } from './support/app';
+import {
+  excludeCovered,
+  getText,
+  openApp,
+  openSettings,
+  openTab,
+  pressControl,
+} from './support/app';
 import { CARDS, openConcept, openSubjectConcepts, openTableViewer } from './support/concepts';
 import {
   expect,
@@ -59,10 +66,10 @@ test.describe('rotating and back keeps the scroll offset of', () => {
       await startSession(page);
       await answerQuestion(page, false);
     },
-    Bookmarks: (page) => press(page, /^Bookmarks/),
+    Bookmarks: (page) => pressControl(page, /^Bookmarks/),
     Settings: openSettings,
     'Wrong Notes': (page) => openTab(page, 'Wrong Notes'),
-    Review: (page) => press(page, /^Review/),
+    Review: (page) => pressControl(page, /^Review/),
     Concepts: (page) => openTab(page, 'Concepts'),
   };
   test.use({ viewport: LOW_WINDOW });
@@ -105,7 +112,7 @@ test.describe('on a phone', () => {
     await scrollBy(card, 10_000);
     const expectedOffset = await getScrollOffset(card);
     await openTableViewer(page);
-    await press(page, 'Close table');
+    await pressControl(page, 'Close table');
     await expect(page.getByTestId('tab-bar')).toBeVisible();
     await expect.poll(() => getScrollOffset(card)).toBeCloseTo(expectedOffset, -0.5);
   });

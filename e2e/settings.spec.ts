@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { USER_TABLES } from '../src/database/userTables';
 import { expectNoAxeViolations } from './support/accessibility';
-import { getText, openApp, openSettings, openTab, press, queryRows } from './support/app';
+import { getText, openApp, openSettings, openTab, pressControl, queryRows } from './support/app';
 import { fillDisk, freeDisk, waitForRowCount } from './support/database';
 import { expect, PHONE, TABLET_LANDSCAPE, test } from './support/fixtures';
 import { createPointers, interpolatePoints } from './support/notePointers';
@@ -60,10 +60,10 @@ for (const [deviceName, device] of Object.entries({ phone: PHONE, tablet: TABLET
       await chooseBackup(page, BACKUP_PATH);
       await expect(getText(page, 'Restore this backup?')).toBeVisible();
       await expectNoAxeViolations(page);
-      await press(page, 'Cancel');
+      await pressControl(page, 'Cancel');
 
-      await press(page, /^Licences/);
-      await press(page, /^Jua/);
+      await pressControl(page, /^Licences/);
+      await pressControl(page, /^Jua/);
       await expect(getText(page, /^Copyright .* Jua/)).toBeVisible();
       await expectNoAxeViolations(page);
     });

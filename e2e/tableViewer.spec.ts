@@ -1,4 +1,4 @@
-import { openApp, press } from './support/app';
+import { openApp, pressControl } from './support/app';
 import { CARDS, getCardTitle, openConcept, openTableViewer } from './support/concepts';
 import { expect, PHONE, PHONE_LANDSCAPE, test } from './support/fixtures';
 import { resizeWindow } from './support/scroll';
@@ -65,14 +65,14 @@ test('a pinch keeps the content between the fingers in position', async ({ page 
 });
 
 test('a closing pinch stops at the fitted size', async ({ page }) => {
-  await press(page, 'Zoom in');
+  await pressControl(page, 'Zoom in');
   await expectZoom(page, 1.5);
   await pinchFingers(page, SCREEN_CENTRE, 400, 60);
   await expectFitted(page);
 });
 
 test('a pan stops at the edge of the table', async ({ page }) => {
-  await press(page, 'Zoom in');
+  await pressControl(page, 'Zoom in');
   await expectZoom(page, 1.5);
   await dragFinger(page, { x: 30, y: 450 }, { x: 370, y: 450 });
   const viewport = await getViewportBox(page);
@@ -87,7 +87,7 @@ test('a double tap zooms in, and another fits the table again', async ({ page })
 });
 
 test('a rotation keeps the zoom', async ({ page }) => {
-  await press(page, 'Zoom in');
+  await pressControl(page, 'Zoom in');
   await expectZoom(page, 1.5);
   await resizeWindow(page, PHONE_LANDSCAPE.viewport);
   await expectZoom(page, 1.5);
@@ -102,6 +102,6 @@ test('rotating and back keeps the part of the table that is in view', async ({ p
 });
 
 test('Close returns to the card', async ({ page }) => {
-  await press(page, 'Close table');
+  await pressControl(page, 'Close table');
   await expect(getCardTitle(page, LARGEST_TABLE_CARD)).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   killAndRestartApp,
   openTab,
-  press,
+  pressControl,
   renderApp,
   resizeWindow,
   TABLET_LANDSCAPE_WINDOW,
@@ -24,7 +24,7 @@ test('an unreadable database shows an error whose Retry starts the app', async (
     .mockRejectedValueOnce(new Error('file is not a database'));
   await renderApp({ services });
   expect(screen.getByText("Couldn't open your study records")).toBeOnTheScreen();
-  await press('Retry');
+  await pressControl('Retry');
   expect(screen.getByText('Random all')).toBeOnTheScreen();
 });
 
@@ -36,19 +36,19 @@ test('a newer schema asks for an update and is left untouched', async () => {
 
 test('a database that cannot be opened is deleted only after the typed confirmation', async () => {
   await renderWithNewerSchema();
-  await press('Reset all data');
+  await pressControl('Reset all data');
   expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
   await typeText('Type RESET to confirm', 'RESET');
-  await press('Delete everything');
+  await pressControl('Delete everything');
   expect(screen.getByText('Random all')).toBeOnTheScreen();
 });
 
 test('resetting a database that cannot be opened deletes the cached backup copies', async () => {
   const { backupFiles } = await renderWithNewerSchema();
   backupFiles.cachedCopies.add('export').add('import');
-  await press('Reset all data');
+  await pressControl('Reset all data');
   await typeText('Type RESET to confirm', 'RESET');
-  await press('Delete everything');
+  await pressControl('Delete everything');
   expect([...backupFiles.cachedCopies]).toEqual([]);
 });
 
@@ -72,7 +72,7 @@ test('a failed read shows an error whose Retry loads the screen', async () => {
   await openTab('Stats');
   expect(screen.getByText("Couldn't load this")).toBeOnTheScreen();
   databaseFile.freeDisk();
-  await press('Retry');
+  await pressControl('Retry');
   expect(screen.getByText('No statistics yet')).toBeOnTheScreen();
 });
 
@@ -85,7 +85,7 @@ test('a render error shows a recovery screen that leads back to Practice', async
   await resizeWindow(TABLET_LANDSCAPE_WINDOW);
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   getDeviceClass.mockRestore();
-  await press('Back to the start');
+  await pressControl('Back to the start');
   expect(screen.getByText('Random all')).toBeOnTheScreen();
   consoleError.mockRestore();
 });

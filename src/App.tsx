@@ -35,13 +35,13 @@ function RunningApp() {
 
 export function App({ services }: { services: Services }) {
   const [startupStore] = useState(() => createStartupStore(services));
-  const { startup, startCount, start, deleteUnreadableData } = useStore(startupStore);
+  const { startup, startCount, startApp, deleteUnreadableData } = useStore(startupStore);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isLoading = startup.status === 'loading' || (!areFontsLoaded && !fontError);
 
   useEffect(() => {
-    void start();
-  }, [start]);
+    void startApp();
+  }, [startApp]);
 
   useEffect(() => {
     if (!isLoading) SplashScreen.hide();
@@ -51,7 +51,7 @@ export function App({ services }: { services: Services }) {
     if (isLoading) return <LaunchScreen />;
     if (startup.status === 'ready') return <RunningApp />;
     return (
-      <StartupErrorScreen {...startup} onRetry={() => start()} onReset={deleteUnreadableData} />
+      <StartupErrorScreen {...startup} onRetry={() => startApp()} onReset={deleteUnreadableData} />
     );
   }
 

@@ -20,7 +20,7 @@ export async function createPopulatedServices(options = {}) {
   const services = await createTestServices(options);
   services.databaseFile.execute(SCHEMA_V1_SQL);
   await services.preferenceStorage.setItem('sessionLength', '20');
-  await services.thumbnailStorage.save('note-1.png');
+  await services.thumbnailStorage.saveImage('note-1.png');
   return services;
 }
 

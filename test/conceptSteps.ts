@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, press, renderApp, typeText } from './renderApp';
+import { openTab, pressControl, renderApp, typeText } from './renderApp';
 import { buildCard } from './testContent';
 
 export const TABLE = {
@@ -36,12 +36,12 @@ export async function openConceptsHome({ cards = CARDS, ...options } = {}) {
 
 export async function openConceptList({ subjectName = 'Dental Materials', ...options } = {}) {
   await openConceptsHome(options);
-  await press(new RegExp(`^${subjectName}`));
+  await pressControl(new RegExp(`^${subjectName}`));
 }
 
 export async function openConcept(title, options = {}) {
   await openConceptList(options);
-  await press(new RegExp(`^${title},`));
+  await pressControl(new RegExp(`^${title},`));
 }
 
 export function searchConcepts(query) {

@@ -12,8 +12,8 @@ export function buildStroke(z, fields = {}) {
   return attachBounds({ ...buildLine(), id: `stroke-${z}`, z, ...fields });
 }
 
-export function listStrokes(content) {
-  return content.batches.flatMap((batch) => batch.strokes);
+export function listStrokes(elements) {
+  return elements.batches.flatMap((batch) => batch.strokes);
 }
 
 /** Stores the note "note-1", titled "Stored", with `strokeCount` strokes and no thumbnail. */

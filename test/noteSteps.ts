@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { seedNote } from './noteFixtures';
-import { advanceTime, openTab, press, renderApp, TABLET_PORTRAIT_WINDOW } from './renderApp';
+import { advanceTime, openTab, pressControl, renderApp, TABLET_PORTRAIT_WINDOW } from './renderApp';
 
 export const TABLET_OPTIONS = { deviceClass: 'tablet', window: TABLET_PORTRAIT_WINDOW };
 
@@ -21,6 +21,6 @@ export async function layOutCanvas() {
 }
 
 export async function openStoredNote() {
-  await press(/^Stored, edited/);
+  await pressControl(/^Stored, edited/);
   await layOutCanvas();
 }

@@ -1,19 +1,19 @@
-import { press } from './renderApp';
+import { pressControl } from './renderApp';
 
 export async function startSubjectSession() {
-  await press(/^Dental Materials/);
-  await press(/^Start/);
+  await pressControl(/^Dental Materials/);
+  await pressControl(/^Start/);
 }
 
 /** Answers a question made by `buildQuestion`. */
 export function answerQuestion(isCorrect) {
-  return press(isCorrect ? '2. Right' : '1. Wrong', 'radio');
+  return pressControl(isCorrect ? '2. Right' : '1. Wrong', 'radio');
 }
 
 /** Answers the remaining questions of the session and opens its result. */
 export async function answerRemainingQuestions(results) {
   for (const [index, isCorrect] of results.entries()) {
     await answerQuestion(isCorrect);
-    await press(index === results.length - 1 ? 'See results' : 'Next');
+    await pressControl(index === results.length - 1 ? 'See results' : 'Next');
   }
 }

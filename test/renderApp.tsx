@@ -55,13 +55,13 @@ export async function killAndRestartApp(services, options = {}) {
 }
 
 /** Presses the control with `role` and accessible name `name`, and waits for the result. */
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }
 
 export function openTab(name) {
-  return press(name, 'tab');
+  return pressControl(name, 'tab');
 }
 
 export async function typeText(label, text) {

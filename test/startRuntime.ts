@@ -10,7 +10,7 @@ export function flushPromises() {
 /** Starts the stores on `services` without rendering. */
 export async function startRuntime(services) {
   const startupStore = createStartupStore(services);
-  await startupStore.getState().start();
+  await startupStore.getState().startApp();
   await flushPromises();
   const { startup } = startupStore.getState();
   if (startup.status !== 'ready') throw new Error(`Start-up failed: ${startup.detail}`);

@@ -19,7 +19,7 @@ function createMemoryThumbnailStorage() {
   const paths = new Set();
   return {
     paths,
-    async save(fileName) {
+    async saveImage(fileName) {
       paths.add(`thumbnails/${fileName}`);
       return `thumbnails/${fileName}`;
     },

@@ -20,12 +20,12 @@ export function getText(page, text) {
 }
 
 /** A string `name` must match exactly. */
-export function press(page, name, role = 'button') {
+export function pressControl(page, name, role = 'button') {
   return page.getByRole(role, { name, exact: true }).click();
 }
 
 export function openTab(page, name) {
-  return press(page, name, 'tab');
+  return pressControl(page, name, 'tab');
 }
 
 /** Opens Settings from Practice home: the gear button of a narrow window, or the sidebar's item. */

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { SUBJECT_IDS } from '../../src/domain/contentModels';
-import { excludeCovered, openTab, press } from './app';
+import { excludeCovered, openTab, pressControl } from './app';
 
 const SUBJECTS = JSON.parse(readFileSync('assets/content/subjects.json', 'utf8'));
 
@@ -33,7 +33,7 @@ export async function openSubjectConcepts(page, subjectId) {
   await openTab(page, 'Concepts');
   // A list that is sliding out would also match the locators below.
   await expect(getListSearchField(page)).toHaveCount(0);
-  await press(page, new RegExp(`^${name}, \\d+ concepts`));
+  await pressControl(page, new RegExp(`^${name}, \\d+ concepts`));
   await expect(getListSearchField(page)).toBeVisible();
 }
 

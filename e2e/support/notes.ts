@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { excludeCovered, getText, openTab, press, queryRows } from './app';
+import { excludeCovered, getText, openTab, pressControl, queryRows } from './app';
 
 export function getCanvas(page) {
   return page.getByRole('img', { name: /^Page with/ });
@@ -13,15 +13,15 @@ async function waitForEditor(page) {
 /** Fills in and submits the open "New note" dialog. */
 export async function submitNewNote(page, { title = 'Gypsum', paper, background } = {}) {
   await page.getByRole('textbox', { name: 'Title' }).fill(title);
-  if (paper) await press(page, paper, 'radio');
-  if (background) await press(page, background, 'radio');
-  await press(page, 'Create note');
+  if (paper) await pressControl(page, paper, 'radio');
+  if (background) await pressControl(page, background, 'radio');
+  await pressControl(page, 'Create note');
   await waitForEditor(page);
 }
 
 export async function createNote(page, settings) {
   await openTab(page, 'Notes');
-  await press(page, 'New note');
+  await pressControl(page, 'New note');
   await submitNewNote(page, settings);
 }
 
@@ -35,23 +35,23 @@ export async function openNote(page, title) {
 }
 
 export async function reopenNote(page, title) {
-  await press(page, 'Back');
+  await pressControl(page, 'Back');
   await expect(page.getByTestId('note-canvas')).toHaveCount(0);
   await openNote(page, title);
 }
 
 /** Presses one control of the page settings and closes them. */
 export async function changePageSetting(page, name, role = 'radio') {
-  await press(page, 'Page settings');
-  await press(page, name, role);
-  await press(page, 'Done');
+  await pressControl(page, 'Page settings');
+  await pressControl(page, name, role);
+  await pressControl(page, 'Done');
   await waitForEditor(page);
 }
 
 /** Inserts the first search result. `kind` is "Concepts" or "Questions". */
 export async function insertBlock(page, kind, text) {
-  await press(page, 'Insert a concept or question');
-  await press(page, kind, 'radio');
+  await pressControl(page, 'Insert a concept or question');
+  await pressControl(page, kind, 'radio');
   await page.getByRole('searchbox').fill(text);
   await page.getByRole('dialog').getByRole('button', { name: text }).first().click();
   await waitForEditor(page);

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { SUBJECT_IDS } from '../../src/domain/contentModels';
-import { excludeCovered, openApp, press, queryRows } from './app';
+import { excludeCovered, openApp, pressControl, queryRows } from './app';
 
 export const QUESTIONS = SUBJECT_IDS.flatMap((subjectId) =>
   JSON.parse(readFileSync(`assets/content/${subjectId}/questions.json`, 'utf8')),
@@ -9,9 +9,9 @@ export const QUESTIONS = SUBJECT_IDS.flatMap((subjectId) =>
 
 /** `source` is a subject's name or "Random all"; `length` is a label of the length dialog. */
 export async function startSession(page, source = 'Dental Materials', length = '10') {
-  await press(page, new RegExp(`^${source}`));
-  await press(page, length, 'radio');
-  await press(page, /^Start/);
+  await pressControl(page, new RegExp(`^${source}`));
+  await pressControl(page, length, 'radio');
+  await pressControl(page, /^Start/);
 }
 
 /** Opens a session of exactly `questions`, in their order. */
@@ -24,7 +24,7 @@ export async function resumeSessionOf(page, questions) {
     [JSON.stringify(questions.map(({ id }) => id))],
   );
   await openApp(page);
-  await press(page, 'Resume');
+  await pressControl(page, 'Resume');
 }
 
 function getStem(page) {
@@ -52,7 +52,7 @@ export async function answerQuestions(page, results) {
   const questions = [];
   for (const isCorrect of results) {
     const question = await answerQuestion(page, isCorrect);
-    await press(page, /^(Next|See results)$/);
+    await pressControl(page, /^(Next|See results)$/);
     await expect(getStem(page).filter({ hasText: question.stem })).toHaveCount(0);
     questions.push(question);
   }

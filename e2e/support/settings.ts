@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
-import { getText, press } from './app';
+import { getText, pressControl } from './app';
 
 /** Returns the path of the downloaded file. Each step starts on the Settings screen. */
 export async function exportBackup(page) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    press(page, /^Export a backup/),
+    pressControl(page, /^Export a backup/),
   ]);
   return download.path();
 }
@@ -14,7 +14,7 @@ export async function exportBackup(page) {
 export async function chooseBackup(page, file) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    press(page, /^Restore a backup/),
+    pressControl(page, /^Restore a backup/),
   ]);
   await chooser.setFiles(
     Buffer.isBuffer(file)
@@ -25,14 +25,14 @@ export async function chooseBackup(page, file) {
 
 /** Ends on Practice home. */
 export async function confirmRestore(page) {
-  await press(page, 'Replace my data');
+  await pressControl(page, 'Replace my data');
   await expect(getText(page, 'Backup restored')).toBeVisible();
 }
 
 /** Ends on Practice home. */
 export async function resetAllData(page) {
-  await press(page, /^Reset all data/);
+  await pressControl(page, /^Reset all data/);
   await page.getByLabel('Type RESET to confirm').fill('RESET');
-  await press(page, 'Delete everything');
+  await pressControl(page, 'Delete everything');
   await expect(getText(page, 'All data was deleted')).toBeVisible();
 }

@@ -13,7 +13,7 @@ const BACKGROUNDS_BY_TEXT_COLOR = {
   onCorrectContainer: ['correctContainer', 'surface'],
   onWrongContainer: ['wrongContainer', 'surface'],
   onNoticeContainer: ['noticeContainer'],
-  onCoral: ['activeFilter', 'streak'],
+  onEmphasis: ['activeFilter', 'streak'],
   trueMark: ['surface', 'noticeContainer'],
   falseMark: ['surface', 'noticeContainer'],
 };

@@ -34,7 +34,7 @@ export const LIGHT_COLORS = {
   activeFilter: '#FF7675',
   streak: '#FF8E8E',
   /** Text on `activeFilter` and `streak`. */
-  onCoral: INK,
+  onEmphasis: INK,
   progress: '#00CEC9',
   trueMark: '#3742FA',
   falseMark: '#702963',

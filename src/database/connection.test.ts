@@ -26,7 +26,7 @@ test('keeps the data when it is opened again', async () => {
   await database.runInTransaction((sql) => insertBookmark(sql, 'q-1', 1));
   await database.close();
   const reopened = await openDatabase(file);
-  expect(await reopened.read(listBookmarkedQuestionIds)).toEqual(['q-1']);
+  expect(await reopened.runQuery(listBookmarkedQuestionIds)).toEqual(['q-1']);
 });
 
 test('enforces foreign keys', async () => {
@@ -59,7 +59,7 @@ test('a failing transaction does not roll back an overlapping one', async () => 
       throw new Error('Injected failure');
     }),
   ]);
-  expect(await database.read(listBookmarkedQuestionIds)).toEqual(['kept']);
+  expect(await database.runQuery(listBookmarkedQuestionIds)).toEqual(['kept']);
 });
 
 test("a transaction that exceeds SQLite's page limit stores nothing", async () => {
@@ -70,7 +70,7 @@ test("a transaction that exceeds SQLite's page limit stores nothing", async () =
     await insertBookmark(sql, 'large'.repeat(10_000), 2);
   });
   await expect(write).rejects.toThrow('database or disk is full');
-  expect(await database.read(listBookmarkedQuestionIds)).toEqual([]);
+  expect(await database.runQuery(listBookmarkedQuestionIds)).toEqual([]);
 });
 
 describe('runSchemaChange', () => {

@@ -9,7 +9,7 @@ export type DatabaseTask<T> = (sql: SqlConnection) => Promise<T>;
  * concurrent statements or open a second connection without foreign keys.
  */
 export interface Database {
-  read<T>(task: DatabaseTask<T>): Promise<T>;
+  runQuery<T>(task: DatabaseTask<T>): Promise<T>;
   runInTransaction<T>(task: DatabaseTask<T>): Promise<T>;
   /**
    * A transaction with foreign keys off, because dropping a table would otherwise cascade to its
@@ -65,7 +65,7 @@ function serializeAccess(connection: SqlConnection): Database {
   }
 
   return {
-    read: enqueueTask,
+    runQuery: enqueueTask,
     runInTransaction: (task) => enqueueTask((sql) => runTransaction(sql, task)),
     runSchemaChange: (task) => enqueueTask((sql) => runWithoutForeignKeys(sql, task)),
     close: () => enqueueTask((sql) => sql.closeAsync()),

@@ -5,7 +5,7 @@ import { answerQuestion, startSubjectSession } from '../../test/practiceSteps';
 import {
   advanceTime,
   openTab,
-  press,
+  pressControl,
   renderApp,
   resizeWindow,
   TABLET_LANDSCAPE_WINDOW,
@@ -22,7 +22,7 @@ async function openFolder(window) {
   );
   await renderApp({ services, window });
   await openTab('Wrong Notes');
-  await press(/^Today/);
+  await pressControl(/^Today/);
 }
 
 async function swipeFromEdge(translationX) {
@@ -95,8 +95,8 @@ describe('after a loop of Answer, Read and Practise', () => {
     await startSubjectSession();
     for (let loopIndex = 0; loopIndex < LOOP_COUNT; loopIndex += 1) {
       await answerQuestion(false);
-      await press(/^Read: /);
-      await press(/^Practise/);
+      await pressControl(/^Read: /);
+      await pressControl(/^Practise/);
     }
   }, 60_000);
 
@@ -106,8 +106,8 @@ describe('after a loop of Answer, Read and Practise', () => {
 
   test('going back reaches the first question with its answer', async () => {
     for (let loopIndex = 0; loopIndex < LOOP_COUNT; loopIndex += 1) {
-      await press('Leave session');
-      await press('Back');
+      await pressControl('Leave session');
+      await pressControl('Back');
     }
     expect(screen.getByRole('radio', { name: '1. Wrong, your answer, wrong' })).toBeChecked();
   });

@@ -4,7 +4,7 @@ import type { ThumbnailStorage } from './services';
 const THUMBNAIL_DIRECTORY = 'thumbnails';
 
 export const deviceThumbnailStorage: ThumbnailStorage = {
-  async save(fileName, temporaryUri) {
+  async saveImage(fileName, temporaryUri) {
     const directory = new Directory(Paths.document, THUMBNAIL_DIRECTORY);
     directory.create({ idempotent: true });
     await new File(temporaryUri).move(new File(directory, fileName), { overwrite: true });

@@ -28,7 +28,7 @@ export interface KeyValueStorage {
 
 export interface ThumbnailStorage {
   /** Moves the captured image at `temporaryUri` to permanent storage and returns its path. */
-  save(fileName: string, temporaryUri: string): Promise<string>;
+  saveImage(fileName: string, temporaryUri: string): Promise<string>;
   getUri(thumbnailPath: string): string;
   delete(thumbnailPath: string): Promise<void>;
   deleteAll(): Promise<void>;

@@ -20,7 +20,7 @@ export async function createStores(context: StoreContext, database: Database) {
   const { services, write } = context;
   const [preferences, bookmarkedIds] = await Promise.all([
     readPreferences(services.preferenceStorage),
-    database.read(listBookmarkedQuestionIds),
+    database.runQuery(listBookmarkedQuestionIds),
   ]);
   const session = createSessionStore(context);
   const preference = createPreferenceStore(services.preferenceStorage, write, preferences);

@@ -14,7 +14,7 @@ import { createStoreContext, type StoreContext } from './storeContext';
 export interface Runtime extends StoreContext {
   stores: Stores;
   /** Starts again from storage and shows `notice`. Call it once `supersedeWrites` has succeeded. */
-  restart(notice?: string): Promise<void>;
+  restartApp(notice?: string): Promise<void>;
 }
 
 export type StartupFailure = 'content' | 'newerSchema' | 'database';
@@ -28,7 +28,7 @@ interface StartupState {
   startup: Startup;
   /** Distinguishes one runtime from the next, even when React skips the loading state between them. */
   startCount: number;
-  start(notice?: string): Promise<void>;
+  startApp(notice?: string): Promise<void>;
   /** Deletes a database file that cannot be opened, with all other user data, and starts again. */
   deleteUnreadableData(): Promise<void>;
 }
@@ -56,7 +56,7 @@ export function createStartupStore(services: Services) {
     startup: { status: 'loading' },
     startCount: 0,
 
-    async start(notice) {
+    async startApp(notice) {
       set({ startup: { status: 'loading' }, startCount: get().startCount + 1 });
       try {
         database ??= await openDatabase(services.databaseFile);
@@ -66,8 +66,8 @@ export function createStartupStore(services: Services) {
         announceContentUpdate(stores, content.meta.version);
         if (notice) stores.notice.getState().showNotice(notice);
 
-        const restart = get().start;
-        set({ startup: { status: 'ready', runtime: { ...context, stores, restart } } });
+        const restartApp = get().startApp;
+        set({ startup: { status: 'ready', runtime: { ...context, stores, restartApp } } });
       } catch (error) {
         errorLog.recordError('startup', error);
         set({
@@ -89,7 +89,7 @@ export function createStartupStore(services: Services) {
       await deletePreferences(services.preferenceStorage);
       await errorLog.deleteEntries();
       await services.databaseFile.delete();
-      await get().start(t('reset.done'));
+      await get().startApp(t('reset.done'));
     },
   }));
 }

@@ -16,13 +16,13 @@ export interface StoreContext {
   errorLog: ErrorLog;
   queryClient: QueryClient;
   write: WriteStore;
-  read: Database['read'];
+  runQuery: Database['runQuery'];
   /**
    * Queues `task` as one transaction; see `WriteState.enqueueWrite`. The queries of `staleScopes`
    * are read again once the queue has drained, so a change made to their cached data stays on
    * screen for as long as it is unsaved.
    */
-  save(task: DatabaseTask<unknown>, staleScopes?: readonly QueryScope[]): Promise<void>;
+  saveChanges(task: DatabaseTask<unknown>, staleScopes?: readonly QueryScope[]): Promise<void>;
 }
 
 function createQueryClient(errorLog: ErrorLog) {
@@ -57,8 +57,8 @@ export function createStoreContext(
     ...dependencies,
     queryClient,
     write,
-    read: database.read,
-    save(task, staleScopes = []) {
+    runQuery: database.runQuery,
+    saveChanges(task, staleScopes = []) {
       for (const scope of staleScopes) pendingScopes.add(scope);
       return write.getState().enqueueWrite(async () => {
         await database.runInTransaction(task);

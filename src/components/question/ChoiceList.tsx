@@ -7,7 +7,7 @@ import { Choice, type ChoiceState } from './Choice';
 interface ChoiceListProps {
   question: Question;
   chosen: number | null;
-  /** Undefined locks the choices and reveals the answer. */
+  /** Undefined locks the choices and shows the answer. */
   onChoose?(index: number): void;
   /** Shows an O/X question as two rows, as in a list of results. */
   isCompact?: boolean;

@@ -20,14 +20,14 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
 }: ConfirmDialogProps) {
-  function confirm() {
+  function closeAndConfirm() {
     onClose();
     onConfirm();
   }
   return (
     <Dialog title={title} onClose={onClose}>
       <AppText color="textSecondary">{message}</AppText>
-      <Button label={confirmLabel} variant={variant} onPress={confirm} />
+      <Button label={confirmLabel} variant={variant} onPress={closeAndConfirm} />
     </Dialog>
   );
 }

@@ -40,7 +40,7 @@ export function SegmentedControl<Value extends string | number>({
           >
             <AppText
               variant={isSelected ? 'smallBold' : 'small'}
-              color={isSelected ? 'onCoral' : 'text'}
+              color={isSelected ? 'onEmphasis' : 'text'}
             >
               {getLabel(value)}
             </AppText>

@@ -1,10 +1,10 @@
 import type { InsertedBlock, Stroke } from '../../domain/notes/noteModels';
 import {
   applyEdit,
-  EMPTY_CONTENT,
+  EMPTY_ELEMENTS,
   type PageChanges,
-  type PageContent,
-} from '../../domain/notes/pageContent';
+  type PageElements,
+} from '../../domain/notes/pageElements';
 import { attachBounds } from '../../domain/notes/strokeGeometry';
 import type { SqlConnection } from '../../services/services';
 
@@ -25,18 +25,18 @@ function listStrokeRows(sql: SqlConnection, noteId: string, previousRow: StrokeR
   );
 }
 
-export async function readPageContent(sql: SqlConnection, noteId: string): Promise<PageContent> {
+export async function readPageElements(sql: SqlConnection, noteId: string): Promise<PageElements> {
   const blocks = await sql.getAllAsync<InsertedBlock>(
     'SELECT id, kind, refId, x, y, w, h, z FROM insertedBlocks WHERE noteId = ? ORDER BY z',
     [noteId],
   );
-  let content: PageContent = { ...EMPTY_CONTENT, blocks };
+  let elements: PageElements = { ...EMPTY_ELEMENTS, blocks };
   let rows: StrokeRow[] = [];
   do {
     rows = await listStrokeRows(sql, noteId, rows.at(-1));
-    content = applyEdit(content, { strokes: { removed: [], added: rows.map(parseStroke) } });
+    elements = applyEdit(elements, { strokes: { removed: [], added: rows.map(parseStroke) } });
   } while (rows.length === ROWS_PER_QUERY);
-  return content;
+  return elements;
 }
 
 function upsertStroke(sql: SqlConnection, noteId: string, stroke: Stroke) {

@@ -15,8 +15,8 @@ test('a new block goes below the blocks and the ink', () => {
 });
 
 test('a new block stays on a page that has no free space', () => {
-  const { y, h } = findBlockFrame(PARAGRAPHS, [{ ...BLOCK, h: 1100 }], []);
-  expect(y + h).toBe(PAGE_HEIGHT);
+  const { y, h: height } = findBlockFrame(PARAGRAPHS, [{ ...BLOCK, h: 1100 }], []);
+  expect(y + height).toBe(PAGE_HEIGHT);
 });
 
 test('a moved block stops at the edges of the page', () => {
@@ -25,6 +25,10 @@ test('a moved block stops at the edges of the page', () => {
 
 test('a block cannot be made too small for its text', () => {
   const block = resizeBlock(BLOCK, { x: -5000, y: -5000 }, PARAGRAPHS);
-  const textHeight = calculateTextHeight(PARAGRAPHS, block.w, fitFontSize(PARAGRAPHS, block));
+  const textHeight = calculateTextHeight(
+    PARAGRAPHS,
+    block.w,
+    fitFontSize(PARAGRAPHS, { width: block.w, height: block.h }),
+  );
   expect(textHeight).toBeLessThanOrEqual(block.h);
 });

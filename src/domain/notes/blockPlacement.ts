@@ -10,8 +10,8 @@ const MIN_BLOCK_WIDTH = 200;
 
 type BlockFrame = Pick<InsertedBlock, 'x' | 'y' | 'w' | 'h'>;
 
-function getBlockBounds({ x, y, w, h }: BlockFrame): Bounds {
-  return { left: x, top: y, right: x + w, bottom: y + h };
+function getBlockBounds({ x, y, w: width, h: height }: BlockFrame): Bounds {
+  return { left: x, top: y, right: x + width, bottom: y + height };
 }
 
 /**
@@ -23,10 +23,10 @@ export function findBlockFrame(
   blocks: readonly BlockFrame[],
   inkBounds: readonly Bounds[],
 ): BlockFrame {
-  const w = DEFAULT_BLOCK_WIDTH;
-  const h = Math.min(calculateTextHeight(paragraphs, w, DEFAULT_FONT_SIZE), PAGE_HEIGHT);
-  const frame = { x: PAGE_MARGIN, y: PAGE_MARGIN, w, h };
-  const maxY = PAGE_HEIGHT - h;
+  const width = DEFAULT_BLOCK_WIDTH;
+  const height = Math.min(calculateTextHeight(paragraphs, width, DEFAULT_FONT_SIZE), PAGE_HEIGHT);
+  const frame = { x: PAGE_MARGIN, y: PAGE_MARGIN, w: width, h: height };
+  const maxY = PAGE_HEIGHT - height;
 
   function findFreeY(obstacles: readonly Bounds[]): number | undefined {
     let y = PAGE_MARGIN;
@@ -46,8 +46,8 @@ export function findBlockFrame(
 
 /** Returns the topmost block at `point`, and whether `point` is within `handleRadius` of its handle. */
 export function findBlockAt(blocks: readonly InsertedBlock[], point: Point, handleRadius: number) {
-  const isOnHandle = ({ x, y, w, h }: BlockFrame) =>
-    measureDistance(point, { x: x + w, y: y + h }) <= handleRadius;
+  const isOnHandle = ({ x, y, w: width, h: height }: BlockFrame) =>
+    measureDistance(point, { x: x + width, y: y + height }) <= handleRadius;
   const pointBounds = getBlockBounds({ ...point, w: 0, h: 0 });
   const block =
     blocks.findLast(isOnHandle) ??
@@ -69,8 +69,10 @@ export function resizeBlock(
   offset: Point,
   paragraphs: readonly Paragraph[],
 ): InsertedBlock {
-  const w = Math.round(clamp(block.w + offset.x, MIN_BLOCK_WIDTH, PAGE_WIDTH - block.x));
-  const minHeight = Math.min(calculateTextHeight(paragraphs, w, MIN_FONT_SIZE), PAGE_HEIGHT);
-  const h = Math.round(Math.max(minHeight, Math.min(block.h + offset.y, PAGE_HEIGHT - block.y)));
-  return { ...block, w, h, y: Math.min(block.y, PAGE_HEIGHT - h) };
+  const width = Math.round(clamp(block.w + offset.x, MIN_BLOCK_WIDTH, PAGE_WIDTH - block.x));
+  const minHeight = Math.min(calculateTextHeight(paragraphs, width, MIN_FONT_SIZE), PAGE_HEIGHT);
+  const height = Math.round(
+    Math.max(minHeight, Math.min(block.h + offset.y, PAGE_HEIGHT - block.y)),
+  );
+  return { ...block, w: width, h: height, y: Math.min(block.y, PAGE_HEIGHT - height) };
 }

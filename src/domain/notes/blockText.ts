@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy';
+import type { Size } from '../geometry';
 
 export interface Paragraph {
   style: 'title' | 'bold' | 'body';
@@ -74,9 +75,9 @@ export function calculateTextHeight(
 }
 
 /** Returns the largest font size, up to the default, at which `paragraphs` fit in the block. */
-export function fitFontSize(paragraphs: readonly Paragraph[], { w, h }: { w: number; h: number }) {
+export function fitFontSize(paragraphs: readonly Paragraph[], { width, height }: Size) {
   let fontSize = DEFAULT_FONT_SIZE;
-  while (fontSize > MIN_FONT_SIZE && calculateTextHeight(paragraphs, w, fontSize) > h) {
+  while (fontSize > MIN_FONT_SIZE && calculateTextHeight(paragraphs, width, fontSize) > height) {
     fontSize -= FONT_SIZE_STEP;
   }
   return fontSize;

@@ -7,7 +7,7 @@ import {
   searchConcepts,
 } from '../../../test/conceptSteps';
 import { answerQuestion, startSubjectSession } from '../../../test/practiceSteps';
-import { advanceTime, press, renderApp, resizeWindow } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp, resizeWindow } from '../../../test/renderApp';
 import { buildQuestions } from '../../../test/testContent';
 
 async function swipeCard(translationX, velocityX = 0) {
@@ -56,8 +56,8 @@ test.each([
 test('Previous stays within the search results', async () => {
   await openConceptList();
   await searchConcepts('needle');
-  await press(/^Setting time/);
-  await press('Previous concept');
+  await pressControl(/^Setting time/);
+  await pressControl('Previous concept');
   expect(getHeading('Needle penetration')).toBeOnTheScreen();
   expect(screen.getByText('Waxes · 1 of 2')).toBeOnTheScreen();
 });
@@ -89,7 +89,7 @@ test('a table becomes one block per row when its columns do not fit', async () =
 
 test('starts a session of the questions of the card', async () => {
   await openConcept('Setting expansion');
-  await press('Practise 3 questions');
+  await pressControl('Practise 3 questions');
   expect(screen.getByText('1/3')).toBeOnTheScreen();
 });
 
@@ -103,7 +103,7 @@ describe('opened from an explanation', () => {
     await renderApp({ content: { questions: buildQuestions(1) } });
     await startSubjectSession();
     await answerQuestion(false);
-    await press('Read: Setting expansion');
+    await pressControl('Read: Setting expansion');
   });
 
   test('has no previous and next', () => {
@@ -112,7 +112,7 @@ describe('opened from an explanation', () => {
   });
 
   test('Back returns to the answered question', async () => {
-    await press('Back');
+    await pressControl('Back');
     expect(screen.getByRole('radio', { name: '1. Wrong, your answer, wrong' })).toBeChecked();
   });
 });

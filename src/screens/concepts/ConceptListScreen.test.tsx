@@ -6,7 +6,12 @@ import {
   openConceptList,
   searchConcepts,
 } from '../../../test/conceptSteps';
-import { advanceTime, openTab, press, TABLET_LANDSCAPE_WINDOW } from '../../../test/renderApp';
+import {
+  advanceTime,
+  openTab,
+  pressControl,
+  TABLET_LANDSCAPE_WINDOW,
+} from '../../../test/renderApp';
 import { buildCard } from '../../../test/testContent';
 
 const ALL_TITLES = ['Setting expansion', 'Setting time', 'Wax flow', 'Needle penetration'];
@@ -81,8 +86,8 @@ test('clearing the search restores the list without a pause', async () => {
 test('keeps the query and its results after Back', async () => {
   await openConceptList();
   await searchConcepts('vicat');
-  await press(/^Setting time/);
-  await press('Back');
+  await pressControl(/^Setting time/);
+  await pressControl('Back');
   expect(screen.getByDisplayValue('vicat')).toBeOnTheScreen();
   expect(listRowTitles()).toEqual(['Setting time']);
 });
@@ -98,7 +103,7 @@ describe('on a wide window', () => {
 
   test('the selection follows Next', async () => {
     await openConcept('Setting time', options);
-    await press('Next concept');
+    await pressControl('Next concept');
     expect(screen.getByRole('button', { name: /^Wax flow/ })).toBeSelected();
   });
 
@@ -111,7 +116,7 @@ describe('on a wide window', () => {
   test('Next leads to the first result when the search excludes the open card', async () => {
     await openConcept('Wax flow', options);
     await searchConcepts('needle');
-    await press('Next concept');
+    await pressControl('Next concept');
     expect(getHeading('Needle penetration')).toBeOnTheScreen();
   });
 });

@@ -5,7 +5,7 @@ import {
   openConceptsHome,
   searchConcepts,
 } from '../../../test/conceptSteps';
-import { press } from '../../../test/renderApp';
+import { pressControl } from '../../../test/renderApp';
 
 test('shows the ten subjects with their card counts', async () => {
   await openConceptsHome();
@@ -28,8 +28,8 @@ test('names the subject of a result', async () => {
 test('Next crosses subjects within the results', async () => {
   await openConceptsHome();
   await searchConcepts('needle');
-  await press(/^Needle penetration/);
-  await press('Next concept');
+  await pressControl(/^Needle penetration/);
+  await pressControl('Next concept');
   expect(getHeading('Needle disposal')).toBeOnTheScreen();
   expect(getHeading('Medical Law')).toBeOnTheScreen();
 });

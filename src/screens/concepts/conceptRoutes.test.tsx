@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { CARDS, getHeading, listRowTitles, searchConcepts } from '../../../test/conceptSteps';
-import { advanceTime, PHONE_WINDOW, press, resizeWindow } from '../../../test/renderApp';
+import { advanceTime, PHONE_WINDOW, pressControl, resizeWindow } from '../../../test/renderApp';
 import { startRuntime } from '../../../test/startRuntime';
 import { createTestServices } from '../../../test/testServices';
 import { RuntimeContext } from '../../hooks/useRuntime';
@@ -42,7 +42,7 @@ describe('ConceptList with a topic', () => {
   });
 
   test('"Show all topics" lists the whole subject', async () => {
-    await press('Show all topics');
+    await pressControl('Show all topics');
     expect(listRowTitles()).toHaveLength(4);
     expect(screen.queryByRole('button', { name: 'Show all topics' })).toBeNull();
   });

@@ -31,7 +31,7 @@ export function ExamCountdown({ openSession, exam }: ExamProps) {
   }, [isRunning, getMonotonicTime]);
 
   const isUrgent = remainingMs <= WARNING_THRESHOLD_MS;
-  const textColor = isUrgent ? 'onCoral' : 'onQuestion';
+  const textColor = isUrgent ? 'onEmphasis' : 'onQuestion';
   const time = formatDuration(remainingMs);
   return (
     <Row

@@ -4,7 +4,7 @@ import {
   advanceTime,
   changeAppState,
   killAndRestartApp,
-  press,
+  pressControl,
   renderApp,
 } from '../../../test/renderApp';
 import { buildContentFiles, buildQuestion, buildQuestions } from '../../../test/testContent';
@@ -13,28 +13,28 @@ const MINUTE_MS = 60_000;
 
 /** The test content has three questions, all in the 60-minute foundations paper. */
 async function startExam() {
-  await press(/^Foundations paper, 75 questions/, 'radio');
-  await press('Start exam');
+  await pressControl(/^Foundations paper, 75 questions/, 'radio');
+  await pressControl('Start exam');
 }
 
 async function renderExam(options = {}) {
   const services = await renderApp(options);
-  await press(/^Mock exam/);
+  await pressControl(/^Mock exam/);
   await startExam();
   return services;
 }
 
 async function submitExam() {
-  await press('Overview');
-  await press('Submit exam');
-  await press('Submit');
+  await pressControl('Overview');
+  await pressControl('Submit exam');
+  await pressControl('Submit');
 }
 
 /** Answers question 1 correctly and question 2 wrongly, and leaves question 3 blank. */
 async function renderMixedResult() {
   const services = await renderExam();
   await answerQuestion(true);
-  await press('Next');
+  await pressControl('Next');
   await answerQuestion(false);
   await submitExam();
   return services;
@@ -65,9 +65,9 @@ test('only the last choice of a question is submitted', async () => {
 test('the overview shows answered, flagged and blank questions', async () => {
   await renderExam();
   await answerQuestion(true);
-  await press('Next');
-  await press('Flag this question');
-  await press('Overview');
+  await pressControl('Next');
+  await pressControl('Flag this question');
+  await pressControl('Overview');
   expect(
     screen
       .getAllByRole('button', { name: /^Question \d/ })
@@ -81,8 +81,8 @@ test('the overview shows answered, flagged and blank questions', async () => {
 
 test('a cell of the overview opens its question', async () => {
   await renderExam();
-  await press('Overview');
-  await press('Question 3, blank');
+  await pressControl('Overview');
+  await pressControl('Question 3, blank');
   expect(screen.getByText('Stem 3?')).toBeOnTheScreen();
 });
 
@@ -97,9 +97,9 @@ test('the countdown pauses in the background', async () => {
 
 test('the countdown pauses after leaving', async () => {
   await renderExam();
-  await press('Leave session');
+  await pressControl('Leave session');
   await skipTime(120 * MINUTE_MS);
-  await press('Resume exam');
+  await pressControl('Resume exam');
   expect(screen.getByLabelText(/^Time left (1:00:00|59:5\d)$/)).toBeOnTheScreen();
 });
 
@@ -113,11 +113,11 @@ test('the exam is submitted when the countdown reaches zero', async () => {
 test('answers, flags and the time left survive an app kill', async () => {
   const services = await renderExam();
   await answerQuestion(true);
-  await press('Flag this question');
+  await pressControl('Flag this question');
   await skipTime(20 * MINUTE_MS);
   await advanceTime(10_000);
   await killAndRestartApp(services);
-  await press('Mock exam, In progress');
+  await pressControl('Mock exam, In progress');
   expect(screen.getByLabelText('Answered: 1/3')).toBeOnTheScreen();
   expect(screen.getByLabelText('Flagged: 1')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Time left: 39:\d\d$/)).toBeOnTheScreen();
@@ -125,10 +125,10 @@ test('answers, flags and the time left survive an app kill', async () => {
 
 test('after an app kill the exam resumes where it was left', async () => {
   const services = await renderExam();
-  await press('Next');
+  await pressControl('Next');
   await killAndRestartApp(services);
-  await press(/^Mock exam/);
-  await press('Resume exam');
+  await pressControl(/^Mock exam/);
+  await pressControl('Resume exam');
   expect(screen.getByText('Stem 2?')).toBeOnTheScreen();
 });
 
@@ -158,15 +158,15 @@ test('an earlier result keeps its score after a content update removes its quest
   const services = await renderMixedResult();
   services.readContentFiles = () => buildContentFiles({ questions: [buildQuestion(9)] });
   await killAndRestartApp(services);
-  await press('Mock exam, Last 33.3%');
-  await press(/^Foundations paper, 11 Jan 2027, 33.3%/);
+  await pressControl('Mock exam, Last 33.3%');
+  await pressControl(/^Foundations paper, 11 Jan 2027, 33.3%/);
   expect(screen.getByLabelText('1 of 3 correct')).toBeOnTheScreen();
 });
 
 test('the next exam starts with questions that the last one did not show', async () => {
   await renderExam({ content: { questions: buildQuestions(36) } });
   await submitExam();
-  await press('Back to mock exams');
+  await pressControl('Back to mock exams');
   await startExam();
   expect(screen.getByText('Stem 36?')).toBeOnTheScreen();
 });
@@ -174,34 +174,34 @@ test('the next exam starts with questions that the last one did not show', async
 test('discarding an exam deletes its session', async () => {
   const { databaseFile } = await renderExam();
   await answerQuestion(true);
-  await press('Leave session');
-  await press('Discard exam');
-  await press('Discard');
+  await pressControl('Leave session');
+  await pressControl('Discard exam');
+  await pressControl('Discard');
   expect(databaseFile.queryRows('SELECT * FROM sessions')).toEqual([]);
 });
 
 describe('scenario 19: reopening Mock exam while the disk is full', () => {
   async function reopenMockExam() {
-    await press('Back');
-    await press(/^Mock exam/);
+    await pressControl('Back');
+    await pressControl(/^Mock exam/);
   }
 
   test('still offers an exam whose start was not saved', async () => {
     const { databaseFile } = await renderApp();
-    await press(/^Mock exam/);
+    await pressControl(/^Mock exam/);
     databaseFile.fillDisk();
     await startExam();
-    await press('Leave session');
+    await pressControl('Leave session');
     await reopenMockExam();
     expect(screen.getByText('Resume exam')).toBeOnTheScreen();
   });
 
   test('does not offer an exam whose discard was not saved', async () => {
     const { databaseFile } = await renderExam();
-    await press('Leave session');
+    await pressControl('Leave session');
     databaseFile.fillDisk();
-    await press('Discard exam');
-    await press('Discard');
+    await pressControl('Discard exam');
+    await pressControl('Discard');
     await reopenMockExam();
     expect(screen.getByText('Start exam')).toBeOnTheScreen();
   });
@@ -225,7 +225,7 @@ describe('a paper without a miss', () => {
   });
 
   test('says so under "Missed only"', async () => {
-    await press('Missed only', 'radio');
+    await pressControl('Missed only', 'radio');
     expect(screen.getByText('You missed nothing in this exam.')).toBeOnTheScreen();
   });
 });

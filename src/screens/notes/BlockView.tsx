@@ -23,15 +23,15 @@ const FONTS: Record<Paragraph['style'], string> = {
 // line balancing may move one.
 const FIXED_TEXT_PROPS = { allowFontScaling: false, textBreakStrategy: 'simple' } as const;
 
-type BlockTextProps = BlockReference & { w: number; h: number; color: string };
+type BlockTextProps = BlockReference & { width: number; height: number; color: string };
 
-const BlockText = memo(function BlockText({ kind, refId, w, h, color }: BlockTextProps) {
+const BlockText = memo(function BlockText({ kind, refId, width, height, color }: BlockTextProps) {
   const content = useContent();
   const paragraphs = useMemo(
     () => listBlockParagraphs(content, { kind, refId }),
     [content, kind, refId],
   );
-  const baseSize = fitFontSize(paragraphs, { w, h });
+  const baseSize = fitFontSize(paragraphs, { width, height });
   const { padding, gap, lineHeight, indent } = BLOCK_METRICS;
   return (
     <View testID="block-text" style={{ padding: padding * baseSize, gap: gap * baseSize }}>
@@ -65,22 +65,25 @@ interface BlockViewProps {
 
 /** Laid out in page units; the parent scales it. */
 export function BlockView({ block, palette, renderHighlights }: BlockViewProps) {
-  const { kind, refId, x, y, w, h } = block;
+  const { kind, refId, x, y, w: width, h: height } = block;
   const frame = useMemo(
-    () => ({ region: { x, y, width: w, height: h }, left: 0, top: 0, scale: 1 }),
-    [x, y, w, h],
+    () => ({ region: { x, y, width, height }, left: 0, top: 0, scale: 1 }),
+    [x, y, width, height],
   );
   return (
     <View
       testID="note-block"
-      style={[
-        styles.block,
-        { left: x, top: y, width: w, height: h, backgroundColor: palette.block },
-      ]}
+      style={[styles.block, { left: x, top: y, width, height, backgroundColor: palette.block }]}
     >
       <View style={[styles.border, { borderColor: palette.blockBorder }]} />
       {renderHighlights(frame)}
-      <BlockText kind={kind} refId={refId} w={w} h={h} color={palette.ink.black} />
+      <BlockText
+        kind={kind}
+        refId={refId}
+        width={width}
+        height={height}
+        color={palette.ink.black}
+      />
     </View>
   );
 }

@@ -2,13 +2,13 @@ import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { GUTTER, RADIUS, SPACING } from '../../constants/layout';
 import { MAX_STROKE_COUNT, WARNING_STROKE_COUNT } from '../../domain/notes/noteModels';
-import type { PageContent } from '../../domain/notes/pageContent';
+import type { PageElements } from '../../domain/notes/pageElements';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { formatInteger, t } from '../../localization/translate';
 import type { NoteTool } from '../../stores/notes/noteToolStore';
 
-function getMessage({ strokeCount, blocks }: PageContent, tool: NoteTool): string | null {
+function getMessage({ strokeCount, blocks }: PageElements, tool: NoteTool): string | null {
   if (tool === 'move') return t(blocks.length > 0 ? 'notes.moveHint' : 'notes.noBlocksHint');
   if (strokeCount < WARNING_STROKE_COUNT) return null;
   const values = { count: strokeCount, limit: formatInteger(MAX_STROKE_COUNT) };
@@ -16,9 +16,9 @@ function getMessage({ strokeCount, blocks }: PageContent, tool: NoteTool): strin
 }
 
 /** Lies over the canvas, because taking space would move the page under the pen. */
-export function CanvasMessage({ content, tool }: { content: PageContent; tool: NoteTool }) {
+export function CanvasMessage({ elements, tool }: { elements: PageElements; tool: NoteTool }) {
   const styles = useStyles();
-  const message = getMessage(content, tool);
+  const message = getMessage(elements, tool);
   useAnnouncement(message ?? undefined);
   if (message === null) return null;
   return (

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useStore } from 'zustand';
 import type { PagePalette } from '../../domain/notes/noteStyles';
 import type { StrokeTool } from '../../domain/notes/noteModels';
-import type { StrokeBatch } from '../../domain/notes/pageContent';
+import type { StrokeBatch } from '../../domain/notes/pageElements';
 import type { NoteCanvasStore } from '../../stores/notes/noteCanvasStore';
 import { cropFrame, PageSvg, type PageSvgFrame } from './PageSvg';
 import { BatchPaths, StrokePath } from './StrokePaths';

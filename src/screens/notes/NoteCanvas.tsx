@@ -40,7 +40,7 @@ export const NoteCanvas = memo(function NoteCanvas({
   canvas,
   ...paperProps
 }: NoteCanvasProps) {
-  const content = useStore(page, (state) => state.content);
+  const elements = useStore(page, (state) => state.elements);
   const size = useStore(canvas, (state) => state.size);
   const tool = useAppStore('noteTool', (state) => state.tool);
   const inkColor = PAGE_PALETTES[paperProps.background].ink.black;
@@ -52,19 +52,19 @@ export const NoteCanvas = memo(function NoteCanvas({
         canvas.getState().resizeCanvas({ width: layout.width, height: layout.height })
       }
     >
-      {content && size && (
+      {elements && size && (
         <>
-          <PageSurface {...paperProps} content={content} canvas={canvas} size={size} />
+          <PageSurface {...paperProps} elements={elements} canvas={canvas} size={size} />
           <EraserCursor canvas={canvas} size={size} color={inkColor} />
           {tool === 'move' && (
             <BlockHandles
-              blocks={content.blocks}
+              blocks={elements.blocks}
               canvas={canvas}
               size={size}
               onRemove={page.getState().removeBlock}
             />
           )}
-          <CanvasMessage content={content} tool={tool} />
+          <CanvasMessage elements={elements} tool={tool} />
         </>
       )}
     </View>

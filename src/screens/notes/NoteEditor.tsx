@@ -33,7 +33,7 @@ export function NoteEditor({ note }: { note: Note }) {
   const { selectTool } = useActions('noteTool');
   const page = usePageStore(note.id);
   const [canvas] = useState(() => createNoteCanvasStore(runtime, page));
-  const isLoaded = useStore(page, (state) => state.content !== null);
+  const isLoaded = useStore(page, (state) => state.elements !== null);
   const query = useOpenRecordQuery(`note/${note.id}`, isLoaded, page.getState().loadContent);
   const [openDialog, setOpenDialog] = useState<'insert' | 'settings' | null>(null);
   const closeDialog = () => setOpenDialog(null);

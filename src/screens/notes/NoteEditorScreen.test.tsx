@@ -7,7 +7,7 @@ import {
   changeAppState,
   killAndRestartApp,
   openTab,
-  press,
+  pressControl,
   TABLET_LANDSCAPE_WINDOW,
   typeText,
 } from '../../../test/renderApp';
@@ -35,7 +35,7 @@ async function sendQuestionToNote() {
   await openTab('Practice');
   await startSubjectSession();
   await answerQuestion(true);
-  await press('Send to note');
+  await pressControl('Send to note');
 }
 
 describe('with the event order of the native recognizers', () => {
@@ -73,7 +73,7 @@ describe('with the event order of the native recognizers', () => {
 test.each([
   ['scenario 8: going to the background', () => changeAppState('background')],
   ['switching tabs', () => openTab('Stats')],
-  ['going back', () => press('Back')],
+  ['going back', () => pressControl('Back')],
 ])('%s stores the stroke in progress at once', async (_name, leaveEditor) => {
   const { databaseFile } = await openStoredNotes(WITH_SIDEBAR);
   await openStoredNote();
@@ -101,9 +101,9 @@ test('draws the stroke in progress in a layer that covers only its tiles', async
 test('offers Retry when the page cannot be read', async () => {
   const { databaseFile } = await openStoredNotes();
   databaseFile.beforeStatement = () => Promise.reject(new Error('disk I/O error'));
-  await press(/^Stored, edited/);
+  await pressControl(/^Stored, edited/);
   databaseFile.freeDisk();
-  await press('Retry');
+  await pressControl('Retry');
   await layOutCanvas();
   expect(screen.getByLabelText('Page with 2 strokes')).toBeOnTheScreen();
 });
@@ -111,10 +111,10 @@ test('offers Retry when the page cannot be read', async () => {
 test('inserts a question found by search, with its answer and explanation', async () => {
   await openStoredNotes();
   await openStoredNote();
-  await press('Insert a concept or question');
-  await press('Questions', 'radio');
+  await pressControl('Insert a concept or question');
+  await pressControl('Questions', 'radio');
   await typeText('Search questions', 'stem 2');
-  await press('Stem 2?');
+  await pressControl('Stem 2?');
   expect(screen.getByText('Answer: 2. Right')).toBeOnTheScreen();
   expect(screen.getByText('Explanation 2.')).toBeOnTheScreen();
 });
@@ -146,11 +146,11 @@ test('sending to another note replaces the open editor, with the list beneath it
   const { databaseFile } = await openStoredNotes(WITH_SIDEBAR);
   await openStoredNote();
   await sendQuestionToNote();
-  await press('New note');
-  await press('Create note');
+  await pressControl('New note');
+  await pressControl('Create note');
   await layOutCanvas();
   expect(screen.getByLabelText('Page with no handwriting')).toBeOnTheScreen();
-  await press('Back');
+  await pressControl('Back');
   expect(screen.getByText('2 notes')).toBeOnTheScreen();
   expect(
     databaseFile.queryRows('SELECT title FROM notes JOIN insertedBlocks ON noteId = notes.id'),
@@ -174,9 +174,9 @@ test('sends a wrong item to a note', async () => {
   await startSubjectSession();
   await answerQuestion(false);
   await openTab('Wrong Notes');
-  await press(/1 unresolved/);
-  await press(/^Stem 1\?/);
-  await press('Send to note');
+  await pressControl(/1 unresolved/);
+  await pressControl(/^Stem 1\?/);
+  await pressControl('Send to note');
   await openStoredNote();
   expect(screen.getByText('Answer: 2. Right')).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import {
   changeAppState,
   killAndRestartApp,
   openTab,
-  press,
+  pressControl,
   renderApp,
   typeText,
 } from '../../../test/renderApp';
@@ -15,15 +15,15 @@ import {
 async function openNewNoteDialog() {
   const services = await renderApp(TABLET_OPTIONS);
   await openTab('Notes');
-  await press('New note');
+  await pressControl('New note');
   return services;
 }
 
 async function renameStoredNote(title) {
-  await press('Options for Stored');
-  await press('Rename');
+  await pressControl('Options for Stored');
+  await pressControl('Rename');
   await typeText('Title', title);
-  await press('Save');
+  await pressControl('Save');
 }
 
 test('a phone shows nothing of Notes although the database holds one', async () => {
@@ -43,9 +43,9 @@ test('shows the empty state before the first note', async () => {
 
 test('creates a note titled with the date, on the chosen paper, and opens it', async () => {
   const { databaseFile } = await openNewNoteDialog();
-  await press('Dot', 'radio');
-  await press('Black', 'radio');
-  await press('Create note');
+  await pressControl('Dot', 'radio');
+  await pressControl('Black', 'radio');
+  await pressControl('Create note');
   expect(databaseFile.queryRows('SELECT title, paper, background FROM notes')).toEqual([
     { title: '11 January 2027', paper: 'dot', background: 'black' },
   ]);
@@ -65,11 +65,11 @@ test.each([
 test('scenario 19: a note created on a full disk stays listed, and Retry stores it once', async () => {
   const { databaseFile } = await openNewNoteDialog();
   databaseFile.fillDisk();
-  await press('Create note');
-  await press('Back');
+  await pressControl('Create note');
+  await pressControl('Back');
   expect(screen.getByText('Today, 12:00')).toBeOnTheScreen();
   databaseFile.freeDisk();
-  await press('Retry');
+  await pressControl('Retry');
   expect(databaseFile.queryRows('SELECT * FROM notes')).toHaveLength(1);
 });
 
@@ -119,10 +119,10 @@ test('a failed capture is not repeated and leaves the note usable', async () => 
 
 test('deletes a note with its strokes and thumbnail only after confirmation', async () => {
   const { databaseFile, thumbnailStorage } = await openStoredNotes();
-  await press('Options for Stored');
-  await press('Delete note');
+  await pressControl('Options for Stored');
+  await pressControl('Delete note');
   expect(databaseFile.queryRows('SELECT * FROM strokes')).toHaveLength(2);
-  await press('Delete');
+  await pressControl('Delete');
   expect(databaseFile.queryRows('SELECT id FROM notes UNION SELECT id FROM strokes')).toEqual([]);
   expect(thumbnailStorage.paths.size).toBe(0);
 });

@@ -3,7 +3,7 @@ import { PaperPattern } from '../../components/notes/PaperPattern';
 import { PAGE_PALETTES } from '../../domain/notes/noteStyles';
 import type { Size } from '../../domain/geometry';
 import type { InsertedBlock, Note } from '../../domain/notes/noteModels';
-import type { StrokeBatch } from '../../domain/notes/pageContent';
+import type { StrokeBatch } from '../../domain/notes/pageElements';
 import {
   calculateTransform,
   getVisibleRegion,

@@ -7,13 +7,13 @@ import { RAISED_SHADOW } from '../../constants/layout';
 import { PAGE_PALETTES } from '../../domain/notes/noteStyles';
 import type { Size } from '../../domain/geometry';
 import { PAGE_HEIGHT, PAGE_WIDTH, type Note } from '../../domain/notes/noteModels';
-import type { PageContent } from '../../domain/notes/pageContent';
+import type { PageElements } from '../../domain/notes/pageElements';
 import { calculateTransform, type Viewport } from '../../domain/notes/pageViewport';
 import { t } from '../../localization/translate';
 import type { NoteCanvasStore } from '../../stores/notes/noteCanvasStore';
 import { PageLayers } from './PageLayers';
 import { useCanvasGesture } from './useCanvasGesture';
-import { useRevealedBatches } from './useRevealedBatches';
+import { useIncrementalBatches } from './useIncrementalBatches';
 
 const REDRAW_DELAY_MS = 80;
 
@@ -28,17 +28,17 @@ function useSettledViewport(viewport: Viewport): Viewport {
 }
 
 interface PageSurfaceProps extends Pick<Note, 'paper' | 'background'> {
-  content: PageContent;
+  elements: PageElements;
   canvas: NoteCanvasStore;
   size: Size;
 }
 
 /** Displays the page within the canvas, and receives the pointer input. */
-export function PageSurface({ paper, background, content, canvas, size }: PageSurfaceProps) {
+export function PageSurface({ paper, background, elements, canvas, size }: PageSurfaceProps) {
   const gesture = useCanvasGesture(canvas.getState().arbiter);
   const viewport = useStore(canvas, (state) => state.viewport);
   const settledViewport = useSettledViewport(viewport);
-  const { revealedBatches, isComplete } = useRevealedBatches(content.batches);
+  const { mountedBatches, isComplete } = useIncrementalBatches(elements.batches);
 
   const current = calculateTransform(viewport, size);
   const settled = calculateTransform(settledViewport, size);
@@ -68,8 +68,8 @@ export function PageSurface({ paper, background, content, canvas, size }: PageSu
           <PageLayers
             paper={paper}
             background={background}
-            batches={revealedBatches}
-            blocks={content.blocks}
+            batches={mountedBatches}
+            blocks={elements.blocks}
             viewport={settledViewport}
             size={size}
             canvas={canvas}
@@ -84,7 +84,7 @@ export function PageSurface({ paper, background, content, canvas, size }: PageSu
             style={StyleSheet.absoluteFill}
             accessible
             role="img"
-            aria-label={t('notes.pageLabel', { count: content.strokeCount })}
+            aria-label={t('notes.pageLabel', { count: elements.strokeCount })}
           />
         </GestureDetector>
       ) : (

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import { getDisplayColor, type PagePalette } from '../../domain/notes/noteStyles';
 import type { StrokeTool } from '../../domain/notes/noteModels';
-import type { StrokeBatch } from '../../domain/notes/pageContent';
+import type { StrokeBatch } from '../../domain/notes/pageElements';
 import { buildCenterlinePath, buildOutlinePath } from '../../domain/notes/strokeGeometry';
 import type { StrokeSegment } from '../../stores/notes/noteCanvasDrags';
 

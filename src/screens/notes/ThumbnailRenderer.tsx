@@ -6,7 +6,7 @@ import { PaperPattern } from '../../components/notes/PaperPattern';
 import { PAGE_PALETTES } from '../../domain/notes/noteStyles';
 import { PAGE_HEIGHT, PAGE_WIDTH, type Note, type StrokeTool } from '../../domain/notes/noteModels';
 import { hasCurrentThumbnail } from '../../domain/notes/noteThumbnail';
-import type { PageContent } from '../../domain/notes/pageContent';
+import type { PageElements } from '../../domain/notes/pageElements';
 import { WHOLE_PAGE } from '../../domain/notes/pageViewport';
 import { useIsForeground } from '../../hooks/useIsForeground';
 import { useActions, useRuntime } from '../../hooks/useRuntime';
@@ -16,7 +16,7 @@ import { BlockLayer } from './BlockLayer';
 import { PageSvg, type PageSvgFrame } from './PageSvg';
 import { MergedBatchPaths } from './StrokePaths';
 import { usePageStore } from './usePageStore';
-import { useRevealedBatches } from './useRevealedBatches';
+import { useIncrementalBatches } from './useIncrementalBatches';
 
 const SCALE = 1 / 3;
 const TRANSFORM = { x: 0, y: 0, scale: SCALE };
@@ -30,11 +30,11 @@ interface CaptureProps {
   onSettled(): void;
 }
 
-function PageCapture({ note, content, onSettled }: CaptureProps & { content: PageContent }) {
+function PageCapture({ note, elements, onSettled }: CaptureProps & { elements: PageElements }) {
   const { captureView } = useRuntime().services;
   const { saveThumbnail } = useActions('note');
   const viewRef = useRef<View>(null);
-  const { revealedBatches, isComplete } = useRevealedBatches(content.batches);
+  const { mountedBatches, isComplete } = useIncrementalBatches(elements.batches);
   const palette = PAGE_PALETTES[note.background];
 
   const capturePage = useEffectEvent(() => {
@@ -51,7 +51,7 @@ function PageCapture({ note, content, onSettled }: CaptureProps & { content: Pag
 
   const renderStrokes = (tool: StrokeTool, frame: PageSvgFrame) => (
     <PageSvg frame={frame}>
-      {revealedBatches.map((batch) => (
+      {mountedBatches.map((batch) => (
         <MergedBatchPaths key={batch.key} batch={batch} tool={tool} palette={palette} />
       ))}
     </PageSvg>
@@ -72,7 +72,7 @@ function PageCapture({ note, content, onSettled }: CaptureProps & { content: Pag
       </PageSvg>
       {renderStrokes('highlighter', FRAME)}
       <BlockLayer
-        blocks={content.blocks}
+        blocks={elements.blocks}
         transform={TRANSFORM}
         palette={palette}
         renderHighlights={(frame) => renderStrokes('highlighter', frame)}
@@ -84,7 +84,7 @@ function PageCapture({ note, content, onSettled }: CaptureProps & { content: Pag
 
 function NoteCapture({ note, onSettled }: CaptureProps) {
   const page = usePageStore(note.id);
-  const content = useStore(page, (state) => state.content);
+  const elements = useStore(page, (state) => state.elements);
   const skipNote = useEffectEvent(onSettled);
   useEffect(() => {
     page
@@ -92,7 +92,7 @@ function NoteCapture({ note, onSettled }: CaptureProps) {
       .loadContent()
       .catch(() => skipNote());
   }, [page]);
-  return content && <PageCapture note={note} content={content} onSettled={onSettled} />;
+  return elements && <PageCapture note={note} elements={elements} onSettled={onSettled} />;
 }
 
 function getVersionKey({ id, updatedAt }: Note): string {

@@ -4,29 +4,35 @@ import {
   answerRemainingQuestions,
   startSubjectSession,
 } from '../../../test/practiceSteps';
-import { advanceTime, killAndRestartApp, openTab, press, renderApp } from '../../../test/renderApp';
+import {
+  advanceTime,
+  killAndRestartApp,
+  openTab,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
 import { buildContentFiles, buildQuestion } from '../../../test/testContent';
 
 /** Bookmarks question 1, restarts with `questions` as the content if given, and opens the list. */
 async function openBookmarks(questions = undefined) {
   const services = await renderApp();
   await startSubjectSession();
-  await press('Bookmark this question');
+  await pressControl('Bookmark this question');
   services.readContentFiles = () => buildContentFiles({ questions });
   await killAndRestartApp(services);
-  await press('Bookmarks, 1 saved');
+  await pressControl('Bookmarks, 1 saved');
 }
 
 test('starts a session of the bookmarked questions', async () => {
   await openBookmarks();
-  await press('Practise bookmarks');
+  await pressControl('Practise bookmarks');
   expect(screen.getByText('Stem 1?')).toBeOnTheScreen();
   expect(screen.getByText('1/1')).toBeOnTheScreen();
 });
 
 test('removing the last bookmark shows the empty state', async () => {
   await openBookmarks();
-  await press('Remove bookmark');
+  await pressControl('Remove bookmark');
   expect(screen.getByText('No bookmarks yet')).toBeOnTheScreen();
 });
 
@@ -45,16 +51,16 @@ describe('Undo after removing the older of two bookmarks', () => {
   beforeEach(async () => {
     services = await renderApp();
     await startSubjectSession();
-    await press('Bookmark this question');
+    await pressControl('Bookmark this question');
     await answerQuestion(true);
-    await press('Next');
-    await press('Bookmark this question');
-    await press('Leave session');
-    await press('Bookmarks, 2 saved');
+    await pressControl('Next');
+    await pressControl('Bookmark this question');
+    await pressControl('Leave session');
+    await pressControl('Bookmarks, 2 saved');
     expectedRows = readBookmarks();
     fireEvent.press(screen.getAllByRole('button', { name: 'Remove bookmark' })[1]);
     await advanceTime();
-    await press('Undo');
+    await pressControl('Undo');
   });
 
   test('returns it to its position in the list', () => {
@@ -82,15 +88,15 @@ describe('a missed question can be bookmarked', () => {
     services.databaseFile.queryRows('SELECT questionId FROM bookmarks');
 
   test("in a session's result", async () => {
-    await press('Bookmark this question');
+    await pressControl('Bookmark this question');
     expect(readBookmarkedIds()).toEqual([{ questionId: 'q-dm-0002' }]);
   });
 
   test('in Wrong Notes', async () => {
-    await press('Back to home');
+    await pressControl('Back to home');
     await openTab('Wrong Notes');
-    await press(/^Today/);
-    await press('Bookmark this question');
+    await pressControl(/^Today/);
+    await pressControl('Bookmark this question');
     expect(readBookmarkedIds()).toEqual([{ questionId: 'q-dm-0002' }]);
   });
 });

@@ -8,7 +8,7 @@ import {
   advanceTime,
   changeAppState,
   killAndRestartApp,
-  press,
+  pressControl,
   renderApp,
 } from '../../../test/renderApp';
 import { createServicesWithHistory } from '../../../test/seedHistory';
@@ -17,7 +17,7 @@ import { buildContentFiles, buildQuestion, buildQuestions } from '../../../test/
 async function leaveAfterOneAnswer() {
   await startSubjectSession();
   await answerQuestion(true);
-  await press('Leave session');
+  await pressControl('Leave session');
 }
 
 test('shows a dash as the accuracy of a subject without attempts', async () => {
@@ -29,7 +29,7 @@ test("shows the accuracy, today's count and the streak after a session", async (
   await renderApp();
   await startSubjectSession();
   await answerRemainingQuestions([true, true, false]);
-  await press('Back to home');
+  await pressControl('Back to home');
   expect(screen.getByLabelText('Dental Materials, 3 questions, accuracy 66.7%')).toBeOnTheScreen();
   expect(screen.getByText('3 answered today')).toBeOnTheScreen();
   expect(screen.getByLabelText('Study streak: 1 day')).toBeOnTheScreen();
@@ -52,32 +52,32 @@ test.each([
   ['All', 30],
 ])('length %s of a pool of 30 starts %i questions', async (length, expected) => {
   await renderApp({ content: { questions: buildQuestions(30) } });
-  await press('Random all');
-  await press(length, 'radio');
-  await press(`Start ${expected} questions`);
+  await pressControl('Random all');
+  await pressControl(length, 'radio');
+  await pressControl(`Start ${expected} questions`);
   expect(screen.getByText(`1/${expected}`)).toBeOnTheScreen();
 });
 
 test('remembers the session length across restarts', async () => {
   const services = await renderApp();
-  await press('Random all');
-  await press('50', 'radio');
+  await pressControl('Random all');
+  await pressControl('50', 'radio');
   await killAndRestartApp(services);
-  await press('Random all');
+  await pressControl('Random all');
   expect(screen.getByRole('radio', { name: '50' })).toBeChecked();
 });
 
 test('Resume opens the question where the session was left', async () => {
   await renderApp();
   await leaveAfterOneAnswer();
-  await press('Resume');
+  await pressControl('Resume');
   expect(screen.getByText('Explanation 1.')).toBeOnTheScreen();
 });
 
 test('a dismissed session is not offered after a restart', async () => {
   const services = await renderApp();
   await leaveAfterOneAnswer();
-  await press('Dismiss unfinished session');
+  await pressControl('Dismiss unfinished session');
   await killAndRestartApp(services);
   expect(screen.queryByText('Resume')).toBeNull();
 });
@@ -87,11 +87,11 @@ test('the time taken excludes the hours between leaving and resuming', async () 
   await startSubjectSession();
   await advanceTime(60_000);
   await answerQuestion(true);
-  await press('Next');
-  await press('Leave session');
+  await pressControl('Next');
+  await pressControl('Leave session');
   jest.setSystemTime(new Date('2027-01-12T02:00'));
   await killAndRestartApp(services);
-  await press('Resume');
+  await pressControl('Resume');
   await answerRemainingQuestions([true, true]);
   expect(screen.getByLabelText(/^Time: 1:0\d$/)).toBeOnTheScreen();
 });
@@ -112,8 +112,8 @@ test('Resume skips a question that a content update removed', async () => {
   services.readContentFiles = () =>
     buildContentFiles({ questions: [buildQuestion(1), buildQuestion(3)] });
   await killAndRestartApp(services);
-  await press('Resume');
-  await press('Next');
+  await pressControl('Resume');
+  await pressControl('Next');
   expect(screen.getByText('Stem 3?')).toBeOnTheScreen();
 });
 
@@ -134,13 +134,13 @@ async function restartAfterLastAnswer() {
 
 test('a result that was never shown is offered after a restart', async () => {
   await restartAfterLastAnswer();
-  await press('See results');
+  await pressControl('See results');
   expect(screen.getByLabelText('1 of 1 correct')).toBeOnTheScreen();
 });
 
 test('a result is no longer offered once it has been shown', async () => {
   await restartAfterLastAnswer();
-  await press('See results');
-  await press('Back to home');
+  await pressControl('See results');
+  await pressControl('Back to home');
   expect(screen.queryByText('Your result is ready')).toBeNull();
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { answerQuestion, startSubjectSession } from '../../../test/practiceSteps';
-import { advanceTime, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import { buildQuestion } from '../../../test/testContent';
 
 async function openQuestion(fields = {}) {
@@ -45,7 +45,7 @@ test.each([true, false])('plays the haptic for isCorrect = %s', async (isCorrect
 
 test('acceptance 4: tapping O when the answer is X highlights X and shows the explanation', async () => {
   await openQuestion({ type: 'ox', choices: [], answer: 1 });
-  await press('O. True', 'radio');
+  await pressControl('O. True', 'radio');
   expect(screen.getByRole('radio', { name: 'X. False, correct answer' })).toBeOnTheScreen();
   expect(screen.getByText('Explanation 1.')).toBeOnTheScreen();
 });
@@ -73,7 +73,7 @@ test('shows a bundled image with its alternative text', async () => {
 
 test('stores a bookmark', async () => {
   const { databaseFile } = await openQuestion();
-  await press('Bookmark this question');
+  await pressControl('Bookmark this question');
   expect(databaseFile.queryRows('SELECT questionId FROM bookmarks')).toEqual([
     { questionId: 'q-dm-0001' },
   ]);
@@ -95,9 +95,9 @@ describe('scenario 19: the disk is full during an answer', () => {
 
   test('Retry stores the answer once and hides the error', async () => {
     const databaseFile = await answerOnFullDisk();
-    await press('Retry');
+    await pressControl('Retry');
     databaseFile.freeDisk();
-    await press('Retry');
+    await pressControl('Retry');
     expect(databaseFile.queryRows('SELECT wrongCount FROM wrongItems')).toEqual([
       { wrongCount: 1 },
     ]);
@@ -110,7 +110,7 @@ test('names the answer of a true/false question in words', async () => {
     content: { questions: [buildQuestion(1, { type: 'ox', choices: [], answer: 0 })] },
   });
   await startSubjectSession();
-  await press('X. False', 'radio');
+  await pressControl('X. False', 'radio');
   expect(screen.getByText('Not quite. The answer is True (O).')).toBeOnTheScreen();
 });
 

@@ -26,7 +26,7 @@ function CurrentQuestion({ openSession }: { openSession: OpenSession }) {
   const answer = answers[question.id];
   const isLastQuestion = questionIndex === questions.length - 1;
 
-  function advance() {
+  function showNextStep() {
     if (isLastQuestion) navigation.replace('SessionResult', { sessionId: session.id });
     else showQuestion(session.id, questionIndex + 1);
   }
@@ -55,7 +55,7 @@ function CurrentQuestion({ openSession }: { openSession: OpenSession }) {
             variant="action"
             trailingIcon="arrow-right"
             label={t(isLastQuestion ? 'question.seeResults' : 'question.next')}
-            onPress={advance}
+            onPress={showNextStep}
           />
         ) : (
           <View style={styles.prompt}>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { answerRemainingQuestions } from '../../../test/practiceSteps';
-import { press, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 import { createServicesWithHistory } from '../../../test/seedHistory';
 import { buildContentFiles, buildQuestion } from '../../../test/testContent';
 
@@ -11,7 +11,7 @@ const TWO_OVERDUE_MISSES = {
 
 test('explains the schedule before any question is answered', async () => {
   await renderApp();
-  await press('Review, Nothing due');
+  await pressControl('Review, Nothing due');
   expect(screen.getByText('Nothing to review yet')).toBeOnTheScreen();
 });
 
@@ -19,23 +19,23 @@ test('says that a question missed today is next due tomorrow', async () => {
   await renderApp({
     services: await createServicesWithHistory({ '2027-01-11': { 'q-dm-0001': false } }),
   });
-  await press('Review, Nothing due');
+  await pressControl('Review, Nothing due');
   expect(screen.getByText('Next review: Tomorrow')).toBeOnTheScreen();
 });
 
 test('starts with the most overdue question', async () => {
   await renderApp({ services: await createServicesWithHistory(TWO_OVERDUE_MISSES) });
-  await press('Review, 2 due');
-  await press('Start 2 questions');
+  await pressControl('Review, 2 due');
+  await pressControl('Start 2 questions');
   expect(screen.getByText('Stem 3?')).toBeOnTheScreen();
 });
 
 test('a finished review leaves nothing due', async () => {
   await renderApp({ services: await createServicesWithHistory(TWO_OVERDUE_MISSES) });
-  await press('Review, 2 due');
-  await press('Start 2 questions');
+  await pressControl('Review, 2 due');
+  await pressControl('Start 2 questions');
   await answerRemainingQuestions([true, false]);
-  await press('Back to home');
+  await pressControl('Back to home');
   expect(screen.getByLabelText('Review, Nothing due')).toBeOnTheScreen();
 });
 
@@ -48,9 +48,9 @@ test('does not count a question that a content update removed', async () => {
 
 test("the length of a review does not change Practice's", async () => {
   await renderApp({ services: await createServicesWithHistory(TWO_OVERDUE_MISSES) });
-  await press('Review, 2 due');
-  await press('50', 'radio');
-  await press('Back');
-  await press(/^Dental Materials/);
+  await pressControl('Review, 2 due');
+  await pressControl('50', 'radio');
+  await pressControl('Back');
+  await pressControl(/^Dental Materials/);
   expect(screen.getByRole('radio', { name: '10' })).toBeChecked();
 });

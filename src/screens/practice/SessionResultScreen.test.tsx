@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { answerRemainingQuestions, startSubjectSession } from '../../../test/practiceSteps';
-import { press, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 
 async function openResult(results) {
   await renderApp();
@@ -21,13 +21,13 @@ test('lists only the missed questions', async () => {
 
 test('a missed question opens to its explanation', async () => {
   await openResult([true, false, true]);
-  await press('Stem 2?');
+  await pressControl('Stem 2?');
   expect(screen.getByText('Explanation 2.')).toBeOnTheScreen();
 });
 
 test('"Retry missed" starts a session of the missed questions', async () => {
   await openResult([true, false, false]);
-  await press('Retry missed');
+  await pressControl('Retry missed');
   expect(screen.getByText('Stem 2?')).toBeOnTheScreen();
   expect(screen.getByText('1/2')).toBeOnTheScreen();
 });

@@ -19,8 +19,8 @@ export function StreakPill({ dayCount }: { dayCount: number }) {
       aria-label={t('practice.streakLabel', { streak })}
       style={styles.pill}
     >
-      <Icon name="fire" color={colors.onCoral} size={14} />
-      <AppText variant="smallBold" color="onCoral" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Icon name="fire" color={colors.onEmphasis} size={14} />
+      <AppText variant="smallBold" color="onEmphasis" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {streak}
       </AppText>
     </Row>

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { press, renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 import { createTestServices } from '../../../test/testServices';
 
 async function shareErrorLog() {
-  await press('Settings');
-  await press(/^Share the error log/);
+  await pressControl('Settings');
+  await pressControl(/^Share the error log/);
 }
 
 test('says so when no error has been recorded', async () => {
@@ -20,7 +20,7 @@ test('shares a render error', async () => {
   });
   const services = await renderApp({ services: await createTestServices({ getDeviceClass }) });
   getDeviceClass.mockReturnValue('phone');
-  await press('Back to the start');
+  await pressControl('Back to the start');
   await shareErrorLog();
   expect(services.shareText).toHaveBeenCalledWith(
     expect.stringContaining('render: Injected render failure'),
@@ -32,7 +32,7 @@ test('a write failure that is not about storage does not ask for space', async (
   databaseFile.beforeStatement = async (sql) => {
     if (sql === 'COMMIT') throw new Error('constraint failed');
   };
-  await press('Random all');
-  await press(/^Start/);
+  await pressControl('Random all');
+  await pressControl(/^Start/);
   expect(screen.getByRole('alert')).toHaveTextContent(/an unexpected error/);
 });

@@ -5,14 +5,14 @@ import { t } from '../../localization/translate';
 import { SettingsRow } from './SettingsRow';
 
 export function ResetRow() {
-  const { restart } = useRuntime();
+  const { restartApp } = useRuntime();
   const { resetUserData } = useActions('reset');
   const isResetting = useAppStore('reset', (state) => state.isResetting);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   async function resetAndRestart() {
     const result = await resetUserData();
-    await restart(t(result === 'done' ? 'reset.done' : 'settings.resetFilesRemain'));
+    await restartApp(t(result === 'done' ? 'reset.done' : 'settings.resetFilesRemain'));
   }
 
   function closeDialog() {

@@ -9,12 +9,12 @@ import { SettingsRow } from './SettingsRow';
 import { StepProgress } from './StepProgress';
 
 function RestoreDialog() {
-  const { restart } = useRuntime();
+  const { restartApp } = useRuntime();
   const task = useAppStore('restore', (state) => state.task);
   const { chooseBackup, confirmRestore, closeRestore } = useActions('restore');
 
   async function restoreAndRestart() {
-    if (await confirmRestore()) await restart(t('backup.restore.done'));
+    if (await confirmRestore()) await restartApp(t('backup.restore.done'));
   }
 
   switch (task.status) {

@@ -8,7 +8,7 @@ import {
 } from '../../../test/backupSteps';
 import {
   openTab,
-  press,
+  pressControl,
   renderApp,
   TABLET_LANDSCAPE_WINDOW,
   typeText,
@@ -20,25 +20,25 @@ const SAVE_ERROR = "Couldn't save – free up space";
 
 async function openSettings(createServices = createPopulatedServices, options = {}) {
   const services = await renderApp({ services: await createServices(options) });
-  await press('Settings');
+  await pressControl('Settings');
   return services;
 }
 
 function chooseFile(services, content) {
   services.backupFiles.selectFile(content);
-  return press(/^Restore a backup/);
+  return pressControl(/^Restore a backup/);
 }
 
 async function confirmReset() {
-  await press(/^Reset all data/);
+  await pressControl(/^Reset all data/);
   await typeText('Type RESET to confirm', 'RESET');
-  await press('Delete everything');
+  await pressControl('Delete everything');
 }
 
 describe('navigation and About', () => {
   test('Back returns to Practice on a narrow window', async () => {
     await openSettings();
-    await press('Back');
+    await pressControl('Back');
     expect(screen.getByRole('button', { name: 'Random all' })).toBeOnTheScreen();
   });
 
@@ -62,8 +62,8 @@ describe('navigation and About', () => {
 
   test('a licence opens with its copyright line', async () => {
     await openSettings();
-    await press(/^Licences/);
-    await press(/^Jua/);
+    await pressControl(/^Licences/);
+    await pressControl(/^Jua/);
     expect(screen.getByText('Copyright 2018 The Jua Project Authors')).toBeOnTheScreen();
   });
 });
@@ -71,7 +71,7 @@ describe('navigation and About', () => {
 describe('reset', () => {
   test('is disabled until the confirmation word is typed', async () => {
     await openSettings();
-    await press(/^Reset all data/);
+    await pressControl(/^Reset all data/);
     await typeText('Type RESET to confirm', 'RESE');
     expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
   });
@@ -80,7 +80,7 @@ describe('reset', () => {
     const { databaseFile } = await openSettings();
     databaseFile.beforeStatement = () => new Promise(() => {});
     await confirmReset();
-    await press('Cancel');
+    await pressControl('Cancel');
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
@@ -98,7 +98,7 @@ describe('reset', () => {
     await confirmReset();
     expect(screen.getByText(SAVE_ERROR)).toBeOnTheScreen();
     services.databaseFile.freeDisk();
-    await press('Retry');
+    await pressControl('Retry');
     expect(dumpTables(services).attempts).toEqual([]);
   });
 });
@@ -120,7 +120,7 @@ describe('restore', () => {
 
   test('restarts with the restored records and a notice', async () => {
     await chooseFile(await openSettings(createTestServices), BACKUP_V1_TEXT);
-    await press('Replace my data');
+    await pressControl('Replace my data');
     expect(screen.getByText('Backup restored')).toBeOnTheScreen();
     await openTab('Wrong Notes');
     expect(screen.getByText('2 left to resolve')).toBeOnTheScreen();
@@ -128,7 +128,7 @@ describe('restore', () => {
 
   test('a cancelled picker shows no dialog', async () => {
     await openSettings();
-    await press(/^Restore a backup/);
+    await pressControl(/^Restore a backup/);
     expect(screen.queryByRole('button', { name: /Cancel|Close/ })).toBeNull();
   });
 
@@ -148,7 +148,7 @@ describe('restore', () => {
   test('states the limit for an oversized file', async () => {
     const { backupFiles } = await openSettings();
     backupFiles.pickedFile = { byteCount: MAX_BACKUP_BYTE_COUNT + 1 };
-    await press(/^Restore a backup/);
+    await pressControl(/^Restore a backup/);
     expect(screen.getByText('Cuspid restores backups of up to 500 MB.')).toBeOnTheScreen();
   });
 
@@ -156,10 +156,10 @@ describe('restore', () => {
     const services = await openSettings(createTestServices);
     await chooseFile(services, BACKUP_V1_TEXT);
     services.databaseFile.fillDisk();
-    await press('Replace my data');
+    await pressControl('Replace my data');
     expect(screen.getByText(SAVE_ERROR)).toBeOnTheScreen();
     services.databaseFile.freeDisk();
-    await press('Retry');
+    await pressControl('Retry');
     expect(dumpTables(services).attempts).toHaveLength(6);
   });
 });
@@ -173,31 +173,31 @@ describe('export', () => {
   test('shows its progress while the database is read', async () => {
     const { databaseFile } = await openSettings();
     databaseFile.beforeStatement = () => new Promise(() => {});
-    await press(/^Export a backup/);
+    await pressControl(/^Export a backup/);
     expect(screen.getByRole('progressbar', { name: 'Collecting your records' })).toBeOnTheScreen();
   });
 
   test('warns about a file above the size limit, and shares it only on request', async () => {
     const services = await openSettings();
     overrideExportFile(services, { open: async () => ({ byteCount: MAX_BACKUP_BYTE_COUNT + 1 }) });
-    await press(/^Export a backup/);
+    await pressControl(/^Export a backup/);
     expect(screen.getByText(/larger than the limit of 500 MB/)).toBeOnTheScreen();
     expect(services.backupFiles.sharedFiles).toHaveLength(0);
-    await press('Export anyway');
+    await pressControl('Export anyway');
     expect(services.backupFiles.sharedFiles).toHaveLength(1);
   });
 
   test('warns about a stored value that a restore would refuse', async () => {
     const { databaseFile } = await openSettings();
     databaseFile.execute(`UPDATE strokes SET points = '[]'`);
-    await press(/^Export a backup/);
+    await pressControl(/^Export a backup/);
     expect(screen.getByText(/strokes, row 1: invalid points/)).toBeOnTheScreen();
   });
 
   test('reports a share sheet that does not open', async () => {
     const services = await openSettings();
     overrideExportFile(services, { share: () => Promise.reject(new Error('No activity')) });
-    await press(/^Export a backup/);
+    await pressControl(/^Export a backup/);
     expect(screen.getByText("The share sheet didn't open. Try again.")).toBeOnTheScreen();
   });
 });

@@ -16,7 +16,7 @@ const PLOT_HEIGHT = 140;
 const CHART_HEIGHT = PLOT_HEIGHT + 44;
 const BAR_GAP = 6;
 // Leaves room above the tallest bar for its label.
-const HEADROOM_FACTOR = 1.15;
+const AXIS_MAX_FACTOR = 1.15;
 
 export function AttemptsCard({ subjectTotals }: { subjectTotals: SubjectTotals }) {
   const { subjects } = useContent();
@@ -64,7 +64,7 @@ export function AttemptsCard({ subjectTotals }: { subjectTotals: SubjectTotals }
             data={data}
             width={width}
             height={PLOT_HEIGHT}
-            maxValue={Math.max(...bars.map((bar) => bar.count)) * HEADROOM_FACTOR}
+            maxValue={Math.max(...bars.map((bar) => bar.count)) * AXIS_MAX_FACTOR}
             barWidth={columnWidth - BAR_GAP}
             spacing={BAR_GAP}
             initialSpacing={BAR_GAP / 2}

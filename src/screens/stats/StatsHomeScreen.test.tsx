@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { LineChart } from 'react-native-gifted-charts';
-import { advanceTime, openTab, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, openTab, pressControl, renderApp } from '../../../test/renderApp';
 import { createServicesWithHistory } from '../../../test/seedHistory';
 import { buildQuestions } from '../../../test/testContent';
 
@@ -22,8 +22,8 @@ async function openStats(answersByDate) {
 }
 
 async function selectChartSubject(name) {
-  await press(/^Chart subject/);
-  await press(name, 'radio');
+  await pressControl(/^Chart subject/);
+  await pressControl(name, 'radio');
 }
 
 test('acceptance 1: Stats shows its empty state on a fresh install', async () => {
@@ -71,7 +71,7 @@ test.each([
     '2026-12-13': THREE_OF_FIVE,
     '2027-01-11': THREE_OF_FOUR,
   });
-  await press(range, 'radio');
+  await pressControl(range, 'radio');
   expect(screen.getByLabelText(`Daily accuracy: ${expected}`)).toBeOnTheScreen();
 });
 
@@ -90,13 +90,13 @@ test('the bar chart has a text alternative', async () => {
 
 test('a weak topic starts a session of its questions', async () => {
   await openStats({ '2027-01-11': THREE_OF_FIVE });
-  await press('Practise Gypsum products');
+  await pressControl('Practise Gypsum products');
   expect(screen.getByText('1/5')).toBeOnTheScreen();
 });
 
 test('a weak topic leads to its cards', async () => {
   await openStats({ '2027-01-11': THREE_OF_FIVE });
-  await press('Read the cards on Gypsum products');
+  await pressControl('Read the cards on Gypsum products');
   expect(screen.getByText('Setting expansion')).toBeOnTheScreen();
 });
 

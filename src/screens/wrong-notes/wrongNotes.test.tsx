@@ -5,7 +5,13 @@ import {
   answerRemainingQuestions,
   startSubjectSession,
 } from '../../../test/practiceSteps';
-import { advanceTime, killAndRestartApp, openTab, press, renderApp } from '../../../test/renderApp';
+import {
+  advanceTime,
+  killAndRestartApp,
+  openTab,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
 import { createServicesWithHistory } from '../../../test/seedHistory';
 import { buildContentFiles, buildQuestion } from '../../../test/testContent';
 import { addCalendarDays } from '../../domain/localDate';
@@ -24,7 +30,7 @@ async function openWrongNotes(answersByDate, currentQuestions = undefined) {
 
 async function openTodaysFolder(answers, currentQuestions = undefined) {
   const services = await openWrongNotes({ '2027-01-11': answers }, currentQuestions);
-  await press(/^Today/);
+  await pressControl(/^Today/);
   return services;
 }
 
@@ -37,7 +43,7 @@ function listFolderLabels() {
 async function missFirstQuestion() {
   await startSubjectSession();
   await answerQuestion(false);
-  await press('Leave session');
+  await pressControl('Leave session');
 }
 
 test('acceptance 1: Wrong Notes shows its empty state on a fresh install', async () => {
@@ -47,7 +53,7 @@ test('acceptance 1: Wrong Notes shows its empty state on a fresh install', async
 
 test('the empty state leads to Practice', async () => {
   await openWrongNotes({});
-  await press('Go to Practice');
+  await pressControl('Go to Practice');
   expect(screen.getByText('Random all')).toBeOnTheScreen();
 });
 
@@ -57,7 +63,7 @@ test("acceptance 2: a wrong answer is explained and filed in today's folder", as
   await answerQuestion(false);
   expect(screen.getByText('Not quite. The answer is 2.')).toBeOnTheScreen();
   expect(screen.getByText('Explanation 1.')).toBeOnTheScreen();
-  await press('Leave session');
+  await pressControl('Leave session');
   await openTab('Wrong Notes');
   expect(listFolderLabels()).toEqual(['Today, 1 question, 1 unresolved']);
 });
@@ -67,16 +73,16 @@ test('acceptance 3: a repeat miss leaves one item with a wrongCount of 2', async
   await missFirstQuestion();
   await missFirstQuestion();
   await openTab('Wrong Notes');
-  await press('Today, 1 question, 1 unresolved');
+  await pressControl('Today, 1 question, 1 unresolved');
   expect(screen.getByText('Dental Materials · Missed 2 times')).toBeOnTheScreen();
 });
 
 test('acceptance 6: re-solving 2 of 3 items correctly leaves 1 unresolved', async () => {
   await openTodaysFolder(THREE_MISSES);
-  await press('Re-solve folder');
+  await pressControl('Re-solve folder');
   await answerRemainingQuestions([true, false, true]);
-  await press('Done');
-  await press('Back');
+  await pressControl('Done');
+  await pressControl('Back');
   expect(listFolderLabels()).toEqual(['Today, 3 questions, 1 unresolved']);
 });
 
@@ -102,16 +108,16 @@ test.each([
   ['Resolved', 'Today, 1 question, All resolved'],
 ])('the %s filter lists only "%s"', async (filter, expected) => {
   await openWrongNotes({ '2027-01-10': ONE_MISS, '2027-01-11': ONE_MISS });
-  await press(/^Today/);
-  await press('Resolved: Stem 1?', 'checkbox');
-  await press('Back');
-  await press(filter, 'radio');
+  await pressControl(/^Today/);
+  await pressControl('Resolved: Stem 1?', 'checkbox');
+  await pressControl('Back');
+  await pressControl(filter, 'radio');
   expect(listFolderLabels()).toEqual([expected]);
 });
 
 test('the filter persists across restarts', async () => {
   const services = await openWrongNotes({ '2027-01-11': ONE_MISS });
-  await press('Resolved', 'radio');
+  await pressControl('Resolved', 'radio');
   await killAndRestartApp(services);
   await openTab('Wrong Notes');
   expect(screen.getByText('No resolved folders yet')).toBeOnTheScreen();
@@ -119,30 +125,30 @@ test('the filter persists across restarts', async () => {
 
 test('an item opens to its answer and explanation', async () => {
   await openTodaysFolder(ONE_MISS);
-  await press(/^Stem 1/);
+  await pressControl(/^Stem 1/);
   expect(screen.getByLabelText('2. Right, correct answer')).toBeOnTheScreen();
   expect(screen.getByText('Explanation 1.')).toBeOnTheScreen();
 });
 
 test('re-solving skips resolved items', async () => {
   await openTodaysFolder(THREE_MISSES);
-  await press('Resolved: Stem 1?', 'checkbox');
-  await press('Re-solve folder');
+  await pressControl('Resolved: Stem 1?', 'checkbox');
+  await pressControl('Re-solve folder');
   expect(screen.getByText('1/2')).toBeOnTheScreen();
 });
 
 test('re-solving a resolved folder uses all of its items', async () => {
   await openTodaysFolder(THREE_MISSES);
-  for (const number of [1, 2, 3]) await press(`Resolved: Stem ${number}?`, 'checkbox');
-  await press('Re-solve folder');
+  for (const number of [1, 2, 3]) await pressControl(`Resolved: Stem ${number}?`, 'checkbox');
+  await pressControl('Re-solve folder');
   expect(screen.getByText('1/3')).toBeOnTheScreen();
 });
 
 test('deleting the last item removes the folder and returns to the list', async () => {
   await openTodaysFolder(ONE_MISS);
-  await press(/^Stem 1/);
-  await press('Delete from folder');
-  await press('Delete');
+  await pressControl(/^Stem 1/);
+  await pressControl('Delete from folder');
+  await pressControl('Delete');
   expect(screen.getByText('No wrong answers yet – start practising')).toBeOnTheScreen();
 });
 
@@ -151,15 +157,15 @@ test.each([
   ['Cancel', 3],
 ])('"%s" in the folder confirmation leaves %i items', async (button, expected) => {
   const { databaseFile } = await openTodaysFolder(THREE_MISSES);
-  await press('Delete folder');
-  await press(button);
+  await pressControl('Delete folder');
+  await pressControl(button);
   expect(databaseFile.queryRows('SELECT * FROM wrongItems')).toHaveLength(expected);
 });
 
 test('scenario 19: a toggle stays on screen while the disk is full', async () => {
   const { databaseFile } = await openTodaysFolder(ONE_MISS);
   databaseFile.fillDisk();
-  await press('Resolved: Stem 1?', 'checkbox');
+  await pressControl('Resolved: Stem 1?', 'checkbox');
   expect(screen.getByText("Couldn't save – free up space")).toBeOnTheScreen();
   expect(screen.getByRole('checkbox')).toBeChecked();
 });
@@ -167,15 +173,15 @@ test('scenario 19: a toggle stays on screen while the disk is full', async () =>
 test('scenario 19: an unsaved toggle is kept when its folder is reopened', async () => {
   const { databaseFile } = await openTodaysFolder(ONE_MISS);
   databaseFile.fillDisk();
-  await press('Resolved: Stem 1?', 'checkbox');
-  await press('Back');
-  await press(/^Today/);
+  await pressControl('Resolved: Stem 1?', 'checkbox');
+  await pressControl('Back');
+  await pressControl(/^Today/);
   expect(screen.getByRole('checkbox')).toBeChecked();
 });
 
 test('a dialog hides the screen behind it from screen readers', async () => {
   await openTodaysFolder(ONE_MISS);
-  await press('Delete folder');
+  await pressControl('Delete folder');
   expect(screen.queryByText('Re-solve folder')).toBeNull();
 });
 
@@ -185,25 +191,25 @@ describe('after a content update removes question 1', () => {
   test('its item is labelled and can be deleted', async () => {
     await openTodaysFolder(THREE_MISSES, remainingQuestions);
     expect(screen.getByText('Question no longer available')).toBeOnTheScreen();
-    await press('Delete from folder');
-    await press('Delete');
+    await pressControl('Delete from folder');
+    await pressControl('Delete');
     expect(screen.queryByText('Question no longer available')).toBeNull();
   });
 
   test('re-solving skips it', async () => {
     await openTodaysFolder(THREE_MISSES, remainingQuestions);
-    await press('Re-solve folder');
+    await pressControl('Re-solve folder');
     expect(screen.getByText('1/2')).toBeOnTheScreen();
   });
 });
 
 test('Retry missed after a re-solve resolves the item', async () => {
   await openWrongNotes({ '2027-01-10': ONE_MISS });
-  await press(/^Yesterday/);
-  await press('Re-solve folder');
+  await pressControl(/^Yesterday/);
+  await pressControl('Re-solve folder');
   await answerRemainingQuestions([false]);
-  await press('Retry missed');
+  await pressControl('Retry missed');
   await answerRemainingQuestions([true]);
-  await press('Done');
+  await pressControl('Done');
   expect(screen.getByRole('checkbox')).toBeChecked();
 });

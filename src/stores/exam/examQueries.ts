@@ -18,11 +18,11 @@ export interface ExamHistory {
 }
 
 /** Also opens the unfinished exam, so that its card appears with the rest of the screen. */
-export function buildExamHistoryQuery({ read, stores }: Runtime) {
+export function buildExamHistoryQuery({ runQuery, stores }: Runtime) {
   return queryOptions({
     queryKey: EXAM_HISTORY_QUERY_KEY,
     async queryFn(): Promise<ExamHistory> {
-      const history = await read(async (sql) => ({
+      const history = await runQuery(async (sql) => ({
         unfinishedId: await findUnfinishedExamId(sql),
         results: await listExamResults(sql),
         lastSeenTimes: await getLastSeenTimes(sql),

@@ -57,7 +57,7 @@ interface ExamState {
 }
 
 export function createExamStore(
-  { services, content, queryClient, read, save }: StoreContext,
+  { services, content, queryClient, runQuery, saveChanges }: StoreContext,
   sessionStore: SessionStore,
 ) {
   const { startSession, loadSession, submitChoices, runTimer, saveActiveTime } =
@@ -93,7 +93,7 @@ export function createExamStore(
       async loadExam(sessionId) {
         if (get().openExams[sessionId]) return;
         await loadSession(sessionId);
-        const exam = await read(async (sql) => ({
+        const exam = await runQuery(async (sql) => ({
           ...(await getExam(sql, sessionId)),
           drafts: await getExamDrafts(sql, sessionId),
           subjectScores: await listSubjectScores(sql, sessionId),
@@ -127,7 +127,7 @@ export function createExamStore(
         const timing = changes.chosen === undefined ? {} : getCurrentTiming();
         const draft = { ...getDraft(exam.drafts, questionId), ...changes, ...timing };
         putExam({ ...exam, drafts: { ...exam.drafts, [questionId]: draft } });
-        void save((sql) => upsertExamDraft(sql, sessionId, questionId, draft));
+        void saveChanges((sql) => upsertExamDraft(sql, sessionId, questionId, draft));
       },
 
       runExamTimer(sessionId) {
@@ -176,7 +176,7 @@ export function createExamStore(
         // Closing the exam stops draft writes, which would violate a foreign key.
         set({ openExams: omit(get().openExams, sessionId) });
         setUnfinishedId(null);
-        void save((sql) => deleteUnfinishedExam(sql, sessionId), ['study']);
+        void saveChanges((sql) => deleteUnfinishedExam(sql, sessionId), ['study']);
       },
     };
   });

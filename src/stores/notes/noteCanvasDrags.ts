@@ -82,7 +82,7 @@ export function startEraserDrag(
 
   function eraseTo(point: Point) {
     const isTouched = createSweepTest(lastPoint, point, radius);
-    const batches = page.getState().content?.batches ?? [];
+    const batches = page.getState().elements?.batches ?? [];
     const touchedStrokes = batches.flatMap((batch) => batch.strokes.filter(isTouched));
     lastPoint = point;
     showCursor(point);
@@ -112,8 +112,8 @@ export function startBlockDrag(
   handleRadius: number,
   listParagraphs: (reference: BlockReference) => Paragraph[],
 ): Drag | null {
-  const { content, showDraft, commitDraft, discardDraft } = page.getState();
-  const target = findBlockAt(content?.blocks ?? [], start, handleRadius);
+  const { elements, showDraft, commitDraft, discardDraft } = page.getState();
+  const target = findBlockAt(elements?.blocks ?? [], start, handleRadius);
   if (!target) return null;
   const { block, isOnHandle } = target;
   const paragraphs = listParagraphs(block);

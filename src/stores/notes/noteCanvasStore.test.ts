@@ -25,7 +25,7 @@ test('stores a stroke with the selected colour and width, in page units', async 
   stores.noteTool.getState().selectPenSize('thick');
   pressStylus(buildPoint(50));
   releaseStylus();
-  expect(listStrokes(page.getState().content)).toMatchObject([
+  expect(listStrokes(page.getState().elements)).toMatchObject([
     { tool: 'pen', color: '#C81E1E', width: 6.5, points: [50, 100, 0.5] },
   ]);
 });
@@ -34,7 +34,7 @@ test('a press beside the page draws nothing', async () => {
   const { page, pressStylus, releaseStylus } = await openCanvas();
   pressStylus(buildPoint(-5));
   releaseStylus();
-  expect(page.getState().content.strokeCount).toBe(0);
+  expect(page.getState().elements.strokeCount).toBe(0);
 });
 
 test('a sample of a long stroke replaces only its last segment', async () => {
@@ -54,9 +54,9 @@ test('a second finger restores what the first one erased', async () => {
   const { stores, page, pressTouches } = await openCanvas(1);
   stores.noteTool.getState().selectTool('eraser');
   pressTouches([{ id: 0, ...buildPoint(100) }]);
-  expect(page.getState().content.strokeCount).toBe(0);
+  expect(page.getState().elements.strokeCount).toBe(0);
   pressTouches([{ id: 1, ...buildPoint(300) }]);
-  expect(page.getState()).toMatchObject({ content: { strokeCount: 1 }, undoStack: [] });
+  expect(page.getState()).toMatchObject({ elements: { strokeCount: 1 }, undoStack: [] });
 });
 
 test('accepts stroke 5,000 and refuses the next with a notice', async () => {
@@ -65,19 +65,19 @@ test('accepts stroke 5,000 and refuses the next with a notice', async () => {
     pressStylus(buildPoint(x));
     releaseStylus();
   }
-  expect(page.getState().content.strokeCount).toBe(5000);
+  expect(page.getState().elements.strokeCount).toBe(5000);
   expect(stores.notice.getState().notice).toBe('No room for another stroke on this page');
 });
 
 test('refuses a stroke when an undo fills the page while it is drawn', async () => {
   const { page, pressStylus, releaseStylus } = await openCanvas(5000);
-  const { content, showDraft, commitDraft, undo } = page.getState();
-  showDraft({ strokes: { removed: listStrokes(content).slice(0, 1), added: [] } });
+  const { elements, showDraft, commitDraft, undo } = page.getState();
+  showDraft({ strokes: { removed: listStrokes(elements).slice(0, 1), added: [] } });
   commitDraft();
   pressStylus(buildPoint(10));
   undo();
   releaseStylus();
-  expect(page.getState().content.strokeCount).toBe(5000);
+  expect(page.getState().elements.strokeCount).toBe(5000);
 });
 
 test('a tap on a block with the move tool adds no undo step', async () => {

@@ -52,7 +52,7 @@ export function createNoteCanvasStore({ stores, content }: Runtime, page: NotePa
   return createStore<NoteCanvasState>()((set, get) => {
     /** Returns false, and shows a notice, when the page cannot take another stroke. */
     function checkStrokeLimit(): boolean {
-      const isBelowLimit = (page.getState().content?.strokeCount ?? 0) < MAX_STROKE_COUNT;
+      const isBelowLimit = (page.getState().elements?.strokeCount ?? 0) < MAX_STROKE_COUNT;
       if (!isBelowLimit) stores.notice.getState().showNotice(t('notes.strokeRefused'));
       return isBelowLimit;
     }

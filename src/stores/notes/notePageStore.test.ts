@@ -34,7 +34,7 @@ test('loads every stroke of a page whose z values repeat across queries', async 
   const { page, databaseFile, loadContent } = await retainPage(450);
   databaseFile.execute('UPDATE strokes SET z = z / 300');
   await loadContent();
-  expect(listStrokes(page.getState().content).map(({ id }) => id)).toEqual(
+  expect(listStrokes(page.getState().elements).map(({ id }) => id)).toEqual(
     times(450, (z) => `stroke-${z}`),
   );
 });
@@ -66,29 +66,29 @@ test('saves on release without waiting for the autosave', async () => {
   expect(countRows('strokes')).toBe(1);
 });
 
-test('unloads the content of a released page once it is saved', async () => {
+test('unloads the elements of a released page once they are saved', async () => {
   const { page, addStroke, releasePage } = await openPage();
   addStroke(buildLine());
   releasePage();
   await flushPromises();
-  expect(page.getState().content).toBeNull();
+  expect(page.getState().elements).toBeNull();
 });
 
 test('undoes 50 steps and no more', async () => {
   const { page, addStroke, undo } = await openPage();
   times(52, () => addStroke(buildLine()));
   times(52, undo);
-  expect(page.getState().content.strokeCount).toBe(2);
+  expect(page.getState().elements.strokeCount).toBe(2);
 });
 
 test('redoes an undone block insertion and stroke', async () => {
   const { page, addStroke, insertBlock, undo, redo } = await openPage();
   insertBlock(CARD_REFERENCE);
   addStroke(buildLine());
-  const expectedContent = page.getState().content;
+  const expectedElements = page.getState().elements;
   times(2, undo);
   times(2, redo);
-  expect(page.getState().content).toEqual(expectedContent);
+  expect(page.getState().elements).toEqual(expectedElements);
 });
 
 test('a new stroke clears the redo steps', async () => {
@@ -101,19 +101,19 @@ test('a new stroke clears the redo steps', async () => {
 
 test('a discarded erasure restores the page and stores nothing', async () => {
   const { page, showDraft, discardDraft, countRows } = await openPage(3);
-  showDraft({ strokes: { removed: listStrokes(page.getState().content), added: [] } });
+  showDraft({ strokes: { removed: listStrokes(page.getState().elements), added: [] } });
   await advanceTimers(AUTOSAVE_INTERVAL_MS);
   discardDraft();
-  expect(page.getState().content.strokeCount).toBe(3);
+  expect(page.getState().elements.strokeCount).toBe(3);
   expect(countRows('strokes')).toBe(3);
 });
 
 test('an edit during an erasure keeps both', async () => {
   const { page, showDraft, insertBlock, commitDraft } = await openPage(3);
-  showDraft({ strokes: { removed: listStrokes(page.getState().content), added: [] } });
+  showDraft({ strokes: { removed: listStrokes(page.getState().elements), added: [] } });
   insertBlock(CARD_REFERENCE);
   commitDraft();
-  expect(page.getState().content).toMatchObject({ strokeCount: 0, blocks: [CARD_REFERENCE] });
+  expect(page.getState().elements).toMatchObject({ strokeCount: 0, blocks: [CARD_REFERENCE] });
 });
 
 test('scenario 9: a block sent to a page that is closed while loading is stored beside its ink', async () => {
@@ -135,7 +135,7 @@ test('scenario 19: edits made across several failed autosaves are each stored on
   addStroke(buildLine(300));
   releasePage();
   await flushPromises();
-  expect(page.getState()).toMatchObject({ isSaved: false, content: { strokeCount: 2 } });
+  expect(page.getState()).toMatchObject({ isSaved: false, elements: { strokeCount: 2 } });
 
   databaseFile.freeDisk();
   await stores.write.getState().retryWrites();

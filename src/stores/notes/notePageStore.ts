@@ -1,6 +1,6 @@
 import throttle from 'lodash/throttle';
 import { createStore } from 'zustand/vanilla';
-import { readPageContent } from '../../database/notes/notePageRepository';
+import { readPageElements } from '../../database/notes/notePageRepository';
 import { findBlockFrame } from '../../domain/notes/blockPlacement';
 import type { BlockReference, InsertedBlock, Stroke } from '../../domain/notes/noteModels';
 import {
@@ -9,9 +9,9 @@ import {
   invertEdit,
   mergeEdits,
   type PageChanges,
-  type PageContent,
+  type PageElements,
   type PageEdit,
-} from '../../domain/notes/pageContent';
+} from '../../domain/notes/pageElements';
 import { attachBounds } from '../../domain/notes/strokeGeometry';
 import { listBlockParagraphs } from './blockParagraphs';
 import type { StoreContext } from '../storeContext';
@@ -21,15 +21,15 @@ const MAX_UNDO_STEPS = 50;
 
 interface NotePageState {
   /** Null until loaded, and again once the page is unused and saved. */
-  content: PageContent | null;
+  elements: PageElements | null;
   undoStack: readonly PageEdit[];
   redoStack: readonly PageEdit[];
   isSaved: boolean;
-  /** Keeps `content` in memory until the returned function is called, which also saves it. */
+  /** Keeps `elements` in memory until the returned function is called, which also saves it. */
   retainContent(): () => void;
   loadContent(): Promise<void>;
   addStroke(stroke: Omit<Stroke, 'id' | 'z'>): void;
-  /** Before `content` is loaded, the insertion is deferred until it is. */
+  /** Before `elements` are loaded, the insertion is deferred until they are. */
   insertBlock(reference: BlockReference): void;
   removeBlock(block: InsertedBlock): void;
   /** Displays `edit` in place of the previous draft, without recording or saving it. */
@@ -44,7 +44,7 @@ interface NotePageState {
 
 /** Holds the strokes and blocks of one note. `saveChanges` resolves once they are written. */
 export function createNotePageStore(
-  { services, content: contentIndex, read }: StoreContext,
+  { services, content: contentIndex, runQuery }: StoreContext,
   noteId: string,
   saveChanges: (changes: PageChanges) => Promise<void>,
 ) {
@@ -53,11 +53,11 @@ export function createNotePageStore(
   let pendingWriteCount = 0;
   let retainCount = 0;
   let pendingLoad: Promise<void> | null = null;
-  let draft: { base: PageContent; edit: PageEdit } | null = null;
+  let draft: { base: PageElements; edit: PageEdit } | null = null;
 
   return createStore<NotePageState>()((set, get) => {
     function unloadUnusedContent() {
-      if (retainCount === 0 && get().isSaved) set({ content: null, undoStack: [], redoStack: [] });
+      if (retainCount === 0 && get().isSaved) set({ elements: null, undoStack: [], redoStack: [] });
     }
 
     async function saveEdits() {
@@ -71,11 +71,11 @@ export function createNotePageStore(
     const scheduleSave = throttle(saveEdits, AUTOSAVE_INTERVAL_MS, { leading: false });
 
     function applyAndSave(edit: PageEdit, history: Pick<NotePageState, 'undoStack' | 'redoStack'>) {
-      const content = draft?.base ?? get().content;
-      if (!content) return;
+      const elements = draft?.base ?? get().elements;
+      if (!elements) return;
       draft = null;
       unsavedEdits.push(edit);
-      set({ ...history, content: applyEdit(content, edit), isSaved: false });
+      set({ ...history, elements: applyEdit(elements, edit), isSaved: false });
       void scheduleSave();
     }
 
@@ -92,14 +92,14 @@ export function createNotePageStore(
     }
 
     async function readContent() {
-      set({ content: await read((sql) => readPageContent(sql, noteId)) });
+      set({ elements: await runQuery((sql) => readPageElements(sql, noteId)) });
       deferredReferences.splice(0).forEach(get().insertBlock);
       get().flushEdits();
       unloadUnusedContent();
     }
 
     return {
-      content: null,
+      elements: null,
       undoStack: [],
       redoStack: [],
       isSaved: true,
@@ -116,31 +116,31 @@ export function createNotePageStore(
       },
 
       async loadContent() {
-        if (get().content) return;
+        if (get().elements) return;
         pendingLoad ??= readContent().finally(() => (pendingLoad = null));
         await pendingLoad;
       },
 
       addStroke(fields) {
-        const { content } = get();
-        if (!content) return;
-        const z = getNextStrokeZ(content);
+        const { elements } = get();
+        if (!elements) return;
+        const z = getNextStrokeZ(elements);
         const stroke = attachBounds({ ...fields, id: services.createId(), z });
         commitEdit({ strokes: { removed: [], added: [stroke] } });
       },
 
       insertBlock(reference) {
-        const { content } = get();
-        if (!content) {
+        const { elements } = get();
+        if (!elements) {
           deferredReferences.push(reference);
           return;
         }
         const frame = findBlockFrame(
           listBlockParagraphs(contentIndex, reference),
-          content.blocks,
-          content.batches.flatMap((batch) => batch.strokes.map((stroke) => stroke.bounds)),
+          elements.blocks,
+          elements.batches.flatMap((batch) => batch.strokes.map((stroke) => stroke.bounds)),
         );
-        const z = (content.blocks.at(-1)?.z ?? -1) + 1;
+        const z = (elements.blocks.at(-1)?.z ?? -1) + 1;
         const block = { ...reference, ...frame, id: services.createId(), z };
         commitEdit({ blocks: { removed: [], added: [block] } });
       },
@@ -148,10 +148,10 @@ export function createNotePageStore(
       removeBlock: (block) => commitEdit({ blocks: { removed: [block], added: [] } }),
 
       showDraft(edit) {
-        const base = draft?.base ?? get().content;
+        const base = draft?.base ?? get().elements;
         if (!base) return;
         draft = { base, edit };
-        set({ content: applyEdit(base, edit) });
+        set({ elements: applyEdit(base, edit) });
       },
 
       commitDraft() {
@@ -159,7 +159,7 @@ export function createNotePageStore(
       },
 
       discardDraft() {
-        if (draft) set({ content: draft.base });
+        if (draft) set({ elements: draft.base });
         draft = null;
       },
 

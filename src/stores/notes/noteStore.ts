@@ -5,7 +5,7 @@ import { deleteNote, upsertNote } from '../../database/notes/noteRepository';
 import type { Note, NoteSettings } from '../../domain/notes/noteModels';
 import { buildThumbnailFileName } from '../../domain/notes/noteThumbnail';
 import { normalizeTitle } from '../../domain/notes/noteTitle';
-import type { PageChanges } from '../../domain/notes/pageContent';
+import type { PageChanges } from '../../domain/notes/pageElements';
 import { createNotePageStore, type NotePageStore } from './notePageStore';
 import { buildNotesQuery } from './notesQuery';
 import type { StoreContext } from '../storeContext';
@@ -24,7 +24,7 @@ interface NoteState {
 }
 
 export function createNoteStore(context: StoreContext) {
-  const { services, queryClient, save } = context;
+  const { services, queryClient, saveChanges } = context;
   const { queryKey } = buildNotesQuery(context);
   const getNotes = () => queryClient.getQueryData(queryKey) ?? [];
   const setNotes = (notes: Note[]) => queryClient.setQueryData(queryKey, notes);
@@ -56,7 +56,7 @@ export function createNoteStore(context: StoreContext) {
       const note = findNote(noteId);
       if (!note) return;
       const editedNote = markEdited(note);
-      await save(async (sql) => {
+      await saveChanges(async (sql) => {
         await upsertNote(sql, editedNote);
         await writePageChanges(sql, noteId, changes);
       });
@@ -74,7 +74,7 @@ export function createNoteStore(context: StoreContext) {
           thumbnailPath: null,
         };
         setNotes([note, ...listOtherNotes(note.id)]);
-        void save((sql) => upsertNote(sql, note));
+        void saveChanges((sql) => upsertNote(sql, note));
         return note.id;
       },
 
@@ -83,14 +83,14 @@ export function createNoteStore(context: StoreContext) {
         if (!note) return;
         const title = normalizeTitle(settings.title ?? note.title);
         const editedNote = markEdited({ ...note, ...settings, title });
-        void save((sql) => upsertNote(sql, editedNote));
+        void saveChanges((sql) => upsertNote(sql, editedNote));
       },
 
       deleteNote(noteId) {
         const thumbnailPath = findNote(noteId)?.thumbnailPath ?? null;
         setNotes(listOtherNotes(noteId));
         pageStores.delete(noteId);
-        void save((sql) => deleteNote(sql, noteId));
+        void saveChanges((sql) => deleteNote(sql, noteId));
         deleteThumbnailFile(thumbnailPath);
       },
 
@@ -104,12 +104,12 @@ export function createNoteStore(context: StoreContext) {
 
       async saveThumbnail(capturedNote, temporaryUri) {
         const fileName = buildThumbnailFileName(capturedNote, services.createId());
-        const thumbnailPath = await services.thumbnailStorage.save(fileName, temporaryUri);
+        const thumbnailPath = await services.thumbnailStorage.saveImage(fileName, temporaryUri);
         const note = findNote(capturedNote.id);
         deleteThumbnailFile(note ? note.thumbnailPath : thumbnailPath);
         if (!note) return;
         replaceNote({ ...note, thumbnailPath });
-        void save((sql) => upsertNote(sql, { ...note, thumbnailPath }));
+        void saveChanges((sql) => upsertNote(sql, { ...note, thumbnailPath }));
       },
 
       discardThumbnail(noteId, thumbnailPath) {

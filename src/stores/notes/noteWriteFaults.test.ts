@@ -33,9 +33,9 @@ const WRITE_OPERATIONS = {
   'deleting a note': ({ note }) => note.deleteNote('note-1'),
   'saving a thumbnail': ({ note, notes }) => note.saveThumbnail(notes[0], 'file:///capture.png'),
   'an autosave with every kind of edit': ({ page }) => {
-    const [movedBlock, removedBlock] = page.content.blocks;
+    const [movedBlock, removedBlock] = page.elements.blocks;
     page.showDraft({
-      strokes: { removed: listStrokes(page.content).slice(0, 1), added: [] },
+      strokes: { removed: listStrokes(page.elements).slice(0, 1), added: [] },
       blocks: { removed: [movedBlock], added: [{ ...movedBlock, x: 0 }] },
     });
     page.commitDraft();

@@ -9,7 +9,7 @@ interface BookmarkState {
   toggleBookmark(questionId: string): (() => void) | undefined;
 }
 
-export function createBookmarkStore({ services, save }: StoreContext, storedIds: string[]) {
+export function createBookmarkStore({ services, saveChanges }: StoreContext, storedIds: string[]) {
   return createStore<BookmarkState>()((set, get) => {
     function addBookmark(questionId: string, index: number, getCreatedAt: () => number) {
       const { questionIds } = get();
@@ -17,7 +17,7 @@ export function createBookmarkStore({ services, save }: StoreContext, storedIds:
       set({
         questionIds: [...questionIds.slice(0, index), questionId, ...questionIds.slice(index)],
       });
-      void save((sql) => insertBookmark(sql, questionId, getCreatedAt()));
+      void saveChanges((sql) => insertBookmark(sql, questionId, getCreatedAt()));
     }
 
     return {
@@ -31,7 +31,7 @@ export function createBookmarkStore({ services, save }: StoreContext, storedIds:
           return undefined;
         }
         set({ questionIds: questionIds.filter((id) => id !== questionId) });
-        void save(async (sql) => {
+        void saveChanges(async (sql) => {
           createdAt = (await deleteBookmark(sql, questionId)) ?? createdAt;
         });
         // Writes run in order, so the undo's write sees the `createdAt` of the deleted row.

@@ -64,10 +64,10 @@ async function readProgress(
   };
 }
 
-export function buildProgressQuery({ content, read }: StoreContext, today: LocalDate) {
+export function buildProgressQuery({ content, runQuery }: StoreContext, today: LocalDate) {
   return queryOptions({
     queryKey: [...PROGRESS_QUERY_KEY, today],
-    queryFn: () => read((sql) => readProgress(sql, content, today)),
+    queryFn: () => runQuery((sql) => readProgress(sql, content, today)),
     placeholderData: keepPreviousData,
   });
 }

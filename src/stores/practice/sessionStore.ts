@@ -58,7 +58,13 @@ interface SessionState {
   saveActiveTime(sessionId: string): void;
 }
 
-export function createSessionStore({ services, content, queryClient, read, save }: StoreContext) {
+export function createSessionStore({
+  services,
+  content,
+  queryClient,
+  runQuery,
+  saveChanges,
+}: StoreContext) {
   return createStore<SessionState>()((set, get) => {
     function putSession(openSession: OpenSession) {
       set({ openSessions: { ...get().openSessions, [openSession.session.id]: openSession } });
@@ -83,7 +89,7 @@ export function createSessionStore({ services, content, queryClient, read, save 
       const timed = accumulateActiveTime(openSession, services.getMonotonicTime());
       const updated = applyAttempts(timed, attempts, finishedAt);
       putSession(updated);
-      void save(
+      void saveChanges(
         async (sql) => {
           for (const attempt of attempts)
             await recordAnswer(sql, attempt, folderId, services.createId);
@@ -118,7 +124,7 @@ export function createSessionStore({ services, content, queryClient, read, save 
         };
         const openSession = createOpenSession(session, questions, {});
         putSession(openSession);
-        void save(
+        void saveChanges(
           async (sql) => {
             await insertSession(sql, session);
             await relatedWrite?.(sql, openSession);
@@ -130,9 +136,9 @@ export function createSessionStore({ services, content, queryClient, read, save 
 
       async loadSession(sessionId) {
         if (get().openSessions[sessionId]) return;
-        const session = await read((sql) => findSession(sql, sessionId));
+        const session = await runQuery((sql) => findSession(sql, sessionId));
         if (!session) throw new Error(`No session has the id "${sessionId}"`);
-        const answers = await read((sql) => getSessionAnswers(sql, sessionId));
+        const answers = await runQuery((sql) => getSessionAnswers(sql, sessionId));
         const questions = content.listAvailableQuestions(session.questionIds);
         putSession(get().openSessions[sessionId] ?? createOpenSession(session, questions, answers));
       },
@@ -162,7 +168,7 @@ export function createSessionStore({ services, content, queryClient, read, save 
         if (!openSession || !question) return;
         const session = { ...openSession.session, currentQuestionId: question.id };
         putSession({ ...openSession, session, questionIndex });
-        void save((sql) => updateSessionProgress(sql, session));
+        void saveChanges((sql) => updateSessionProgress(sql, session));
       },
 
       dismissSession(sessionId) {
@@ -171,7 +177,7 @@ export function createSessionStore({ services, content, queryClient, read, save 
             ? { ...progress, resumable: null }
             : undefined,
         );
-        void save((sql) => dismissSession(sql, sessionId), ['study']);
+        void saveChanges((sql) => dismissSession(sql, sessionId), ['study']);
       },
 
       runTimer(sessionId) {
@@ -186,7 +192,7 @@ export function createSessionStore({ services, content, queryClient, read, save 
         if (!openSession) return;
         const updated = accumulateActiveTime(openSession, services.getMonotonicTime());
         putSession(updated);
-        void save((sql) => updateSessionProgress(sql, updated.session));
+        void saveChanges((sql) => updateSessionProgress(sql, updated.session));
       },
     };
   });

@@ -30,7 +30,7 @@ interface ExportState {
 }
 
 export function createExportStore(
-  { services, content, errorLog, read, write }: StoreContext,
+  { services, content, errorLog, runQuery, write }: StoreContext,
   preference: PreferenceStore,
 ) {
   let tracker: ProgressTracker<ExportStep> | undefined;
@@ -50,7 +50,9 @@ export function createExportStore(
       preferences: preference.getState().preferences,
     };
     // One task excludes every write, so the tables are consistent with each other.
-    await read((sql) => writeBackup(sql, { header, appendText: file.appendText, reportProgress }));
+    await runQuery((sql) =>
+      writeBackup(sql, { header, appendText: file.appendText, reportProgress }),
+    );
     return file;
   }
 

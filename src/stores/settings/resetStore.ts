@@ -15,7 +15,7 @@ interface ResetState {
 }
 
 export function createResetStore(
-  { services, errorLog, read }: StoreContext,
+  { services, errorLog, runQuery }: StoreContext,
   replaceUserData: ReplaceUserData,
 ) {
   return createStore<ResetState>()((set) => ({
@@ -34,7 +34,7 @@ export function createResetStore(
         services.backupFiles.deleteExport(),
         services.backupFiles.deleteImport(),
         errorLog.deleteEntries(),
-        read(releaseUnusedSpace),
+        runQuery(releaseUnusedSpace),
       ]);
       return results.every(({ status }) => status === 'fulfilled') ? 'done' : 'filesRemain';
     },

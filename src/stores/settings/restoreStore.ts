@@ -41,7 +41,7 @@ function describeFailure(error: unknown): RestoreTask {
 }
 
 export function createRestoreStore(
-  { services, read }: StoreContext,
+  { services, runQuery }: StoreContext,
   replaceUserData: ReplaceUserData,
 ) {
   const { backupFiles, preferenceStorage, thumbnailStorage } = services;
@@ -113,7 +113,7 @@ export function createRestoreStore(
         await Promise.allSettled([
           thumbnailStorage.deleteAll(),
           backupFiles.deleteImport(),
-          read(truncateWriteAheadLog),
+          runQuery(truncateWriteAheadLog),
         ]);
         return true;
       },

@@ -32,7 +32,7 @@ function getQueryRange(today: LocalDate, dayCount: number) {
   return getRecentRange(addCalendarDays(today, 1), dayCount + 1);
 }
 
-export function buildStatsQuery({ content, read }: StoreContext, today: LocalDate) {
+export function buildStatsQuery({ content, runQuery }: StoreContext, today: LocalDate) {
   async function listWeakTopics(sql: SqlConnection) {
     const questionTotals = await listQuestionTotals(
       sql,
@@ -52,7 +52,7 @@ export function buildStatsQuery({ content, read }: StoreContext, today: LocalDat
     queryKey: buildQueryKey('study', 'stats', today),
     placeholderData: keepPreviousData,
     queryFn: () =>
-      read<Stats>(async (sql) => ({
+      runQuery<Stats>(async (sql) => ({
         subjectTotals: await getSubjectTotals(sql),
         dailyTotals: await listDailyTotals(
           sql,

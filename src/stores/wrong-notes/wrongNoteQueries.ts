@@ -20,14 +20,14 @@ export interface FolderListing {
 }
 
 export function buildFolderListingQuery(
-  { read }: StoreContext,
+  { runQuery }: StoreContext,
   filter: FolderFilter,
   limit: number,
 ) {
   return queryOptions({
     queryKey: [...FOLDER_LISTING_QUERY_KEY, filter, limit],
     queryFn: () =>
-      read<FolderListing>(async (sql) => ({
+      runQuery<FolderListing>(async (sql) => ({
         filter,
         folders: await listWrongFolders(sql, filter, limit),
         unresolvedCount: await countUnresolvedItems(sql),
@@ -37,9 +37,9 @@ export function buildFolderListingQuery(
 }
 
 /** A deleted folder has no items. */
-export function buildFolderItemsQuery({ read }: StoreContext, folderId: string) {
+export function buildFolderItemsQuery({ runQuery }: StoreContext, folderId: string) {
   return queryOptions({
     queryKey: buildQueryKey('wrongNotes', 'items', folderId),
-    queryFn: () => read((sql) => listWrongItems(sql, folderId)),
+    queryFn: () => runQuery((sql) => listWrongItems(sql, folderId)),
   });
 }

@@ -22,7 +22,7 @@ interface WrongNoteState {
 }
 
 export function createWrongNoteStore(context: StoreContext) {
-  const { services, queryClient, save } = context;
+  const { services, queryClient, saveChanges } = context;
 
   /** Applies `transform` to the cached queries, and queues `task`, which stores the same change. */
   function changeItems(
@@ -46,7 +46,7 @@ export function createWrongNoteStore(context: StoreContext) {
         },
     );
     // Resume depends on whether a folder still exists.
-    void save(task, ['wrongNotes', 'study']);
+    void saveChanges(task, ['wrongNotes', 'study']);
   }
 
   return createStore<WrongNoteState>()(() => ({

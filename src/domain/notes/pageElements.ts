@@ -13,7 +13,7 @@ export interface StrokeBatch {
   strokes: readonly BoundedStroke[];
 }
 
-export interface PageContent {
+export interface PageElements {
   /** In order of `key`; none is empty. */
   batches: readonly StrokeBatch[];
   strokeCount: number;
@@ -32,7 +32,7 @@ export interface PageEdit {
   blocks?: RecordChange<InsertedBlock>;
 }
 
-export const EMPTY_CONTENT: PageContent = { batches: [], strokeCount: 0, blocks: [] };
+export const EMPTY_ELEMENTS: PageElements = { batches: [], strokeCount: 0, blocks: [] };
 
 function getBatchKey({ z }: { z: number }): number {
   return Math.floor(z / BATCH_Z_RANGE);
@@ -64,11 +64,11 @@ function applyStrokeChange(batches: readonly StrokeBatch[], change: RecordChange
   return { batches: nextBatches, strokeCount: sumBy(nextBatches, (batch) => batch.strokes.length) };
 }
 
-export function applyEdit(content: PageContent, { strokes, blocks }: PageEdit): PageContent {
+export function applyEdit(elements: PageElements, { strokes, blocks }: PageEdit): PageElements {
   return {
-    ...content,
-    ...(strokes && applyStrokeChange(content.batches, strokes)),
-    ...(blocks && { blocks: applyChange(content.blocks, blocks) }),
+    ...elements,
+    ...(strokes && applyStrokeChange(elements.batches, strokes)),
+    ...(blocks && { blocks: applyChange(elements.blocks, blocks) }),
   };
 }
 
@@ -79,7 +79,7 @@ export function invertEdit({ strokes, blocks }: PageEdit): PageEdit {
   };
 }
 
-export function getNextStrokeZ({ batches }: PageContent): number {
+export function getNextStrokeZ({ batches }: PageElements): number {
   return (batches.at(-1)?.strokes.at(-1)?.z ?? -1) + 1;
 }
 

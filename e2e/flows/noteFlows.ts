@@ -1,14 +1,14 @@
-import { openApp, openTab, press, queryRows } from '../support/app';
+import { openApp, openTab, pressControl, queryRows } from '../support/app';
 import { listSubjectCards, openConcept } from '../support/concepts';
 import { expect } from '../support/fixtures';
 import { changePageSetting, openNote } from '../support/notes';
 
-export const NOTE_TOURS = {
+export const NOTE_FLOWS = {
   async 'first note'(page, visitState) {
     await openApp(page);
     await openTab(page, 'Notes');
     await visitState('notes-empty');
-    await press(page, 'New note');
+    await pressControl(page, 'New note');
     await page.getByRole('textbox', { name: 'Title' }).fill('');
     await visitState('notes-new-dialog');
   },
@@ -25,22 +25,22 @@ export const NOTE_TOURS = {
       .first()
       .click();
     await visitState('notes-options-dialog');
-    await press(page, /^(Cancel|Close)$/);
+    await pressControl(page, /^(Cancel|Close)$/);
     const [{ title }] = await queryRows(page, 'SELECT title FROM notes');
     await openNote(page, title);
     await visitState('note-editor');
-    await press(page, 'Insert a concept or question');
+    await pressControl(page, 'Insert a concept or question');
     await visitState('note-insert-dialog');
-    await press(page, /^(Cancel|Close)$/);
-    await press(page, 'Page settings');
+    await pressControl(page, /^(Cancel|Close)$/);
+    await pressControl(page, 'Page settings');
     await visitState('note-settings-dialog');
-    await press(page, 'Done');
+    await pressControl(page, 'Done');
     await changePageSetting(page, 'Black');
-    await press(page, 'Move blocks', 'radio');
+    await pressControl(page, 'Move blocks', 'radio');
     await visitState('note-editor-black');
-    await press(page, 'Back');
+    await pressControl(page, 'Back');
     await openConcept(page, listSubjectCards('dental-materials')[0]);
-    await press(page, 'Send to note');
+    await pressControl(page, 'Send to note');
     await visitState('note-picker-dialog');
   },
 };

@@ -1,29 +1,29 @@
 import { classifyDevice } from '../../src/domain/deviceClass';
 import { expect, test } from '../support/fixtures';
-import { NOTE_TOURS } from './noteTours';
-import { REFERENCE_TOURS } from './referenceTours';
-import { STUDY_TOURS } from './studyTours';
+import { NOTE_FLOWS } from './noteFlows';
+import { REFERENCE_FLOWS } from './referenceFlows';
+import { STUDY_FLOWS } from './studyFlows';
 
 // Longer than the search debounce and than the longest animation, the score ring.
 const SETTLE_DELAY_MS = 900;
 
 /**
- * Defines one test per tour of `device`. Together the tours reach every screen and state, and call
+ * Defines one test per flow of `device`. Together the flows reach every screen and state, and call
  * `inspectState(page, stateName)` on each.
  */
-export function defineTourTests(device, inspectState) {
+export function defineFlowTests(device, inspectState) {
   const isTablet = classifyDevice(device.viewport) === 'tablet';
-  const tours = { ...STUDY_TOURS, ...REFERENCE_TOURS, ...(isTablet && NOTE_TOURS) };
+  const flows = { ...STUDY_FLOWS, ...REFERENCE_FLOWS, ...(isTablet && NOTE_FLOWS) };
   test.use(device);
-  for (const [tourName, runTour] of Object.entries(tours)) {
-    test(tourName, async ({ page, pageProblems }) => {
+  for (const [flowName, runFlow] of Object.entries(flows)) {
+    test(flowName, async ({ page, pageProblems }) => {
       test.slow();
       async function visitState(stateName) {
         await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
         await page.waitForTimeout(SETTLE_DELAY_MS);
         await inspectState(page, stateName);
       }
-      await runTour(page, visitState, pageProblems);
+      await runFlow(page, visitState, pageProblems);
     });
   }
 }

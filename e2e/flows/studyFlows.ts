@@ -1,11 +1,11 @@
 import maxBy from 'lodash/maxBy';
 import remove from 'lodash/remove';
-import { excludeCovered, getText, openApp, openTab, press, queryRows } from '../support/app';
+import { excludeCovered, getText, openApp, openTab, pressControl, queryRows } from '../support/app';
 import { fillDisk } from '../support/database';
 import { expect } from '../support/fixtures';
 import { answerQuestion, answerQuestions, QUESTIONS, resumeSessionOf } from '../support/practice';
 
-const TOUR_QUESTIONS = [
+const FLOW_QUESTIONS = [
   QUESTIONS.find(({ subjectId, type }) => subjectId === 'dental-materials' && type === 'mcq'),
   QUESTIONS.find(({ type }) => type === 'ox'),
   QUESTIONS.find(({ subjectId, imageAsset }) => subjectId === 'partial-dentures' && imageAsset),
@@ -19,21 +19,21 @@ export function scrollToText(page, text) {
     .evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
 
-export const STUDY_TOURS = {
+export const STUDY_FLOWS = {
   async 'first launch'(page, visitState) {
     await openApp(page);
     await visitState('practice-empty');
-    await press(page, /^Orthodontic/);
+    await pressControl(page, /^Orthodontic/);
     await visitState('practice-length-dialog');
-    await press(page, 'Cancel');
+    await pressControl(page, 'Cancel');
     for (const [label, name] of [
       [/^Review/, 'review'],
       [/^Mock exam/, 'exam-home'],
       [/^Bookmarks/, 'bookmarks'],
     ]) {
-      await press(page, label);
+      await pressControl(page, label);
       await visitState(`${name}-empty`);
-      await press(page, 'Back');
+      await pressControl(page, 'Back');
     }
     await openTab(page, 'Wrong Notes');
     await visitState('wrong-notes-empty');
@@ -42,7 +42,7 @@ export const STUDY_TOURS = {
   },
 
   async session(page, visitState) {
-    await resumeSessionOf(page, TOUR_QUESTIONS);
+    await resumeSessionOf(page, FLOW_QUESTIONS);
     for (const [name, isCorrect] of [
       ['choices', false],
       ['true-false', true],
@@ -52,31 +52,31 @@ export const STUDY_TOURS = {
       await visitState(`question-${name}`);
       await answerQuestion(page, isCorrect);
       await visitState(`question-${name}-answered`);
-      await press(page, /^(Next|See results)$/);
+      await pressControl(page, /^(Next|See results)$/);
     }
     await visitState('result');
-    await page.getByRole('button', { name: TOUR_QUESTIONS[0].stem }).click();
+    await page.getByRole('button', { name: FLOW_QUESTIONS[0].stem }).click();
     await scrollToText(page, 'Missed questions');
     await visitState('result-expanded');
-    await press(page, 'Retry missed');
+    await pressControl(page, 'Retry missed');
     await answerQuestions(page, [true, true]);
     await visitState('result-perfect');
-    await press(page, 'Back to home');
-    await press(page, /^Review/);
+    await pressControl(page, 'Back to home');
+    await pressControl(page, /^Review/);
     await visitState('review-done');
-    await press(page, 'Back');
+    await pressControl(page, 'Back');
     await openTab(page, 'Wrong Notes');
-    await press(page, 'Resolved', 'radio');
+    await pressControl(page, 'Resolved', 'radio');
     await visitState('wrong-notes-no-match');
   },
 
   async history(page, visitState) {
     await openApp(page, '?sample=week');
     await visitState('practice');
-    await press(page, /^Review/);
+    await pressControl(page, /^Review/);
     await visitState('review');
-    await press(page, 'Back');
-    await press(page, /^Bookmarks/);
+    await pressControl(page, 'Back');
+    await pressControl(page, /^Bookmarks/);
     await visitState('bookmarks');
     await queryRows(
       page,
@@ -84,21 +84,21 @@ export const STUDY_TOURS = {
     );
     await openTab(page, 'Wrong Notes');
     await visitState('wrong-notes');
-    await press(page, /^Today/);
+    await pressControl(page, /^Today/);
     await visitState('wrong-folder');
     await page
       .getByRole('button', { name: /Missed/ })
       .first()
       .click();
     await visitState('wrong-folder-expanded');
-    await press(page, 'Delete folder');
+    await pressControl(page, 'Delete folder');
     await visitState('wrong-folder-delete-dialog');
-    await press(page, 'Cancel');
+    await pressControl(page, 'Cancel');
     await openTab(page, 'Stats');
     await visitState('stats');
-    await press(page, /^Chart subject/);
+    await pressControl(page, /^Chart subject/);
     await visitState('stats-subject-dialog');
-    await press(page, 'Dental Materials', 'radio');
+    await pressControl(page, 'Dental Materials', 'radio');
     await scrollToText(page, 'Weak topics');
     await visitState('stats-weak-topics');
   },
@@ -106,27 +106,27 @@ export const STUDY_TOURS = {
   async 'a year of history'(page, visitState) {
     await openApp(page, '?sample=year');
     await openTab(page, 'Stats');
-    await press(page, '90 days', 'radio');
+    await pressControl(page, '90 days', 'radio');
     await visitState('stats-year');
   },
 
   async 'mock exam'(page, visitState) {
     await openApp(page, '?sample=week');
-    await press(page, /^Mock exam/);
+    await pressControl(page, /^Mock exam/);
     await visitState('exam-home');
-    await press(page, 'Start exam');
+    await pressControl(page, 'Start exam');
     await answerQuestions(page, [true, true, false]);
     await answerQuestion(page, true);
-    await press(page, 'Flag this question');
+    await pressControl(page, 'Flag this question');
     await visitState('exam-question');
-    await press(page, 'Overview');
+    await pressControl(page, 'Overview');
     await visitState('exam-overview');
-    await press(page, 'Submit exam');
+    await pressControl(page, 'Submit exam');
     await visitState('exam-submit-dialog');
-    await press(page, 'Cancel');
-    await press(page, 'Leave session');
+    await pressControl(page, 'Cancel');
+    await pressControl(page, 'Leave session');
     await visitState('exam-home-paused');
-    await press(page, /^Full exam, .*, Pass$/);
+    await pressControl(page, /^Full exam, .*, Pass$/);
     await visitState('exam-result');
     await excludeCovered(page.getByRole('radio', { name: 'Missed only' })).evaluate((element) =>
       element.scrollIntoView({ block: 'center' }),
@@ -135,7 +135,7 @@ export const STUDY_TOURS = {
   },
 
   async errors(page, visitState, pageProblems) {
-    await resumeSessionOf(page, TOUR_QUESTIONS);
+    await resumeSessionOf(page, FLOW_QUESTIONS);
     await fillDisk(page, 'attempts');
     await answerQuestion(page, true);
     await visitState('error-save');
@@ -151,10 +151,10 @@ export const STUDY_TOURS = {
       page,
       `INSERT INTO wrongItems VALUES ('item', 'folder', 'q', 'resolved', 1, 0, 0)`,
     );
-    await press(page, 'Retry');
+    await pressControl(page, 'Retry');
     await getText(page, 'Something went wrong').waitFor();
     await visitState('error-render');
-    // React logs the render error that this tour provokes.
+    // React logs the render error that this flow provokes.
     const loggedErrors = remove(pageProblems, (problem) => problem.includes('Invalid time value'));
     expect(loggedErrors).toHaveLength(1);
 

@@ -1,5 +1,5 @@
 import maxBy from 'lodash/maxBy';
-import { getText, openApp, openSettings, openTab, press } from '../support/app';
+import { getText, openApp, openSettings, openTab, pressControl } from '../support/app';
 import {
   CARDS,
   getConceptRow,
@@ -10,9 +10,9 @@ import {
   searchConcepts,
 } from '../support/concepts';
 import { chooseBackup, exportBackup } from '../support/settings';
-import { scrollToText } from './studyTours';
+import { scrollToText } from './studyFlows';
 
-export const REFERENCE_TOURS = {
+export const REFERENCE_FLOWS = {
   async concepts(page, visitState) {
     await openApp(page);
     await openTab(page, 'Concepts');
@@ -21,7 +21,7 @@ export const REFERENCE_TOURS = {
     await visitState('concepts-search');
     await searchConcepts(page, 'zzzz');
     await visitState('concepts-no-match');
-    await press(page, 'Clear search');
+    await pressControl(page, 'Clear search');
     await openSubjectConcepts(page, 'dental-materials');
     await visitState('concept-list');
     await getConceptRow(page, listSubjectCards('dental-materials')[1]).click();
@@ -54,17 +54,17 @@ export const REFERENCE_TOURS = {
     await chooseBackup(page, await exportBackup(page));
     await getText(page, 'Restore this backup?').waitFor();
     await visitState('settings-restore-dialog');
-    await press(page, 'Cancel');
+    await pressControl(page, 'Cancel');
     await chooseBackup(page, Buffer.from('{}'));
     await getText(page, 'This is not a Cuspid backup').waitFor();
     await visitState('settings-restore-refused');
-    await press(page, /^(Cancel|Close)$/);
-    await press(page, /^Reset all data/);
+    await pressControl(page, /^(Cancel|Close)$/);
+    await pressControl(page, /^Reset all data/);
     await visitState('settings-reset-dialog');
-    await press(page, 'Cancel');
-    await press(page, /^Licences/);
+    await pressControl(page, 'Cancel');
+    await pressControl(page, /^Licences/);
     await visitState('licences');
-    await press(page, /^Statutes/);
+    await pressControl(page, /^Statutes/);
     await visitState('licence-text');
   },
 };
