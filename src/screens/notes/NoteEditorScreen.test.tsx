@@ -14,7 +14,9 @@ import {
 
 // The sidebar keeps the tabs reachable from the editor and from a session.
 const WITH_SIDEBAR = { window: TABLET_LANDSCAPE_WINDOW };
-const STYLUS_BEGIN = { x: 112, y: 212, stylusData: { pressure: 0.8 } };
+const STYLUS_BEGIN = { x: 112, y: 212, stylusData: { pressure: 0.64 } };
+// Jest runs as iOS, where the Pencil's pressure is calibrated.
+const STORED_PRESSURE = 0.8;
 
 async function dispatchStylusEvents(dispatch) {
   const stateManager = { fail: jest.fn(), end: jest.fn() };
@@ -55,7 +57,9 @@ describe('with the event order of the native recognizers', () => {
       handlers.onFinalize();
     });
     await advanceTime(2000);
-    expect(readNewStrokePoints(databaseFile)).toEqual([[100, 200, 0.8, 200, 200, 0.8]]);
+    expect(readNewStrokePoints(databaseFile)).toEqual([
+      [100, 200, STORED_PRESSURE, 200, 200, STORED_PRESSURE],
+    ]);
   });
 
   test('iOS: a palm fails the stylus recognizer at its first move', async () => {
@@ -79,7 +83,7 @@ test.each([
   await openStoredNote();
   await dispatchStylusEvents((handlers) => handlers.onBegin(STYLUS_BEGIN));
   await leaveEditor();
-  expect(readNewStrokePoints(databaseFile)).toEqual([[100, 200, 0.8]]);
+  expect(readNewStrokePoints(databaseFile)).toEqual([[100, 200, STORED_PRESSURE]]);
 });
 
 test('draws the stroke in progress in a layer that covers only its tiles', async () => {
