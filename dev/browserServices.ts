@@ -2,7 +2,7 @@ import { captureRef } from 'react-native-view-shot';
 import type { DatabaseFile, Services, SqlConnection } from '../src/services/services';
 import { browserBackupFiles } from './browserBackupFiles';
 import { browserThumbnailStorage } from './browserThumbnailStorage';
-import { readMinimalContentFiles } from './minimalContent';
+import { readMinimalContentFile } from './minimalContent';
 import { addSampleData } from './sampleData/loadSampleData';
 import { createSeededRandom } from './seededRandom';
 
@@ -26,7 +26,7 @@ export function applyBrowserStandIns(deviceServices: Services): Services {
   const query = new URLSearchParams(location.search);
   return {
     ...deviceServices,
-    ...(query.get('content') === 'minimal' && { readContentFiles: readMinimalContentFiles }),
+    ...(query.get('content') === 'minimal' && { readContentFile: readMinimalContentFile }),
     ...(query.has('seed') && { random: createSeededRandom(Number(query.get('seed'))) }),
     databaseFile: exposeConnection(addSampleData(deviceServices, query.get('sample'))),
     thumbnailStorage: browserThumbnailStorage,

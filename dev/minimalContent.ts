@@ -1,43 +1,15 @@
-import subjects from '../assets/content/subjects.json';
-import type { ContentFiles } from '../src/content/loadContent';
-import { SUBJECT_IDS, type ConceptCard, type Question } from '../src/domain/contentModels';
+import { readBundledContentFile } from '../src/content/bundledContentFiles';
+import type { QuestionOutline } from '../src/domain/contentModels';
 
-const CARD: ConceptCard = {
-  id: 'c-oa-0001',
-  subjectId: 'oral-anatomy',
-  topic: 'Sample topic',
-  title: 'Sample card',
-  koreanTerm: '예시',
-  definition: 'Sample definition.',
-  characteristics: ['First', 'Second', 'Third'],
-  example: 'Sample example.',
-  simplyPut: 'Sample summary.',
-  tables: [],
-  needsCheck: false,
-};
+const SUBJECT_ID = 'oral-anatomy';
+const CARD_ID = 'c-oa-0001';
 
-const QUESTIONS = Array.from({ length: 9 }, (_, index): Question => ({
-  id: `q-oa-000${index + 1}`,
-  subjectId: CARD.subjectId,
-  conceptId: CARD.id,
-  type: 'ox',
-  stem: `Sample statement ${index + 1}.`,
-  choices: [],
-  answer: 0,
-  explanation: 'Sample explanation.',
-}));
-
-/** Ten records: the baseline against which the benchmark compares start-up with the full content. */
-export function readMinimalContentFiles(): ContentFiles {
-  const subjectFiles = SUBJECT_IDS.map((id) => [
-    id,
-    id === CARD.subjectId
-      ? { concepts: [CARD], questions: QUESTIONS }
-      : { concepts: [], questions: [] },
-  ]);
-  return {
-    meta: { version: 'minimal', cardCount: 1, questionCount: QUESTIONS.length },
-    subjects,
-    subjectFiles: Object.fromEntries(subjectFiles),
-  };
+/** One card and its questions: the baseline against which the benchmark compares start-up. */
+export function readMinimalContentFile(path: string): unknown {
+  if (!/\/(concepts|questions)$/.test(path)) return readBundledContentFile(path);
+  if (!path.startsWith(SUBJECT_ID)) return [];
+  const records = readBundledContentFile(path) as Partial<QuestionOutline>[];
+  return records.filter(
+    ({ id, conceptId }) => path.includes('/ko/') || (conceptId ?? id) === CARD_ID,
+  );
 }

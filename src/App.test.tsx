@@ -53,13 +53,13 @@ test('resetting a database that cannot be opened deletes the cached backup copie
 });
 
 test('malformed content shows an error that names the record', async () => {
-  await renderApp({ content: { questions: [buildQuestion(1, { answer: 9 })] } });
-  expect(screen.getByText(/record q-dm-0001, field answer/)).toBeOnTheScreen();
+  await renderApp({ content: { questions: [buildQuestion(1, { type: 'essay' })] } });
+  expect(screen.getByText(/record q-dm-0001, field type/)).toBeOnTheScreen();
 });
 
 test('a new content version is announced once', async () => {
   const services = await renderApp();
-  services.readContentFiles = () => buildContentFiles({ version: 'test-2' });
+  services.readContentFile = buildContentFiles({ version: 'test-2' });
   await killAndRestartApp(services);
   expect(screen.getByText(/updated to version test-2/)).toBeOnTheScreen();
   await killAndRestartApp(services);

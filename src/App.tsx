@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { InterfaceLanguageProvider } from './components/InterfaceLanguageProvider';
 import { NoticeSnackbar } from './components/NoticeSnackbar';
 import { RenderErrorBoundary } from './components/RenderErrorBoundary';
 import { SaveFailureBoundary } from './components/SaveFailureBoundary';
@@ -11,7 +12,7 @@ import { DoubleTapGuard } from './components/ui/DoubleTapGuard';
 import { ThemeProvider } from './components/ui/ThemeProvider';
 import { FONT_ASSETS } from './constants/fonts';
 import { RuntimeContext, useRuntime } from './hooks/useRuntime';
-import { useTodayRefresh } from './hooks/useTodayRefresh';
+import { useDeviceRefresh } from './hooks/useDeviceRefresh';
 import { AppNavigator } from './navigation/AppNavigator';
 import { LaunchScreen } from './screens/startup/LaunchScreen';
 import { StartupErrorScreen } from './screens/startup/StartupErrorScreen';
@@ -22,7 +23,7 @@ void SplashScreen.preventAutoHideAsync();
 
 function RunningApp() {
   const { errorLog } = useRuntime();
-  useTodayRefresh();
+  useDeviceRefresh();
   return (
     <SaveFailureBoundary>
       <RenderErrorBoundary errorLog={errorLog}>
@@ -60,7 +61,9 @@ export function App({ services }: { services: Services }) {
       <SafeAreaProvider>
         <RuntimeContext value={startup.status === 'ready' ? startup.runtime : null}>
           <DoubleTapGuard>
-            <ThemeProvider key={startCount}>{renderContent()}</ThemeProvider>
+            <InterfaceLanguageProvider>
+              <ThemeProvider key={startCount}>{renderContent()}</ThemeProvider>
+            </InterfaceLanguageProvider>
           </DoubleTapGuard>
         </RuntimeContext>
       </SafeAreaProvider>

@@ -11,13 +11,13 @@ export const TABLE = {
   ],
 };
 
-const LAW_FIELDS = { subjectId: 'medical-law', topic: 'Licences' };
+const LAW_FIELDS = { subjectId: 'medical-law', topicId: 'Licences' };
 
 export const CARDS = [
   buildCard({ tables: [TABLE] }),
   buildCard({ id: 'c-dm-0002', title: 'Setting time', example: 'Test it with a Vicat needle.' }),
-  buildCard({ id: 'c-dm-0003', topic: 'Waxes', title: 'Wax flow' }),
-  buildCard({ id: 'c-dm-0004', topic: 'Waxes', title: 'Needle penetration' }),
+  buildCard({ id: 'c-dm-0003', topicId: 'Waxes', title: 'Wax flow' }),
+  buildCard({ id: 'c-dm-0004', topicId: 'Waxes', title: 'Needle penetration' }),
   buildCard({
     ...LAW_FIELDS,
     id: 'c-ml-0001',

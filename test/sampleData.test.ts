@@ -1,12 +1,12 @@
 import { generateSampleData, SAMPLE_SIZES } from '../dev/sampleData/generateSampleData';
 import { addSampleData } from '../dev/sampleData/loadSampleData';
-import { readBundledContentFiles } from '../src/content/bundledContentFiles';
+import { readBundledContentFile } from '../src/content/bundledContentFiles';
 import { loadContent } from '../src/content/loadContent';
 import { exportBackup } from './backupSteps';
 import { startRuntime } from './startRuntime';
 import { createTestServices, START_TIME } from './testServices';
 
-const content = loadContent(readBundledContentFiles());
+const content = loadContent(readBundledContentFile);
 const generateWeek = () => generateSampleData(content, SAMPLE_SIZES.week, START_TIME.getTime());
 
 test('generates the same rows on every call', () => {
@@ -21,7 +21,7 @@ test("each session's correctCount matches its attempts", () => {
 });
 
 test('a loaded sample passes the validation of a backup', async () => {
-  const services = await createTestServices({ readContentFiles: readBundledContentFiles });
+  const services = await createTestServices({ readContentFile: readBundledContentFile });
   const runtime = await startRuntime({
     ...services,
     databaseFile: addSampleData(services, 'week'),

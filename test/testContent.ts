@@ -1,12 +1,17 @@
+import uniqBy from 'lodash/uniqBy';
+import koreanSubjects from '../assets/content/ko/subjects.json';
 import subjects from '../assets/content/subjects.json';
 
+/** `topicId` is also the topic's name, and `ko` holds the fields of the Korean record. */
 export function buildCard(fields = {}) {
   return {
     id: 'c-dm-0001',
     subjectId: 'dental-materials',
-    topic: 'Gypsum products',
+    topicId: 'Gypsum products',
     title: 'Setting expansion',
-    koreanTerm: '경화팽창',
+    ko: { title: '경화팽창' },
+    examFrequency: 0,
+    figureIds: [],
     definition: 'The growth of a gypsum mix as its crystals form.',
     characteristics: ['Rises with less water', 'Rises with longer mixing', 'Falls with borax'],
     example: 'A type V die offsets casting shrinkage.',
@@ -36,22 +41,28 @@ export function buildQuestions(questionCount) {
   return Array.from({ length: questionCount }, (_, index) => buildQuestion(index + 1));
 }
 
-/** Returns content files with the ten real subjects and the given records. */
+/** Returns a `readContentFile` service with the ten real subjects and the given records. */
 export function buildContentFiles({
   cards = [buildCard()],
   questions = buildQuestions(3),
   version = 'test-1',
 } = {}) {
-  const subjectFiles = subjects.map(({ id }) => [
-    id,
-    {
-      concepts: cards.filter((card) => card.subjectId === id),
-      questions: questions.filter((question) => question.subjectId === id),
-    },
-  ]);
-  return {
+  const topics = uniqBy(cards, 'topicId').map(({ topicId, subjectId }) => ({
+    id: topicId,
+    name: topicId,
+    subjectId,
+  }));
+  const files = {
     meta: { version, cardCount: cards.length, questionCount: questions.length },
     subjects,
-    subjectFiles: Object.fromEntries(subjectFiles),
+    'ko/subjects': koreanSubjects,
   };
+  for (const subject of subjects) {
+    for (const [name, allRecords] of Object.entries({ topics, concepts: cards, questions })) {
+      const records = allRecords.filter(({ subjectId }) => subjectId === subject.id);
+      files[`${subject.id}/${name}`] = records;
+      files[`${subject.id}/ko/${name}`] = records.map(({ id, ko }) => ({ id, ...ko }));
+    }
+  }
+  return (path) => files[path];
 }

@@ -23,7 +23,7 @@ export function addSampleData(services: Services, sampleName: string | null): Da
       const database = await openDatabase({ ...databaseFile, open: async () => connection });
       await database.runInTransaction(async (sql) => {
         for (const table of USER_TABLES) if ((await countRows(sql, table)) > 0) return;
-        const content = loadContent(services.readContentFiles());
+        const content = loadContent(services.readContentFile);
         const tables = generateSampleData(content, size, services.getTime());
         for (const table of USER_TABLES) await insertRows(sql, table, tables[table]);
       });

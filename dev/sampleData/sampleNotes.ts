@@ -1,4 +1,4 @@
-import type { ConceptCard } from '../../src/domain/contentModels';
+import type { CardOutline } from '../../src/domain/contentModels';
 import type { NoteSettings, Stroke } from '../../src/domain/notes/noteModels';
 import { pickElement, type SampleContext } from './sampleContext';
 import { traceCurve, traceLine, traceTextLine } from './sampleHandwriting';
@@ -45,7 +45,7 @@ function drawPage({ random }: SampleContext): PageStroke[] {
   return [...strokes, { ...HIGHLIGHTER, points: traceLine(60, 520, 380, 518) }];
 }
 
-function addBlock(context: SampleContext, noteId: string, card: ConceptCard, noteIndex: number) {
+function addBlock(context: SampleContext, noteId: string, card: CardOutline, noteIndex: number) {
   const [question] = noteIndex % 3 === 1 ? context.content.listCardQuestions(card.id) : [];
   context.tables.insertedBlocks.push({
     id: context.createId(),
@@ -62,7 +62,9 @@ function addBlock(context: SampleContext, noteId: string, card: ConceptCard, not
 
 export function addNotes(context: SampleContext): void {
   const { content, size, tables, now, random, createId } = context;
-  const cards = content.cards.filter(({ title }) => title.length <= 40);
+  const cards = content.cards
+    .map(content.editions.en.getCard)
+    .filter(({ title }) => title.length <= 40);
   for (let noteIndex = 0; noteIndex < size.noteCount; noteIndex += 1) {
     const noteId = createId();
     const card = pickElement(cards, random);

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
-import { SUBJECT_IDS, type Question } from '../../src/domain/contentModels';
+import { SUBJECT_IDS, type QuestionOutline } from '../../src/domain/contentModels';
 import { toLocalDate } from '../../src/domain/localDate';
 import { sampleWithoutRepetition } from '../../src/domain/sampling';
 import type { Attempt, Session } from '../../src/domain/studyModels';
@@ -14,13 +14,13 @@ const SESSION_LENGTH = 20;
 const UNFINISHED_SESSION_ANSWER_COUNT = 7;
 
 interface SessionPlan extends Pick<Session, 'mode' | 'subjectId'> {
-  questions: Question[];
+  questions: QuestionOutline[];
   answeredCount: number;
 }
 
 function planExam({ content, random }: SampleContext): SessionPlan {
   const questions = content.subjects.flatMap(({ id, examQuestionCount }) => {
-    const pool = content.listSubjectQuestions(id).filter(({ choices }) => choices.length === 5);
+    const pool = content.listSubjectQuestions(id).filter(({ type }) => type === 'mcq');
     return sampleWithoutRepetition(pool, examQuestionCount, random);
   });
   return { mode: 'exam', subjectId: null, questions, answeredCount: questions.length };
@@ -58,10 +58,14 @@ function planDays(context: SampleContext): SessionPlan[][] {
 }
 
 /** Accuracy differs between subjects, and rises as `progress` goes from 0 to 1. */
-function drawChoice({ random }: SampleContext, question: Question, progress: number): number {
+function drawChoice(
+  { random }: SampleContext,
+  question: QuestionOutline,
+  progress: number,
+): number {
   const subjectOffset = ((SUBJECT_IDS.indexOf(question.subjectId) * 7) % 10) * 0.025;
   if (random() < 0.42 + subjectOffset + 0.25 * progress) return question.answer;
-  const choiceCount = question.type === 'ox' ? 2 : question.choices.length;
+  const choiceCount = question.type === 'ox' ? 2 : 5;
   return (question.answer + 1 + Math.floor(random() * (choiceCount - 1))) % choiceCount;
 }
 

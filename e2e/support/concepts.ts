@@ -1,20 +1,17 @@
 import { expect } from '@playwright/test';
-import { readFileSync } from 'node:fs';
-import { SUBJECT_IDS } from '../../src/domain/contentModels';
 import { excludeCovered, openTab, pressControl } from './app';
+import { CONTENT } from './content';
 
-const SUBJECTS = JSON.parse(readFileSync('assets/content/subjects.json', 'utf8'));
+const { en, ko } = CONTENT.editions;
 
-export const CARDS = SUBJECT_IDS.flatMap((subjectId) =>
-  JSON.parse(readFileSync(`assets/content/${subjectId}/concepts.json`, 'utf8')),
-);
+export const CARDS = CONTENT.cards.map(en.getCard);
 
 export function listSubjectCards(subjectId) {
   return CARDS.filter((card) => card.subjectId === subjectId);
 }
 
 export function getConceptRow(page, card) {
-  return page.getByRole('button', { name: `${card.title}, ${card.koreanTerm}` });
+  return page.getByRole('button', { name: `${card.title}, ${ko.getCard(card).title}` });
 }
 
 export function getCardTitle(page, card) {
@@ -29,7 +26,7 @@ function getListSearchField(page) {
 }
 
 export async function openSubjectConcepts(page, subjectId) {
-  const { name } = SUBJECTS.find((subject) => subject.id === subjectId);
+  const name = en.getSubjectName(subjectId);
   await openTab(page, 'Concepts');
   // A list that is sliding out would also match the locators below.
   await expect(getListSearchField(page)).toHaveCount(0);

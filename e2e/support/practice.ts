@@ -1,11 +1,8 @@
 import { expect } from '@playwright/test';
-import { readFileSync } from 'node:fs';
-import { SUBJECT_IDS } from '../../src/domain/contentModels';
 import { excludeCovered, openApp, pressControl, queryRows } from './app';
+import { CONTENT } from './content';
 
-export const QUESTIONS = SUBJECT_IDS.flatMap((subjectId) =>
-  JSON.parse(readFileSync(`assets/content/${subjectId}/questions.json`, 'utf8')),
-);
+export const QUESTIONS = CONTENT.questions.map(CONTENT.editions.en.getQuestion);
 
 /** `source` is a subject's name or "Random all"; `length` is a label of the length dialog. */
 export async function startSession(page, source = 'Dental Materials', length = '10') {
@@ -19,8 +16,8 @@ export async function resumeSessionOf(page, questions) {
   await openApp(page);
   await queryRows(
     page,
-    `INSERT INTO sessions (id, mode, startedAt, correctCount, activeMs, questionIds)
-     VALUES ('seeded', 'random', 0, 0, 95000, ?)`,
+    `INSERT INTO sessions (id, mode, startedAt, correctCount, activeMs, resumeOrder, questionIds)
+     VALUES ('seeded', 'random', 0, 0, 95000, 1, ?)`,
     [JSON.stringify(questions.map(({ id }) => id))],
   );
   await openApp(page);

@@ -17,7 +17,7 @@ function ResetForm({ onReset }: ResetFormProps) {
   const [status, setStatus] = useState<'idle' | 'running' | WriteFailure>('idle');
   const hasFailed = status !== 'idle' && status !== 'running';
   const word = t('reset.confirmationWord');
-  const isConfirmed = typedText.trim().toUpperCase() === word;
+  const isConfirmed = typedText.normalize().trim().toUpperCase() === word;
 
   function runReset() {
     setStatus('running');

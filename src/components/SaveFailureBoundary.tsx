@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SPACING } from '../constants/layout';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useLanguage } from '../hooks/useLanguage';
 import { useActions, useAppStore } from '../hooks/useRuntime';
 import { useColors } from '../hooks/useTheme';
 import { t } from '../localization/translate';
@@ -17,6 +18,8 @@ export function SaveFailureBoundary({ children }: { children: ReactNode }) {
   const message = failure ? t(`errors.save.${failure}`) : undefined;
   const { retryWrites, discardFailedWrites } = useActions('write');
   useAnnouncement(message);
+  // The banner is outside the screens, which a change of language remounts.
+  useLanguage();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const childInsets = useMemo(() => (failure ? { ...insets, top: 0 } : insets), [failure, insets]);

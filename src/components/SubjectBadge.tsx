@@ -1,9 +1,9 @@
 import { SUBJECT_STYLES } from '../constants/subjectStyles';
 import type { SubjectId } from '../domain/contentModels';
-import { useContent } from '../hooks/useRuntime';
+import { useEdition } from '../hooks/useLanguage';
 import { ColoredBadge } from './ui/Badge';
 
 export function SubjectBadge({ subjectId }: { subjectId: SubjectId }) {
-  const { name } = useContent().getSubject(subjectId);
+  const name = useEdition().getSubjectName(subjectId);
   return <ColoredBadge label={name} {...SUBJECT_STYLES[subjectId]} />;
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SUBJECT_STYLES } from '../constants/subjectStyles';
 import type { Subject } from '../domain/contentModels';
 import { useIsTablet } from '../hooks/useDeviceLayout';
+import { useEdition } from '../hooks/useLanguage';
 import { useContent } from '../hooks/useRuntime';
 import { AppText } from './ui/AppText';
 import { PressableCard } from './ui/Card';
@@ -30,6 +31,7 @@ interface SubjectGridProps {
 
 export function SubjectGrid({ describeSubject, onSelect }: SubjectGridProps) {
   const isTablet = useIsTablet();
+  const edition = useEdition();
   const { subjects } = useContent();
   return (
     <Grid minCellWidth={isTablet ? 170 : 136} columnCounts={[2, 3, 5]}>
@@ -53,7 +55,7 @@ export function SubjectGrid({ describeSubject, onSelect }: SubjectGridProps) {
             </Row>
             <View style={styles.titles}>
               <AppText variant="heading" style={{ color: onColor }}>
-                {subject.name}
+                {edition.getSubjectName(subject.id)}
               </AppText>
               {description && (
                 <AppText

@@ -10,7 +10,6 @@ export const TEXT_STYLES = {
   display: { fontFamily: FONT_FAMILIES.heading, fontSize: 30, lineHeight: 38 },
   title: { fontFamily: FONT_FAMILIES.heading, fontSize: 22, lineHeight: 28 },
   heading: { fontFamily: FONT_FAMILIES.heading, fontSize: 18, lineHeight: 24 },
-  koreanTerm: { fontFamily: FONT_FAMILIES.heading, fontSize: 15, lineHeight: 21 },
   stem: { fontFamily: FONT_FAMILIES.bold, fontSize: 18, lineHeight: 27 },
   body: { fontFamily: FONT_FAMILIES.medium, fontSize: 16, lineHeight: 24 },
   bodyBold: { fontFamily: FONT_FAMILIES.bold, fontSize: 16, lineHeight: 24 },

@@ -2,15 +2,19 @@ import { z } from 'zod';
 import {
   EXAM_PAPERS,
   SUBJECT_IDS,
+  type CardOutline,
   type ConceptCard,
   type ContentMeta,
   type Question,
+  type QuestionOutline,
   type Subject,
 } from '../domain/contentModels';
 
+// The outlines of all records are validated before the first screen, so they check types only.
+// The ranges and formats are in the full schemas, which run for one record at a time.
+
 const text = z.string().min(1);
 const subjectId = z.enum(SUBJECT_IDS);
-const conceptId = z.string().regex(/^c-[a-z]{2}-\d{4}$/);
 
 export const metaSchema: z.ZodType<ContentMeta> = z.object({
   version: text,
@@ -20,23 +24,32 @@ export const metaSchema: z.ZodType<ContentMeta> = z.object({
 
 export const subjectSchema: z.ZodType<Subject> = z.object({
   id: subjectId,
-  name: text,
   order: z.int(),
   paper: z.enum(EXAM_PAPERS),
   examQuestionCount: z.int().positive(),
 });
 
-export const questionSchema: z.ZodType<Question> = z
-  .object({
+/** The name of a subject or a topic. */
+export const namedRecordSchema = z.object({ id: text, name: text });
+
+export const questionOutlineSchema = z.object({
+  id: z.string(),
+  subjectId,
+  conceptId: z.string(),
+  type: z.enum(['mcq', 'ox']),
+  answer: z.number(),
+  isStatement: z.boolean().optional(),
+  imageAsset: z.string().nullish(),
+}) satisfies z.ZodType<QuestionOutline>;
+
+export const questionSchema: z.ZodType<Question> = questionOutlineSchema
+  .extend({
     id: z.string().regex(/^q-[a-z]{2}-\d{4}$/),
-    subjectId,
-    conceptId,
-    type: z.enum(['mcq', 'ox']),
+    answer: z.int().nonnegative(),
     stem: text,
     choices: z.array(text).max(5),
-    answer: z.int().nonnegative(),
+    choiceNotes: z.array(z.string()).optional(),
     explanation: text,
-    imageAsset: text.nullish(),
     imageAlt: text.optional(),
   })
   .refine(({ type, choices }) => (type === 'ox' ? choices.length === 0 : choices.length >= 4), {
@@ -59,19 +72,25 @@ const tableSchema = z
     error: 'Expected one cell per header in every row',
   });
 
-export const conceptCardSchema: z.ZodType<ConceptCard> = z
-  .object({
-    id: conceptId,
-    subjectId,
-    topic: text,
+export const cardOutlineSchema = z.object({
+  id: z.string(),
+  subjectId,
+  topicId: z.string(),
+  examFrequency: z.number(),
+  needsCheck: z.boolean(),
+}) satisfies z.ZodType<CardOutline>;
+
+export const conceptCardSchema: z.ZodType<ConceptCard> = cardOutlineSchema
+  .extend({
+    id: z.string().regex(/^c-[a-z]{2}-\d{4}$/),
+    examFrequency: z.int().nonnegative(),
     title: text,
-    koreanTerm: text,
     definition: text,
     characteristics: z.array(text).min(3).max(7),
     example: text,
     simplyPut: text,
     tables: z.array(tableSchema),
-    needsCheck: z.boolean(),
+    figureIds: z.array(text),
     checkNote: text.nullish(),
     legalBasis: text.optional(),
   })

@@ -1,9 +1,12 @@
 import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { ko } from 'date-fns/locale/ko';
+import type { Language } from '../domain/language';
 import { calculateAccuracy } from '../domain/stats/accuracy';
 import type { Score } from '../domain/exam/examScoring';
 import { countDaysBetween, parseLocalDate, type LocalDate } from '../domain/localDate';
 import type { AttemptTotals } from '../domain/studyModels';
-import { formatInteger, t } from './translate';
+import { formatInteger, getInterfaceLanguage, t, type TRANSLATIONS } from './translate';
 
 export function formatAccuracy(totals: AttemptTotals): string {
   const accuracy = calculateAccuracy(totals);
@@ -18,11 +21,21 @@ export function formatTotals({ attemptCount, correctCount }: AttemptTotals): str
   return t('stats.totals', { count: attemptCount, correctCount: formatInteger(correctCount) });
 }
 
+/** The units that abbreviate a number, largest first. Korean counts in ten thousands. */
+const COUNT_UNITS: Record<Language, { size: number; suffix: string }[]> = {
+  en: [{ size: 1000, suffix: 'k' }],
+  ko: [
+    { size: 10_000, suffix: '만' },
+    { size: 1000, suffix: '천' },
+  ],
+};
+
 /** Returns at most four characters for `count` below one million. */
 export function formatCompactCount(count: number): string {
-  if (count < 1000) return String(count);
-  const fractionDigits = count < 9950 ? 1 : 0;
-  return t('common.thousands', { value: (count / 1000).toFixed(fractionDigits) });
+  const unit = COUNT_UNITS[getInterfaceLanguage()].find(({ size }) => count >= size);
+  if (!unit) return String(count);
+  const value = count / unit.size;
+  return value.toFixed(value < 9.95 ? 1 : 0) + unit.suffix;
 }
 
 /** Returns m:ss, or h:mm:ss from one hour. */
@@ -36,17 +49,17 @@ export function formatDuration(durationMs: number): string {
     : `${minutes}:${seconds}`;
 }
 
-const DATE_PATTERNS = {
-  day: 'd',
-  month: 'MMM',
-  weekday: 'EEEE',
-  dayAndMonth: 'd MMM',
-  medium: 'd MMM yyyy',
-  long: 'd MMMM yyyy',
-} as const;
+const DATE_LOCALES = { en: enGB, ko };
 
-export function formatDate(date: LocalDate, style: keyof typeof DATE_PATTERNS): string {
-  return format(parseLocalDate(date), DATE_PATTERNS[style]);
+type DateStyle = keyof typeof TRANSLATIONS.en.formats.dates;
+
+export function formatDate(date: LocalDate, style: DateStyle): string {
+  const locale = DATE_LOCALES[getInterfaceLanguage()];
+  return format(parseLocalDate(date), t(`formats.dates.${style}`), { locale });
+}
+
+export function formatTime(time: number): string {
+  return format(time, t('formats.time'), { locale: DATE_LOCALES[getInterfaceLanguage()] });
 }
 
 /** Returns "Today", "Yesterday" or "Tomorrow", a weekday within six days, and otherwise the date. */

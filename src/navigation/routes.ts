@@ -7,10 +7,11 @@ import type {
 } from '@react-navigation/native';
 import type { Licence } from '../content/licences';
 import type { SubjectId } from '../domain/contentModels';
+import type { Language } from '../domain/language';
 import type { LocalDate } from '../domain/localDate';
 
 /** Selects the cards of a list. A card that is opened from the list pages through the same ones. */
-export type CardFilter = { subjectId?: SubjectId; topic?: string; query?: string };
+export type CardFilter = { subjectId?: SubjectId; topicId?: string; query?: string };
 
 /** Every tab has its own stack, and every stack can show any of these routes. */
 export type StackParamList = {
@@ -26,7 +27,7 @@ export type StackParamList = {
   ConceptsHome: Pick<CardFilter, 'query'> | undefined;
   ConceptList: CardFilter & { subjectId: SubjectId };
   ConceptDetail: { conceptId: string };
-  TableViewer: { conceptId: string; tableIndex: number };
+  TableViewer: { conceptId: string; tableIndex: number; language: Language };
 
   WrongNotesHome: undefined;
   FolderDetail: { folderId: string; date: LocalDate };

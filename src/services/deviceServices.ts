@@ -2,10 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { getLocales } from 'expo-localization';
 import noop from 'lodash/noop';
 import { Dimensions, Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
-import { readBundledContentFiles } from '../content/bundledContentFiles';
+import { readBundledContentFile } from '../content/bundledContentFiles';
 import { classifyDevice } from '../domain/deviceClass';
 import { deviceBackupFiles } from './deviceBackupFiles';
 import { deviceDatabaseFile } from './deviceDatabaseFile';
@@ -21,7 +22,8 @@ export function createDeviceServices(): Services {
     captureView: (viewRef) => captureRef(viewRef, { format: 'png', result: 'tmpfile' }),
     backupFiles: deviceBackupFiles,
     shareText: (message) => Share.share({ message }),
-    readContentFiles: readBundledContentFiles,
+    readContentFile: readBundledContentFile,
+    getDeviceLanguageCode: () => getLocales()[0].languageCode,
     getDeviceClass: () => classifyDevice(Dimensions.get('screen')),
     getTime: () => Date.now(),
     getMonotonicTime: () => performance.now(),

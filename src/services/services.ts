@@ -1,6 +1,6 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
-import type { ContentFiles } from '../content/loadContent';
+import type { ReadContentFile } from '../content/contentFiles';
 import type { DeviceClass } from '../domain/deviceClass';
 import type { RandomSource } from '../domain/sampling';
 
@@ -68,7 +68,9 @@ export interface Services {
   backupFiles: BackupFiles;
   /** Opens the share sheet. */
   shareText(text: string): Promise<unknown>;
-  readContentFiles(): ContentFiles;
+  readContentFile: ReadContentFile;
+  /** Returns the ISO 639 code of the language that the user prefers. */
+  getDeviceLanguageCode(): string | null;
   getDeviceClass(): DeviceClass;
   /** Returns the current Unix timestamp in milliseconds. */
   getTime(): number;

@@ -7,8 +7,9 @@ import { createNoteStore } from './notes/noteStore';
 import { createNoteToolStore } from './notes/noteToolStore';
 import { createExportStore } from './settings/exportStore';
 import { createNoticeStore } from './noticeStore';
-import { createPreferenceStore, readPreferences } from './settings/preferenceStore';
+import { createPreferenceStore, type Preferences } from './settings/preferenceStore';
 import { createSearchStore } from './concepts/searchStore';
+import { createLanguageStore } from './settings/languageStore';
 import { createResetStore } from './settings/resetStore';
 import { createRestoreStore } from './settings/restoreStore';
 import { createSessionStore } from './practice/sessionStore';
@@ -16,12 +17,13 @@ import type { StoreContext } from './storeContext';
 import { createUserDataReplacer } from './settings/userDataReplacer';
 import { createWrongNoteStore } from './wrong-notes/wrongNoteStore';
 
-export async function createStores(context: StoreContext, database: Database) {
+export async function createStores(
+  context: StoreContext,
+  database: Database,
+  preferences: Preferences,
+) {
   const { services, write } = context;
-  const [preferences, bookmarkedIds] = await Promise.all([
-    readPreferences(services.preferenceStorage),
-    database.runQuery(listBookmarkedQuestionIds),
-  ]);
+  const bookmarkedIds = await database.runQuery(listBookmarkedQuestionIds);
   const session = createSessionStore(context);
   const preference = createPreferenceStore(services.preferenceStorage, write, preferences);
   const replaceUserData = createUserDataReplacer(context, database, preference);
@@ -32,6 +34,7 @@ export async function createStores(context: StoreContext, database: Database) {
     bookmark: createBookmarkStore(context, bookmarkedIds),
     calendar: createCalendarStore(context),
     exam: createExamStore(context, session),
+    language: createLanguageStore(context, preference),
     note: createNoteStore(context),
     noteTool: createNoteToolStore(),
     export: createExportStore(context, preference),

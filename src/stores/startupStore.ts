@@ -1,20 +1,25 @@
 import { createStore } from 'zustand/vanilla';
 import type { ContentIndex } from '../content/contentIndex';
-import { ContentError, loadContent } from '../content/loadContent';
+import { ContentError } from '../content/contentFiles';
+import { loadContent } from '../content/loadContent';
 import { openDatabase, type Database } from '../database/connection';
 import { NewerSchemaError } from '../database/migrations/migrations';
 import { describeError } from '../domain/errors';
-import { t } from '../localization/translate';
+import { resolveLanguage } from '../domain/language';
+import { setInterfaceLanguage, t, type TranslationKey } from '../localization/translate';
 import type { Services } from '../services/services';
 import { createStores, type Stores } from './createStores';
 import { createErrorLog } from './errorLog';
-import { deletePreferences } from './settings/preferenceStore';
+import { deletePreferences, readPreferences } from './settings/preferenceStore';
 import { createStoreContext, type StoreContext } from './storeContext';
 
 export interface Runtime extends StoreContext {
   stores: Stores;
-  /** Starts again from storage and shows `notice`. Call it once `supersedeWrites` has succeeded. */
-  restartApp(notice?: string): Promise<void>;
+  /**
+   * Starts again from storage and shows `noticeKey` in the resulting language.
+   * Call it once `supersedeWrites` has succeeded.
+   */
+  restartApp(noticeKey?: TranslationKey): Promise<void>;
 }
 
 export type StartupFailure = 'content' | 'newerSchema' | 'database';
@@ -28,7 +33,7 @@ interface StartupState {
   startup: Startup;
   /** Distinguishes one runtime from the next, even when React skips the loading state between them. */
   startCount: number;
-  startApp(notice?: string): Promise<void>;
+  startApp(noticeKey?: TranslationKey): Promise<void>;
   /** Deletes a database file that cannot be opened, with all other user data, and starts again. */
   deleteUnreadableData(): Promise<void>;
 }
@@ -56,15 +61,20 @@ export function createStartupStore(services: Services) {
     startup: { status: 'loading' },
     startCount: 0,
 
-    async startApp(notice) {
+    async startApp(noticeKey) {
       set({ startup: { status: 'loading' }, startCount: get().startCount + 1 });
       try {
+        // Before anything that can fail, so that the error screen is in the user's language.
+        const preferences = await readPreferences(services.preferenceStorage);
+        setInterfaceLanguage(
+          resolveLanguage(preferences.language, services.getDeviceLanguageCode()),
+        );
         database ??= await openDatabase(services.databaseFile);
-        content ??= loadContent(services.readContentFiles());
+        content ??= loadContent(services.readContentFile);
         const context = createStoreContext({ services, content, errorLog }, database);
-        const stores = await createStores(context, database);
+        const stores = await createStores(context, database, preferences);
         announceContentUpdate(stores, content.meta.version);
-        if (notice) stores.notice.getState().showNotice(notice);
+        if (noticeKey) stores.notice.getState().showNotice(t(noticeKey));
 
         const restartApp = get().startApp;
         set({ startup: { status: 'ready', runtime: { ...context, stores, restartApp } } });
@@ -89,7 +99,7 @@ export function createStartupStore(services: Services) {
       await deletePreferences(services.preferenceStorage);
       await errorLog.deleteEntries();
       await services.databaseFile.delete();
-      await get().startApp(t('reset.done'));
+      await get().startApp('reset.done');
     },
   }));
 }

@@ -1,4 +1,5 @@
-import { memo } from 'react';
+import compact from 'lodash/compact';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { ColorName } from '../../constants/colors';
@@ -58,6 +59,8 @@ interface ChoiceProps {
   index: number;
   marker: string;
   text: string;
+  /** Why a wrong choice is wrong. It is shown at once for the user's own, and otherwise on a tap. */
+  note?: string;
   state: ChoiceState;
   isChosen: boolean;
   /** 'tile' is the large ring or cross of an O/X question. */
@@ -83,6 +86,7 @@ export const Choice = memo(function Choice({
   index,
   marker,
   text,
+  note,
   state,
   isChosen,
   shape,
@@ -91,17 +95,29 @@ export const Choice = memo(function Choice({
   const colors = useColors();
   const stateColors = STATE_COLORS[state];
   const textColor = colors[stateColors.text];
-  const label = t('question.choiceLabel', { marker, text });
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isExpandable = Boolean(note) && !isChosen;
+  const visibleNote = isChosen || isExpanded ? note : undefined;
   const isGraded = state === 'correct' || state === 'wrong';
+  const label = compact([
+    t('question.choiceLabel', { marker, text }),
+    isGraded && t(`question.choiceStates.${state}`),
+    visibleNote,
+  ]).join(', ');
+  const controlProps = isExpandable
+    ? ({ 'aria-expanded': isExpanded, onPress: () => setIsExpanded(!isExpanded) } as const)
+    : ({
+        role: 'radio',
+        'aria-checked': isChosen,
+        disabled: !onChoose,
+        onPress: () => onChoose?.(index),
+      } as const);
   const idleMarkColor = index === 0 ? colors.trueMark : colors.falseMark;
 
   return (
     <SpringPressable
-      role="radio"
-      aria-checked={isChosen}
-      label={isGraded ? `${label}, ${t(`question.choiceStates.${state}`)}` : label}
-      disabled={!onChoose}
-      onPress={() => onChoose?.(index)}
+      {...controlProps}
+      label={label}
       style={[
         styles[shape],
         { backgroundColor: colors[stateColors.fill], borderColor: colors[stateColors.border] },
@@ -116,15 +132,25 @@ export const Choice = memo(function Choice({
           </AppText>
         </View>
       )}
-      <AppText
-        variant={shape === 'tile' ? 'bodyBold' : 'body'}
-        color={stateColors.text}
-        style={shape === 'row' && styles.rowText}
-      >
-        {text}
-      </AppText>
+      <View style={shape === 'row' && styles.rowText}>
+        <AppText variant={shape === 'tile' ? 'bodyBold' : 'body'} color={stateColors.text}>
+          {text}
+        </AppText>
+        {visibleNote ? (
+          <AppText variant="small" color={isChosen ? stateColors.text : 'textSecondary'}>
+            {visibleNote}
+          </AppText>
+        ) : null}
+      </View>
       <View style={shape === 'tile' ? styles.tileIcon : styles.rowIcon}>
         {stateColors.icon && <Icon name={stateColors.icon} color={textColor} />}
+        {isExpandable && (
+          <Icon
+            name={isExpanded ? 'chevron-up' : 'chevron-down'}
+            color={colors.textSecondary}
+            size={13}
+          />
+        )}
       </View>
     </SpringPressable>
   );
@@ -141,7 +167,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     borderWidth: 2,
   },
-  rowText: { flex: 1, marginLeft: SPACING.xs },
+  rowText: { flex: 1, gap: SPACING.xs, marginLeft: SPACING.xs },
   // A fixed width keeps the text from rewrapping when the icon appears.
   rowIcon: { width: 16, alignItems: 'center' },
   marker: {

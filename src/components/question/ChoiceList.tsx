@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
-import type { Question } from '../../domain/contentModels';
+import type { QuestionOutline } from '../../domain/contentModels';
+import { useEdition } from '../../hooks/useLanguage';
 import { formatChoiceMarker, listChoiceTexts } from '../../localization/choices';
 import { Choice, type ChoiceState } from './Choice';
 
 interface ChoiceListProps {
-  question: Question;
+  question: QuestionOutline;
   chosen: number | null;
   /** Undefined locks the choices and shows the answer. */
   onChoose?(index: number): void;
@@ -13,7 +14,8 @@ interface ChoiceListProps {
   isCompact?: boolean;
 }
 
-export function ChoiceList({ question, chosen, onChoose, isCompact }: ChoiceListProps) {
+export function ChoiceList({ question: outline, chosen, onChoose, isCompact }: ChoiceListProps) {
+  const question = useEdition().getQuestion(outline);
   const shape = question.type === 'ox' && !isCompact ? 'tile' : 'row';
 
   function getChoiceState(index: number): ChoiceState {
@@ -30,6 +32,7 @@ export function ChoiceList({ question, chosen, onChoose, isCompact }: ChoiceList
           index={index}
           marker={formatChoiceMarker(question, index)}
           text={text}
+          note={onChoose ? undefined : question.choiceNotes?.[index]}
           shape={shape}
           state={getChoiceState(index)}
           isChosen={index === chosen}

@@ -2,9 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING, TOUCH_TARGET } from '../../constants/layout';
 import { SUBJECT_STYLES } from '../../constants/subjectStyles';
-import type { Question } from '../../domain/contentModels';
+import type { QuestionOutline } from '../../domain/contentModels';
+import { useEdition } from '../../hooks/useLanguage';
 import { useColors } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
+import { ContentLanguageProvider } from '../ContentLanguage';
 import { SendToNoteButton } from '../notes/SendToNoteButton';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -19,7 +21,7 @@ import { QuestionImage } from './QuestionImage';
 
 interface ExpandableQuestionProps {
   /** Undefined when a content update has removed the question. */
-  question: Question | undefined;
+  question: QuestionOutline | undefined;
   chosen?: number | null;
   /** Shown below the stem. */
   caption?: string;
@@ -31,15 +33,16 @@ interface ExpandableQuestionProps {
   children?: ReactNode;
 }
 
-/** A list row that opens to the full question, its answer and its explanation. */
-export function ExpandableQuestion({
-  question,
+function QuestionRow({
+  question: outline,
   chosen = null,
   caption,
   leadingAccessory,
   accessory,
   children,
 }: ExpandableQuestionProps) {
+  const edition = useEdition();
+  const question = outline && edition.getQuestion(outline);
   const colors = useColors();
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -103,6 +106,15 @@ export function ExpandableQuestion({
         </Column>
       )}
     </Card>
+  );
+}
+
+/** A list row that opens to the full question, its answer and its explanation. */
+export function ExpandableQuestion(props: ExpandableQuestionProps) {
+  return (
+    <ContentLanguageProvider>
+      <QuestionRow {...props} />
+    </ContentLanguageProvider>
   );
 }
 

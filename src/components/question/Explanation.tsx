@@ -1,18 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_TARGET } from '../../constants/layout';
-import type { Question } from '../../domain/contentModels';
+import type { QuestionOutline } from '../../domain/contentModels';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useEdition } from '../../hooks/useLanguage';
 import { useContent } from '../../hooks/useRuntime';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useColors } from '../../hooks/useTheme';
 import { formatAnswer } from '../../localization/choices';
 import { t } from '../../localization/translate';
+import { ContentLanguageButton } from '../ContentLanguage';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { SpringPressable } from '../ui/SpringPressable';
+import { Column, Row } from '../ui/Stack';
 
 interface ExplanationProps {
-  question: Question;
+  question: QuestionOutline;
   /** Null when the question is shown without an answer of the user's. */
   chosen: number | null;
 }
@@ -28,17 +31,23 @@ function describeVerdict({ question, chosen }: ExplanationProps) {
 export function Explanation({ question, chosen }: ExplanationProps) {
   const colors = useColors();
   const navigation = useStackNavigation();
+  const edition = useEdition();
   const card = useContent().findCard(question.conceptId);
   const verdict = describeVerdict({ question, chosen });
-  const linkLabel = card && t('question.readConcept', { title: card.title });
+  const linkLabel = card && t('question.readConcept', { title: edition.getCard(card).title });
   useAnnouncement(verdict.text);
 
   return (
     <View style={styles.explanation}>
-      <AppText role="alert" variant="heading" color={verdict.color}>
-        {verdict.text}
-      </AppText>
-      <AppText>{question.explanation}</AppText>
+      <Row>
+        <Column shouldFill>
+          <AppText role="alert" variant="heading" color={verdict.color}>
+            {verdict.text}
+          </AppText>
+        </Column>
+        <ContentLanguageButton variant="muted" />
+      </Row>
+      <AppText>{edition.getQuestion(question).explanation}</AppText>
       {linkLabel && (
         <SpringPressable
           label={linkLabel}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS } from '../../constants/layout';
-import type { Question } from '../../domain/contentModels';
+import type { QuestionOutline } from '../../domain/contentModels';
+import { useEdition } from '../../hooks/useLanguage';
 import { SubjectBadge } from '../SubjectBadge';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -9,12 +10,13 @@ import { Row } from '../ui/Stack';
 import { QuestionImage } from './QuestionImage';
 
 interface StemCardProps {
-  question: Question;
+  question: QuestionOutline;
   /** Shown opposite the subject. */
   accessory?: ReactNode;
 }
 
-export function StemCard({ question, accessory }: StemCardProps) {
+export function StemCard({ question: outline, accessory }: StemCardProps) {
+  const question = useEdition().getQuestion(outline);
   return (
     <Card style={styles.card}>
       <Row shouldSpread>

@@ -17,7 +17,10 @@ function RowCell({ children, style, onLayout, onFocusCapture }: CellRendererProp
   const restorer = useContext(RestorerContext);
   // Host views have the layout properties of RowView, which the type of View omits.
   const view = useRef<View & RowView>(null);
-  useLayoutEffect(() => (view.current ? restorer?.registerRow(view.current) : undefined), [restorer]);
+  useLayoutEffect(
+    () => (view.current ? restorer?.registerRow(view.current) : undefined),
+    [restorer],
+  );
   return (
     <View {...{ style, onLayout, onFocusCapture }} ref={view}>
       {children}

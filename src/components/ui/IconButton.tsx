@@ -15,7 +15,7 @@ const VARIANTS: Record<IconButtonVariant, { fill: ColorName; icon: ColorName }> 
   action: { fill: 'action', icon: 'onAction' },
 };
 
-interface IconButtonProps extends Omit<SpringPressableProps, 'children'> {
+export interface IconButtonProps extends Omit<SpringPressableProps, 'children'> {
   icon: string;
   variant?: IconButtonVariant;
   isOutlined?: boolean;

@@ -1,10 +1,10 @@
 import countBy from 'lodash/countBy';
 import { createSeededRandom } from '../../../dev/seededRandom';
-import { readBundledContentFiles } from '../../content/bundledContentFiles';
+import { readBundledContentFile } from '../../content/bundledContentFiles';
 import { loadContent } from '../../content/loadContent';
 import { planExam, selectExamQuestions } from './exam';
 
-const { subjects, questions } = loadContent(readBundledContentFiles());
+const { subjects, questions } = loadContent(readBundledContentFile);
 
 function drawExam(scope, lastSeenTimes = {}) {
   return selectExamQuestions(

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
-import { EXAM_PAPERS, type Question, type Subject } from '../contentModels';
+import { EXAM_PAPERS, type QuestionOutline, type Subject } from '../contentModels';
 import type { LocalDate } from '../localDate';
 import { getActiveMs, type OpenSession } from '../practice/openSession';
 import { sampleWithoutRepetition, type RandomSource } from '../sampling';
@@ -35,7 +35,7 @@ export function getDraft(drafts: ExamDrafts, questionId: string): ExamDraft {
   );
 }
 
-export function countDrafts(questions: readonly Question[], drafts: ExamDrafts) {
+export function countDrafts(questions: readonly QuestionOutline[], drafts: ExamDrafts) {
   const questionDrafts = questions.map((question) => getDraft(drafts, question.id));
   const answeredCount = questionDrafts.filter((draft) => draft.chosen !== null).length;
   return {
@@ -75,10 +75,10 @@ export function planExam(allSubjects: readonly Subject[], scope: ExamScope): Exa
  */
 export function selectExamQuestions(
   plan: ExamPlan,
-  pool: readonly Question[],
+  pool: readonly QuestionOutline[],
   lastSeenTimes: Readonly<Partial<Record<string, number>>>,
   random: RandomSource,
-): Question[] {
+): QuestionOutline[] {
   return plan.subjects.flatMap((subject) => {
     const candidates = pool.filter(
       ({ subjectId, type }) => subjectId === subject.id && type === 'mcq',

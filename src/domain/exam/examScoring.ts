@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq';
 import {
   EXAM_PAPERS,
   type ExamPaper,
-  type Question,
+  type QuestionOutline,
   type Subject,
   type SubjectId,
 } from '../contentModels';
@@ -44,7 +44,10 @@ export interface ExamGrade extends Score {
 }
 
 /** A question without an answer counts as wrong. */
-export function scoreSubjects(questions: readonly Question[], drafts: ExamDrafts): SubjectScore[] {
+export function scoreSubjects(
+  questions: readonly QuestionOutline[],
+  drafts: ExamDrafts,
+): SubjectScore[] {
   return uniq(questions.map((question) => question.subjectId)).map((subjectId) => {
     const subjectQuestions = questions.filter((question) => question.subjectId === subjectId);
     const correctCount = subjectQuestions.filter(

@@ -1,10 +1,10 @@
-import type { Question } from '../contentModels';
+import type { QuestionOutline } from '../contentModels';
 import type { Answers, Attempt, Session } from '../studyModels';
 
 /** A session in memory, with the questions that the current content version still has. */
 export interface OpenSession {
   session: Session;
-  questions: readonly Question[];
+  questions: readonly QuestionOutline[];
   answers: Answers;
   questionIndex: number;
   /** The monotonic time at which `session.activeMs` was last updated, or null while paused. */
@@ -14,7 +14,7 @@ export interface OpenSession {
 /** Positions the session where it was left, or else at its first unanswered question. */
 export function createOpenSession(
   session: Session,
-  questions: readonly Question[],
+  questions: readonly QuestionOutline[],
   answers: Answers,
 ): OpenSession {
   const leftIndex = questions.findIndex(({ id }) => id === session.currentQuestionId);
@@ -39,7 +39,7 @@ export function accumulateActiveTime(openSession: OpenSession, now: number): Ope
 
 /** A chosen answer, with the time and the local date at which it was chosen. */
 export interface TimedChoice extends Pick<Attempt, 'chosen' | 'answeredAt' | 'localDate'> {
-  question: Question;
+  question: QuestionOutline;
 }
 
 export function createAttempt(
@@ -62,6 +62,6 @@ export function applyAttempts(
   return { ...openSession, answers, session: { ...openSession.session, correctCount, finishedAt } };
 }
 
-export function listMissedQuestions({ questions, answers }: OpenSession): Question[] {
+export function listMissedQuestions({ questions, answers }: OpenSession): QuestionOutline[] {
   return questions.filter((question) => !answers[question.id]?.correct);
 }

@@ -1,4 +1,4 @@
-import type { Question } from '../contentModels';
+import type { QuestionOutline } from '../contentModels';
 import type { Answers, Session } from '../studyModels';
 import type { ReviewQueue } from './review';
 
@@ -19,7 +19,7 @@ function hasPurpose(session: Session, remainingIds: readonly string[], reviewQue
 /** Returns null for a session that is not worth offering. `questions` are those still available. */
 export function describeResumable(
   session: Session,
-  questions: readonly Question[],
+  questions: readonly QuestionOutline[],
   answers: Answers,
   reviewQueue: ReviewQueue,
 ): ResumableSession | null {

@@ -5,7 +5,9 @@ import { getCardSearchFields, getQuestionSearchFields } from './searchFields';
 import { composeText, normalizeText } from './searchText';
 
 function searchTitles(cardFields, query) {
-  const index = createSearchIndex(cardFields.map(buildCard), getCardSearchFields);
+  const index = createSearchIndex(cardFields.map(buildCard), (card) =>
+    getCardSearchFields(card, card.ko.title),
+  );
   return index.search(query).map((card) => card.title);
 }
 
@@ -43,7 +45,7 @@ describe('matching', () => {
   const table = { caption: 'Types', headers: ['Type', 'Use'], rows: [['IV', 'Dies']] };
   test.each([
     ['title', { title: 'Vicat' }],
-    ['Korean term', { koreanTerm: 'Vicat 침' }],
+    ['Korean term', { ko: { title: 'Vicat 침' } }],
     ['definition', { definition: 'Vicat' }],
     ['characteristics', { characteristics: ['One', 'Two', 'Vicat'] }],
     ['example', { example: 'Vicat' }],
@@ -69,7 +71,7 @@ describe('matching', () => {
   ])('scenario 16: 석고 in %s finds the cards that contain 경석고 in %s', (queryForm, cardForm) => {
     const term = '경석고'.normalize(cardForm);
     const cards = [
-      { title: 'Stone', koreanTerm: term },
+      { title: 'Stone', ko: { title: term } },
       { title: 'Wax' },
       { title: 'Die', example: `Poured in ${term}.` },
     ];
@@ -77,7 +79,7 @@ describe('matching', () => {
   });
 
   test('does not match part of a Hangul syllable', () => {
-    expect(isMatch({ koreanTerm: '침' }, '치')).toBe(false);
+    expect(isMatch({ ko: { title: '침' } }, '치')).toBe(false);
   });
 
   test('returns every record for a blank query', () => {

@@ -1,16 +1,16 @@
 import type { ConceptCard, Question, TableBlock } from '../contentModels';
+import { removeKeyTermMarks } from '../keyTerms';
 import type { SearchFields } from './search';
 
 function listTablePassages({ caption, headers, rows }: TableBlock): string[] {
   return [caption, ...[headers, ...rows].map((cells) => cells.join(' · '))];
 }
 
-export function getCardSearchFields(card: ConceptCard): SearchFields {
+export function getCardSearchFields(card: ConceptCard, otherTitle: string): SearchFields {
   return {
-    titles: [card.title, card.koreanTerm],
+    titles: [card.title, otherTitle],
     passages: [
-      card.definition,
-      ...card.characteristics,
+      ...[card.definition, ...card.characteristics].map(removeKeyTermMarks),
       card.example,
       card.simplyPut,
       ...card.tables.flatMap(listTablePassages),

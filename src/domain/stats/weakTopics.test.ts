@@ -1,7 +1,7 @@
 import { findWeakTopics } from './weakTopics';
 
-function buildEntry(topic, correctCount, attemptCount, subjectId = 'medical-law') {
-  return { subjectId, topic, correctCount, attemptCount };
+function buildEntry(topicId, correctCount, attemptCount, subjectId = 'medical-law') {
+  return { subjectId, topicId, correctCount, attemptCount };
 }
 
 test('orders topics by ascending accuracy and keeps five', () => {

@@ -11,12 +11,12 @@ const MAX_WEAK_TOPIC_COUNT = 5;
 
 export interface TopicTotals extends AttemptTotals {
   subjectId: SubjectId;
-  topic: string;
+  topicId: string;
 }
 
 /** Sums `entries` per topic, and returns the least accurate topics that have at least one miss. */
 export function findWeakTopics(entries: readonly TopicTotals[]): TopicTotals[] {
-  const groups = Object.values(groupBy(entries, ({ subjectId, topic }) => `${subjectId}/${topic}`));
+  const groups = Object.values(groupBy(entries, ({ topicId }) => topicId));
   const topics = groups
     .map((group) => ({ ...(group[0] as TopicTotals), ...sumTotals(group) }))
     .filter(

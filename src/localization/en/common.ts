@@ -14,9 +14,22 @@ export const common = {
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
   goToPractice: 'Go to Practice',
-  thousands: '%{value}k',
+  showInLanguage: { ko: 'Show in Korean', en: 'Show in English' },
   dayCount: { one: '1 day', other: '%{formattedCount} days' },
   questionCount: { one: '1 question', other: '%{formattedCount} questions' },
+};
+
+/** date-fns patterns. */
+export const formats = {
+  dates: {
+    day: 'd',
+    month: 'MMM',
+    weekday: 'EEEE',
+    dayAndMonth: 'd MMM',
+    medium: 'd MMM yyyy',
+    long: 'd MMMM yyyy',
+  },
+  time: 'HH:mm',
 };
 
 export const tabs = {

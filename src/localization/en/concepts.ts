@@ -8,6 +8,7 @@ export const concepts = {
   noMatchTitle: 'No matching concepts',
   noMatchMessage: 'Try fewer words, another spelling or the Korean term.',
   showAllTopics: 'Show all topics',
+  oftenExamined: 'Often examined',
   needsCheck: 'Needs checking',
   needsCheckMessage: 'This law has been revised. Check the current law before you rely on it.',
   legalBasis: 'Legal basis: %{legalBasis}',

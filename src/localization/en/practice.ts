@@ -47,6 +47,7 @@ export const question = {
   correct: 'Correct!',
   wrong: 'Not quite. The answer is %{answer}.',
   answerIs: 'The answer is %{answer}.',
+  choiceAnswer: '%{marker}',
   trueFalseAnswer: '%{text} (%{marker})',
   choicesBelow: 'Choices below',
   readConcept: 'Read: %{title}',

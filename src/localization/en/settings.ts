@@ -1,4 +1,6 @@
 export const settings = {
+  languageHeading: 'Language',
+  languages: { device: 'Device', ko: '한국어', en: 'English' },
   dataHeading: 'Your data',
   resetDescription: 'Delete all records and settings on this device',
   resetFilesRemain: 'Your records were deleted, but some files were not. Reset again to retry.',
@@ -16,7 +18,7 @@ export const settings = {
     'Cuspid is not affiliated with or endorsed by the Korea Health Personnel Licensing Examination Institute, which sets the exam. Its questions are original practice questions, not past papers.',
   authorshipTitle: 'How the content was written',
   authorship:
-    'The questions and concepts were written and checked by AI models. They have not been reviewed by a licensed dental technician or by the exam body, and may contain mistakes. Check anything doubtful against your textbooks and the current law.',
+    'The questions, concepts and figures were written and checked by AI models. They have not been reviewed by a licensed dental technician or by the exam body, and may contain mistakes. Check anything doubtful against your textbooks and the current law. Topics, terms and frequencies come from a model-labelled index of the exam body’s 2019–2025 papers; no question was copied.',
   storageTitle: 'What is stored, and where',
   storage:
     'Your study records and settings are stored only on this device and, on an iPhone or iPad, in the device backups that you turn on. Cuspid has no account, ads or tracking, and never connects to the internet. Removing the app deletes your records, so export a backup first. An exported file is not encrypted.',

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { KeyTermText } from '../../components/KeyTermText';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -6,11 +7,13 @@ import { Row } from '../../components/ui/Stack';
 import { GUTTER, SPACING } from '../../constants/layout';
 import { SUBJECT_STYLES } from '../../constants/subjectStyles';
 import type { ConceptCard } from '../../domain/contentModels';
+import { useLanguage, useOtherEdition } from '../../hooks/useLanguage';
 import { useContent } from '../../hooks/useRuntime';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useStartSession } from '../../hooks/useStartSession';
 import { t } from '../../localization/translate';
 import { ConceptSection } from './ConceptSection';
+import { OftenExaminedBadge } from './OftenExaminedBadge';
 import { TableCard } from './TableCard';
 
 // The longest word of a title must fit on one line of a small phone.
@@ -18,11 +21,15 @@ const TITLE_MAX_FONT_SCALE = 1.4;
 
 function TitleCard({ card, caption }: { card: ConceptCard; caption: string }) {
   const { color, onColor } = SUBJECT_STYLES[card.subjectId];
+  const otherEdition = useOtherEdition();
   return (
     <Card style={[styles.titleCard, { backgroundColor: color }]}>
-      <AppText variant="captionBold" style={{ color: onColor }}>
-        {caption}
-      </AppText>
+      <Row shouldSpread>
+        <AppText variant="captionBold" style={{ color: onColor }}>
+          {caption}
+        </AppText>
+        <OftenExaminedBadge card={card} />
+      </Row>
       <AppText
         role="heading"
         variant="display"
@@ -31,8 +38,12 @@ function TitleCard({ card, caption }: { card: ConceptCard; caption: string }) {
       >
         {card.title}
       </AppText>
-      <AppText variant="heading" accessibilityLanguage="ko" style={{ color: onColor }}>
-        {card.koreanTerm}
+      <AppText
+        variant="body"
+        accessibilityLanguage={otherEdition.language}
+        style={{ color: onColor }}
+      >
+        {otherEdition.getCard(card).title}
       </AppText>
     </Card>
   );
@@ -78,12 +89,13 @@ interface ConceptBodyProps {
 
 export function ConceptBody({ card, caption, screenWidth }: ConceptBodyProps) {
   const navigation = useStackNavigation();
+  const language = useLanguage();
   return (
     <>
       <TitleCard card={card} caption={caption} />
       {card.needsCheck && <RevisionBanner card={card} />}
       <ConceptSection icon="bullseye" title={t('concepts.sections.definition')}>
-        <AppText>{card.definition}</AppText>
+        <KeyTermText text={card.definition} />
       </ConceptSection>
       <ConceptSection icon="list-check" title={t('concepts.sections.characteristics')}>
         {card.characteristics.map((characteristic, index) => (
@@ -91,7 +103,7 @@ export function ConceptBody({ card, caption, screenWidth }: ConceptBodyProps) {
             <AppText aria-hidden color="accent" style={styles.bullet}>
               •
             </AppText>
-            <AppText>{characteristic}</AppText>
+            <KeyTermText text={characteristic} />
           </Row>
         ))}
       </ConceptSection>
@@ -106,7 +118,9 @@ export function ConceptBody({ card, caption, screenWidth }: ConceptBodyProps) {
           key={tableIndex}
           table={table}
           width={screenWidth - 2 * GUTTER}
-          onOpen={() => navigation.navigate('TableViewer', { conceptId: card.id, tableIndex })}
+          onOpen={() =>
+            navigation.navigate('TableViewer', { conceptId: card.id, tableIndex, language })
+          }
         />
       ))}
       {card.legalBasis && !card.needsCheck && (

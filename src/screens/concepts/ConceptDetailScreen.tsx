@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import { ContentLanguageButton, ContentLanguageProvider } from '../../components/ContentLanguage';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SendToNoteButton } from '../../components/notes/SendToNoteButton';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { Column } from '../../components/ui/Stack';
-import type { ConceptCard } from '../../domain/contentModels';
+import { getCardTopic, type CardOutline } from '../../domain/contentModels';
+import { useEdition } from '../../hooks/useLanguage';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { useContent } from '../../hooks/useRuntime';
 import { useIsDetailPane } from '../../hooks/useScreenPlacement';
@@ -23,7 +25,7 @@ const LABELLED_ACTION_MIN_WIDTH = 560;
 interface ConceptPageProps {
   conceptId: string;
   /** The cards for previous and next; without them the card stands alone. */
-  siblings?: readonly ConceptCard[];
+  siblings?: readonly CardOutline[];
 }
 
 function ConceptPage({ conceptId, siblings }: ConceptPageProps) {
@@ -33,9 +35,12 @@ function ConceptPage({ conceptId, siblings }: ConceptPageProps) {
   const [measuredWidth, measureWidth] = useMeasuredWidth();
   const isDetailPane = useIsDetailPane();
   const [lastStep, setLastStep] = useState<PageStep>();
-  const card = content.findCard(conceptId);
-  if (!card) return <ConceptUnavailableScreen />;
+  const edition = useEdition();
+  const outline = content.findCard(conceptId);
+  if (!outline) return <ConceptUnavailableScreen />;
 
+  const card = edition.getCard(outline);
+  const topic = edition.getTopicName(getCardTopic(card));
   const width = measuredWidth || windowWidth;
   // -1 when a new search excludes the open card. Next then leads to the first result.
   const siblingIndex = siblings?.findIndex(({ id }) => id === conceptId) ?? -1;
@@ -44,25 +49,25 @@ function ConceptPage({ conceptId, siblings }: ConceptPageProps) {
   const caption =
     siblings && siblingIndex >= 0
       ? t('concepts.position', {
-          topic: card.topic,
+          topic,
           number: formatInteger(siblingIndex + 1),
           total: formatInteger(siblings.length),
         })
-      : card.topic;
+      : topic;
 
   function showSibling(step: PageStep) {
     const sibling = siblings?.[siblingIndex + step];
     if (!sibling) return;
     setLastStep(step);
     navigation.setParams({ conceptId: sibling.id });
-    AccessibilityInfo.announceForAccessibility(sibling.title);
+    AccessibilityInfo.announceForAccessibility(edition.getCard(sibling).title);
   }
 
   return (
     <Screen>
       <Column shouldFill onLayout={measureWidth}>
         {/* The list's header already names the subject beside a detail pane. */}
-        <ScreenHeader title={isDetailPane ? undefined : content.getSubject(card.subjectId).name}>
+        <ScreenHeader title={isDetailPane ? undefined : edition.getSubjectName(card.subjectId)}>
           {siblings && (
             <>
               <IconButton
@@ -81,6 +86,7 @@ function ConceptPage({ conceptId, siblings }: ConceptPageProps) {
               />
             </>
           )}
+          <ContentLanguageButton />
           <SendToNoteButton
             reference={{ kind: 'concept', refId: card.id }}
             iconVariant={width < LABELLED_ACTION_MIN_WIDTH * fontScale ? 'primary' : undefined}
@@ -108,9 +114,13 @@ function ListedConceptPage({ conceptId, filter }: { conceptId: string; filter: C
 export function ConceptDetailScreen({ route }: ScreenProps<'ConceptDetail'>) {
   const { conceptId } = route.params;
   const list = usePreviousRoute();
-  return list?.name === 'ConceptList' || list?.name === 'ConceptsHome' ? (
-    <ListedConceptPage conceptId={conceptId} filter={list.params ?? {}} />
-  ) : (
-    <ConceptPage conceptId={conceptId} />
+  return (
+    <ContentLanguageProvider>
+      {list?.name === 'ConceptList' || list?.name === 'ConceptsHome' ? (
+        <ListedConceptPage conceptId={conceptId} filter={list.params ?? {}} />
+      ) : (
+        <ConceptPage conceptId={conceptId} />
+      )}
+    </ContentLanguageProvider>
   );
 }

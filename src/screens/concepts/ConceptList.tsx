@@ -4,7 +4,7 @@ import { AppList } from '../../components/ui/AppList';
 import { AppText } from '../../components/ui/AppText';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { GUTTER, SPACING } from '../../constants/layout';
-import type { ConceptCard } from '../../domain/contentModels';
+import type { CardOutline } from '../../domain/contentModels';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsWide } from '../../hooks/useDeviceLayout';
 import { useDetailParams, useStackNavigation } from '../../hooks/useStackNavigation';
@@ -16,7 +16,7 @@ import { useScrollToSelection } from './useScrollToSelection';
 const RENDER_WINDOW_SIZE = 7;
 
 interface ConceptListProps {
-  cards: readonly ConceptCard[];
+  cards: readonly CardOutline[];
   /** When it is empty, `cards` are in teaching order and are grouped by topic. */
   query: string;
   hasSubjectBadges?: boolean;
@@ -28,7 +28,7 @@ export function ConceptList({ cards, query, hasSubjectBadges }: ConceptListProps
   const isSearching = query !== '';
   const openCardId = useDetailParams('ConceptDetail')?.conceptId;
   const selectedId = useIsWide() ? openCardId : undefined;
-  const scrollProps = useScrollToSelection<ConceptCard>(
+  const scrollProps = useScrollToSelection<CardOutline>(
     cards.findIndex((card) => card.id === openCardId),
     // New search results stay at the top, where the best ones are.
     { shouldScrollOnMount: !isSearching },
@@ -45,12 +45,12 @@ export function ConceptList({ cards, query, hasSubjectBadges }: ConceptListProps
     [navigation],
   );
 
-  function renderRow({ item: card, index }: ListRenderItemInfo<ConceptCard>) {
+  function renderRow({ item: card, index }: ListRenderItemInfo<CardOutline>) {
     return (
       <ConceptRow
         card={card}
         query={query}
-        hasTopicHeading={!isSearching && card.topic !== cards[index - 1]?.topic}
+        hasTopicHeading={!isSearching && card.topicId !== cards[index - 1]?.topicId}
         hasSubjectBadge={hasSubjectBadges}
         isSelected={card.id === selectedId}
         onOpen={openCard}

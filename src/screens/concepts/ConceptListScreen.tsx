@@ -2,6 +2,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Button } from '../../components/ui/Button';
 import { Screen, screenStyles } from '../../components/ui/Screen';
 import { Column } from '../../components/ui/Stack';
+import { useEdition } from '../../hooks/useLanguage';
 import { useContent } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
@@ -10,8 +11,9 @@ import { ConceptSearchField } from './ConceptSearchField';
 import { isInScope, useListedCards } from './useListedCards';
 
 export function ConceptListScreen({ route, navigation }: ScreenProps<'ConceptList'>) {
-  const { subjectId, topic, query = '' } = route.params;
+  const { subjectId, topicId, query = '' } = route.params;
   const content = useContent();
+  const edition = useEdition();
   const cards = useListedCards(route.params);
   const scopeCards = content
     .listSubjectCards(subjectId)
@@ -19,23 +21,26 @@ export function ConceptListScreen({ route, navigation }: ScreenProps<'ConceptLis
 
   return (
     <Screen>
-      <ScreenHeader title={content.getSubject(subjectId).name} subtitle={topic} />
+      <ScreenHeader
+        title={edition.getSubjectName(subjectId)}
+        subtitle={topicId && edition.getTopicName({ id: topicId, subjectId })}
+      />
       <Column gap="sm" style={screenStyles.toolbar}>
         <ConceptSearchField
           label={t('concepts.searchCards', { count: scopeCards.length })}
           query={query}
         />
-        {topic !== undefined && (
+        {topicId !== undefined && (
           <Button
             isCompact
             variant="secondary"
             icon="list"
             label={t('concepts.showAllTopics')}
-            onPress={() => navigation.setParams({ topic: undefined })}
+            onPress={() => navigation.setParams({ topicId: undefined })}
           />
         )}
       </Column>
-      <ConceptList key={`${topic}/${query}`} cards={cards} query={query} />
+      <ConceptList key={`${topicId}/${query}`} cards={cards} query={query} />
     </Screen>
   );
 }

@@ -8,14 +8,15 @@ import { PressableCard } from '../../components/ui/Card';
 import { HighlightedText } from '../../components/ui/HighlightedText';
 import { Row } from '../../components/ui/Stack';
 import { SPACING } from '../../constants/layout';
-import type { ConceptCard } from '../../domain/contentModels';
+import { getCardTopic, isOftenExamined, type CardOutline } from '../../domain/contentModels';
 import { getCardSearchFields } from '../../domain/search/searchFields';
 import { createSnippet } from '../../domain/search/searchHighlights';
-import { useContent } from '../../hooks/useRuntime';
+import { useEdition, useOtherEdition } from '../../hooks/useLanguage';
 import { t } from '../../localization/translate';
+import { OftenExaminedBadge } from './OftenExaminedBadge';
 
 interface ConceptRowProps {
-  card: ConceptCard;
+  card: CardOutline;
   query: string;
   hasTopicHeading: boolean;
   hasSubjectBadge?: boolean;
@@ -24,20 +25,23 @@ interface ConceptRowProps {
 }
 
 export const ConceptRow = memo(function ConceptRow({
-  card,
+  card: outline,
   query,
   hasTopicHeading,
   hasSubjectBadge,
   isSelected,
   onOpen,
 }: ConceptRowProps) {
-  const subject = useContent().getSubject(card.subjectId);
-  const snippet = query && createSnippet(getCardSearchFields(card), query);
+  const edition = useEdition();
+  const card = edition.getCard(outline);
+  const otherTitle = useOtherEdition().getCard(outline).title;
+  const snippet = query && createSnippet(getCardSearchFields(card, otherTitle), query);
   const label = compact([
     card.title,
-    card.koreanTerm,
+    otherTitle,
+    isOftenExamined(card) && t('concepts.oftenExamined'),
     card.needsCheck && t('concepts.needsCheck'),
-    hasSubjectBadge && subject.name,
+    hasSubjectBadge && edition.getSubjectName(card.subjectId),
     snippet,
   ]).join(', ');
 
@@ -45,7 +49,7 @@ export const ConceptRow = memo(function ConceptRow({
     <View style={styles.cell}>
       {hasTopicHeading && (
         <AppText role="heading" variant="heading" style={styles.topic}>
-          {card.topic}
+          {edition.getTopicName(getCardTopic(card))}
         </AppText>
       )}
       <PressableCard
@@ -58,12 +62,8 @@ export const ConceptRow = memo(function ConceptRow({
       >
         <HighlightedText variant="bodyBold" text={card.title} query={query} />
         <Row gap="xs" shouldSpread>
-          <HighlightedText
-            variant="koreanTerm"
-            color="textSecondary"
-            text={card.koreanTerm}
-            query={query}
-          />
+          <HighlightedText variant="small" color="textSecondary" text={otherTitle} query={query} />
+          <OftenExaminedBadge card={card} />
           {card.needsCheck && (
             <Badge tone="notice" icon="triangle-exclamation" label={t('concepts.needsCheck')} />
           )}

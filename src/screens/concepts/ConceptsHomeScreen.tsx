@@ -1,4 +1,3 @@
-import uniq from 'lodash/uniq';
 import { Keyboard, View } from 'react-native';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SubjectGrid, type SubjectTileContent } from '../../components/SubjectGrid';
@@ -6,6 +5,7 @@ import { AppScrollView } from '../../components/ui/AppScrollView';
 import { Screen, screenStyles } from '../../components/ui/Screen';
 import type { Subject } from '../../domain/contentModels';
 import { useIsTablet } from '../../hooks/useDeviceLayout';
+import { useEdition } from '../../hooks/useLanguage';
 import { useContent } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
@@ -15,15 +15,18 @@ import { useListedCards } from './useListedCards';
 
 export function ConceptsHomeScreen({ route, navigation }: ScreenProps<'ConceptsHome'>) {
   const content = useContent();
+  const edition = useEdition();
   const isTablet = useIsTablet();
   const query = route.params?.query ?? '';
   const matches = useListedCards({ query });
 
-  function describeSubject({ id, name }: Subject): SubjectTileContent {
+  function describeSubject({ id }: Subject): SubjectTileContent {
     const cards = content.listSubjectCards(id);
     const caption = t('concepts.cardCount', { count: cards.length });
-    const description = isTablet ? uniq(cards.map((card) => card.topic)).join(' · ') : undefined;
-    return { label: `${name}, ${caption}`, caption, description };
+    const description = isTablet
+      ? content.listSubjectTopics(id).map(edition.getTopicName).join(' · ')
+      : undefined;
+    return { label: `${edition.getSubjectName(id)}, ${caption}`, caption, description };
   }
 
   function openSubject({ id }: Subject) {

@@ -80,8 +80,10 @@ function TableViewer({ table }: { table: TableBlock }) {
 }
 
 export function TableViewerScreen({ route }: ScreenProps<'TableViewer'>) {
-  const { conceptId, tableIndex } = route.params;
-  const table = useContent().findCard(conceptId)?.tables[tableIndex];
+  const { conceptId, tableIndex, language } = route.params;
+  const content = useContent();
+  const card = content.findCard(conceptId);
+  const table = card && content.editions[language].getCard(card).tables[tableIndex];
   return table ? <TableViewer table={table} /> : <ConceptUnavailableScreen />;
 }
 

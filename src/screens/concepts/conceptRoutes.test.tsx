@@ -30,7 +30,7 @@ async function renderRoute(name, params) {
 }
 
 describe('ConceptList with a topic', () => {
-  beforeEach(() => renderRoute('ConceptList', { subjectId: 'dental-materials', topic: 'Waxes' }));
+  beforeEach(() => renderRoute('ConceptList', { subjectId: 'dental-materials', topicId: 'Waxes' }));
 
   test('lists the cards of that topic', () => {
     expect(listRowTitles()).toEqual(['Wax flow', 'Needle penetration']);

@@ -1,20 +1,20 @@
 import { useMemo } from 'react';
-import type { ConceptCard } from '../../domain/contentModels';
+import type { CardOutline } from '../../domain/contentModels';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
 import type { CardFilter } from '../../navigation/routes';
 
-export function isInScope(card: ConceptCard, { subjectId, topic }: CardFilter): boolean {
+export function isInScope(card: CardOutline, { subjectId, topicId }: CardFilter): boolean {
   return (
     (subjectId === undefined || card.subjectId === subjectId) &&
-    (topic === undefined || card.topic === topic)
+    (topicId === undefined || card.topicId === topicId)
   );
 }
 
 /** Returns the cards that a list with these route parameters shows, in its order. */
-export function useListedCards({ subjectId, topic, query = '' }: CardFilter) {
+export function useListedCards({ subjectId, topicId, query = '' }: CardFilter) {
   const searchIndex = useSearchIndex('cards');
   return useMemo(
-    () => searchIndex.search(query).filter((card) => isInScope(card, { subjectId, topic })),
-    [searchIndex, query, subjectId, topic],
+    () => searchIndex.search(query).filter((card) => isInScope(card, { subjectId, topicId })),
+    [searchIndex, query, subjectId, topicId],
   );
 }

@@ -5,7 +5,7 @@ import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Row } from '../../components/ui/Stack';
-import type { Question } from '../../domain/contentModels';
+import type { QuestionOutline } from '../../domain/contentModels';
 import {
   gradeExam,
   isPassingVerdict,
@@ -37,18 +37,18 @@ function ExamResult({ openSession, exam }: ExamProps) {
   const [filter, setFilter] = useState<(typeof QUESTION_FILTERS)[number]>('all');
   const questions = filter === 'all' ? openSession.questions : listMissedQuestions(openSession);
 
-  function getOutcome({ id }: Question) {
+  function getOutcome({ id }: QuestionOutline) {
     const answer = openSession.answers[id];
     if (!answer) return 'blank';
     return answer.correct ? 'correct' : 'wrong';
   }
 
-  function describeOutcome(question: Question) {
+  function describeOutcome(question: QuestionOutline) {
     const number = openSession.session.questionIds.indexOf(question.id) + 1;
     return t(`exam.outcomes.${getOutcome(question)}`, { number });
   }
 
-  function renderOutcomeIcon(question: Question) {
+  function renderOutcomeIcon(question: QuestionOutline) {
     const { name, color } = OUTCOME_ICONS[getOutcome(question)];
     return <Icon name={name} color={colors[color]} size={20} />;
   }

@@ -156,7 +156,7 @@ test('the result lists every question with its outcome', async () => {
 
 test('an earlier result keeps its score after a content update removes its questions', async () => {
   const services = await renderMixedResult();
-  services.readContentFiles = () => buildContentFiles({ questions: [buildQuestion(9)] });
+  services.readContentFile = buildContentFiles({ questions: [buildQuestion(9)] });
   await killAndRestartApp(services);
   await pressControl('Mock exam, Last 33.3%');
   await pressControl(/^Foundations paper, 11 Jan 2027, 33.3%/);

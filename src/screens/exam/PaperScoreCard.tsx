@@ -6,12 +6,12 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Column, Row } from '../../components/ui/Stack';
 import { SUBJECT_STYLES } from '../../constants/subjectStyles';
 import { PAPER_PASS_PERCENT, type PaperGrade } from '../../domain/exam/examScoring';
-import { useContent } from '../../hooks/useRuntime';
+import { useEdition } from '../../hooks/useLanguage';
 import { formatScorePercent } from '../../localization/format';
 import { t } from '../../localization/translate';
 
 export function PaperScoreCard({ grade }: { grade: PaperGrade }) {
-  const content = useContent();
+  const edition = useEdition();
   const { paper, correctCount, questionCount, meetsMinimum } = grade;
   return (
     <Card>
@@ -37,7 +37,7 @@ export function PaperScoreCard({ grade }: { grade: PaperGrade }) {
           <IconCircle {...SUBJECT_STYLES[score.subjectId]} />
           <Column shouldFill gap="xs">
             <Row shouldSpread>
-              <AppText variant="small">{content.getSubject(score.subjectId).name}</AppText>
+              <AppText variant="small">{edition.getSubjectName(score.subjectId)}</AppText>
               <AppText variant="smallBold">{`${score.correctCount}/${score.questionCount}`}</AppText>
             </Row>
             <ProgressBar fraction={score.correctCount / score.questionCount} />

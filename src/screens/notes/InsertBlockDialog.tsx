@@ -10,11 +10,12 @@ import { SearchField } from '../../components/ui/SearchField';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Column } from '../../components/ui/Stack';
 import { SPACING } from '../../constants/layout';
-import type { ConceptCard, Question } from '../../domain/contentModels';
+import type { CardOutline, QuestionOutline } from '../../domain/contentModels';
 import type { BlockReference } from '../../domain/notes/noteModels';
 import { getCardSearchFields, getQuestionSearchFields } from '../../domain/search/searchFields';
 import { createSnippet } from '../../domain/search/searchHighlights';
 import { useDebouncedQuery } from '../../hooks/useDebouncedQuery';
+import { useEdition, useOtherEdition } from '../../hooks/useLanguage';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { useColors } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
@@ -24,14 +25,19 @@ type BlockKind = BlockReference['kind'];
 const BLOCK_KINDS: readonly BlockKind[] = ['concept', 'question'];
 
 interface ResultRowProps {
-  record: ConceptCard | Question;
+  record: CardOutline | QuestionOutline;
   query: string;
   onPress(): void;
 }
 
 function ResultRow({ record, query, onPress }: ResultRowProps) {
   const colors = useColors();
-  const fields = 'stem' in record ? getQuestionSearchFields(record) : getCardSearchFields(record);
+  const edition = useEdition();
+  const otherEdition = useOtherEdition();
+  const fields =
+    'conceptId' in record
+      ? getQuestionSearchFields(edition.getQuestion(record))
+      : getCardSearchFields(edition.getCard(record), otherEdition.getCard(record).title);
   const title = fields.titles.join(' · ');
   const snippet = createSnippet(fields, query);
   return (
@@ -69,7 +75,7 @@ function BlockSearch({ onSelect }: { onSelect(reference: BlockReference): void }
         color="surfaceMuted"
         onChangeText={changeQuery}
       />
-      <AppList<ConceptCard | Question>
+      <AppList<CardOutline | QuestionOutline>
         // New results start at the top.
         key={`${kind} ${query}`}
         data={records}

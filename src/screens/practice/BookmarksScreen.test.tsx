@@ -18,7 +18,7 @@ async function openBookmarks(questions = undefined) {
   const services = await renderApp();
   await startSubjectSession();
   await pressControl('Bookmark this question');
-  services.readContentFiles = () => buildContentFiles({ questions });
+  services.readContentFile = buildContentFiles({ questions });
   await killAndRestartApp(services);
   await pressControl('Bookmarks, 1 saved');
 }

@@ -6,17 +6,19 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { AppList } from '../../components/ui/AppList';
 import { Button } from '../../components/ui/Button';
 import { Screen, ScreenFooter, screenStyles } from '../../components/ui/Screen';
+import { useEdition } from '../../hooks/useLanguage';
 import { useAppStore, useContent } from '../../hooks/useRuntime';
 import { useStartSession } from '../../hooks/useStartSession';
 import { t } from '../../localization/translate';
 
 const BookmarkRow = memo(function BookmarkRow({ questionId }: { questionId: string }) {
+  const edition = useEdition();
   const content = useContent();
   const question = content.findQuestion(questionId);
   return (
     <ExpandableQuestion
       question={question}
-      caption={question && content.getSubject(question.subjectId).name}
+      caption={question && edition.getSubjectName(question.subjectId)}
       accessory={!question && <BookmarkButton questionId={questionId} variant="muted" isUndoable />}
     />
   );

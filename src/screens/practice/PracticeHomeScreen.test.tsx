@@ -109,8 +109,7 @@ test('the time taken excludes time in the background', async () => {
 test('Resume skips a question that a content update removed', async () => {
   const services = await renderApp();
   await leaveAfterOneAnswer();
-  services.readContentFiles = () =>
-    buildContentFiles({ questions: [buildQuestion(1), buildQuestion(3)] });
+  services.readContentFile = buildContentFiles({ questions: [buildQuestion(1), buildQuestion(3)] });
   await killAndRestartApp(services);
   await pressControl('Resume');
   await pressControl('Next');
@@ -120,7 +119,7 @@ test('Resume skips a question that a content update removed', async () => {
 test('Resume is not offered when a content update removed every unanswered question', async () => {
   const services = await renderApp();
   await leaveAfterOneAnswer();
-  services.readContentFiles = () => buildContentFiles({ questions: [buildQuestion(1)] });
+  services.readContentFile = buildContentFiles({ questions: [buildQuestion(1)] });
   await killAndRestartApp(services);
   expect(screen.queryByText('Resume')).toBeNull();
 });

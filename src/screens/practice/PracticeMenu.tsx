@@ -5,6 +5,7 @@ import { AppText } from '../../components/ui/AppText';
 import { screenStyles } from '../../components/ui/Screen';
 import { calculateAccuracy, NO_ATTEMPTS } from '../../domain/stats/accuracy';
 import type { Subject } from '../../domain/contentModels';
+import { useEdition } from '../../hooks/useLanguage';
 import { useContent } from '../../hooks/useRuntime';
 import { formatAccuracy } from '../../localization/format';
 import { t } from '../../localization/translate';
@@ -24,9 +25,11 @@ export const PracticeMenu = memo(function PracticeMenu({
   progress,
   onRequestSession,
 }: PracticeMenuProps) {
+  const edition = useEdition();
   const content = useContent();
 
-  function describeSubject({ id, name }: Subject): SubjectTileContent {
+  function describeSubject({ id }: Subject): SubjectTileContent {
+    const name = edition.getSubjectName(id);
     const totals = progress.subjectTotals[id] ?? NO_ATTEMPTS;
     const questions = t('common.questionCount', { count: content.listSubjectQuestions(id).length });
     const accuracy = formatAccuracy(totals);

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Animated, { FadeIn, useReducedMotion } from 'react-native-reanimated';
+import { ContentLanguageProvider } from '../../components/ContentLanguage';
 import { ChoiceList } from '../../components/question/ChoiceList';
 import { Explanation } from '../../components/question/Explanation';
 import { StemCard } from '../../components/question/StemCard';
@@ -10,14 +11,14 @@ import { Card } from '../../components/ui/Card';
 import { screenStyles } from '../../components/ui/Screen';
 import { Column } from '../../components/ui/Stack';
 import { GUTTER, SPACING, TOUCH_TARGET } from '../../constants/layout';
-import type { Question } from '../../domain/contentModels';
+import type { QuestionOutline } from '../../domain/contentModels';
 import { t } from '../../localization/translate';
 
 // Up to this much content below the viewport is only padding and the edge of the last choice.
 const MAX_HIDDEN_HEIGHT = GUTTER + TOUCH_TARGET / 2;
 
 interface QuestionBodyProps {
-  question: Question;
+  question: QuestionOutline;
   chosen: number | null;
   /** Undefined locks the choices and shows the explanation. */
   onChoose?(index: number): void;
@@ -63,17 +64,19 @@ export function QuestionBody({ question, chosen, onChoose, stemAccessory }: Ques
         onContentSizeChange={(_width, contentHeight) => updateMetrics({ contentHeight })}
         onScroll={({ nativeEvent }) => updateMetrics({ offset: nativeEvent.contentOffset.y })}
       >
-        <StemCard question={question} accessory={stemAccessory} />
-        <ChoiceList question={question} chosen={chosen} onChoose={onChoose} />
-        {!onChoose && (
-          <View onLayout={scrollToExplanation}>
-            <Animated.View entering={FadeIn}>
-              <Card>
-                <Explanation question={question} chosen={chosen} />
-              </Card>
-            </Animated.View>
-          </View>
-        )}
+        <ContentLanguageProvider>
+          <StemCard question={question} accessory={stemAccessory} />
+          <ChoiceList question={question} chosen={chosen} onChoose={onChoose} />
+          {!onChoose && (
+            <View onLayout={scrollToExplanation}>
+              <Animated.View entering={FadeIn}>
+                <Card>
+                  <Explanation question={question} chosen={chosen} />
+                </Card>
+              </Animated.View>
+            </View>
+          )}
+        </ContentLanguageProvider>
       </AppScrollView>
       {onChoose && hasHiddenContent && (
         <Button

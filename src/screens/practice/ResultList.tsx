@@ -6,7 +6,7 @@ import { Button } from '../../components/ui/Button';
 import { ScreenFooter, screenStyles } from '../../components/ui/Screen';
 import { Column, Row } from '../../components/ui/Stack';
 import { GUTTER, ROWS_BELOW_HEADER_COUNT } from '../../constants/layout';
-import type { Question } from '../../domain/contentModels';
+import type { QuestionOutline } from '../../domain/contentModels';
 import { listMissedQuestions, type OpenSession } from '../../domain/practice/openSession';
 import { useActions } from '../../hooks/useRuntime';
 import { useCloseScreen, useStackNavigation } from '../../hooks/useStackNavigation';
@@ -14,9 +14,9 @@ import { t } from '../../localization/translate';
 
 interface ResultListProps {
   openSession: OpenSession;
-  questions: readonly Question[];
-  getCaption?(question: Question): string;
-  renderAccessory?(question: Question): ReactNode;
+  questions: readonly QuestionOutline[];
+  getCaption?(question: QuestionOutline): string;
+  renderAccessory?(question: QuestionOutline): ReactNode;
   closeLabel: string;
   /** Shown above the questions. */
   children: ReactNode;

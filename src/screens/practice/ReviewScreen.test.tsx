@@ -41,7 +41,7 @@ test('a finished review leaves nothing due', async () => {
 
 test('does not count a question that a content update removed', async () => {
   const services = await createServicesWithHistory(TWO_OVERDUE_MISSES);
-  services.readContentFiles = () => buildContentFiles({ questions: [buildQuestion(1)] });
+  services.readContentFile = buildContentFiles({ questions: [buildQuestion(1)] });
   await renderApp({ services });
   expect(screen.getByLabelText('Review, 1 due')).toBeOnTheScreen();
 });

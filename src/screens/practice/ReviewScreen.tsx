@@ -11,6 +11,7 @@ import { Mascot } from '../../components/ui/Mascot';
 import { Screen, screenStyles } from '../../components/ui/Screen';
 import { Column, Row } from '../../components/ui/Stack';
 import { SUBJECT_STYLES } from '../../constants/subjectStyles';
+import { useEdition } from '../../hooks/useLanguage';
 import { useProgress } from '../../hooks/useProgress';
 import { useActions, useContent } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
@@ -20,6 +21,7 @@ import { formatInteger, t } from '../../localization/translate';
 import { SessionLengthPicker } from './SessionLengthPicker';
 
 function DueQuestions({ questionIds }: { questionIds: readonly string[] }) {
+  const edition = useEdition();
   const content = useContent();
   const navigation = useStackNavigation();
   const { startSession } = useActions('session');
@@ -60,14 +62,14 @@ function DueQuestions({ questionIds }: { questionIds: readonly string[] }) {
         <AppText role="heading" variant="heading">
           {t('review.bySubject')}
         </AppText>
-        {content.subjects.map(({ id, name }) => {
+        {content.subjects.map(({ id }) => {
           const dueCount = countsBySubject[id];
           if (dueCount === undefined) return null;
           return (
             <Row key={id} gap="md">
               <IconCircle {...SUBJECT_STYLES[id]} />
               <Column shouldFill>
-                <AppText variant="smallBold">{name}</AppText>
+                <AppText variant="smallBold">{edition.getSubjectName(id)}</AppText>
               </Column>
               <AppText variant="heading">{formatInteger(dueCount)}</AppText>
             </Row>

@@ -1,6 +1,6 @@
 import type { SubjectId } from '../../domain/contentModels';
 import type { SessionMode } from '../../domain/studyModels';
-import { useContent } from '../../hooks/useRuntime';
+import { useEdition } from '../../hooks/useLanguage';
 import { t } from '../../localization/translate';
 
 export function useSessionName({
@@ -10,8 +10,8 @@ export function useSessionName({
   mode: SessionMode;
   subjectId?: SubjectId | null;
 }): string {
-  const content = useContent();
+  const edition = useEdition();
   return mode === 'subject' && subjectId
-    ? content.getSubject(subjectId).name
+    ? edition.getSubjectName(subjectId)
     : t(`practice.modes.${mode}`);
 }

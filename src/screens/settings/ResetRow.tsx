@@ -12,7 +12,7 @@ export function ResetRow() {
 
   async function resetAndRestart() {
     const result = await resetUserData();
-    await restartApp(t(result === 'done' ? 'reset.done' : 'settings.resetFilesRemain'));
+    await restartApp(result === 'done' ? 'reset.done' : 'settings.resetFilesRemain');
   }
 
   function closeDialog() {

@@ -14,7 +14,7 @@ function RestoreDialog() {
   const { chooseBackup, confirmRestore, closeRestore } = useActions('restore');
 
   async function restoreAndRestart() {
-    if (await confirmRestore()) await restartApp(t('backup.restore.done'));
+    if (await confirmRestore()) await restartApp('backup.restore.done');
   }
 
   switch (task.status) {

@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { AboutCard } from './AboutCard';
 import { ErrorLogRow } from './ErrorLogRow';
 import { ExportRow } from './ExportRow';
+import { LanguagePicker } from './LanguagePicker';
 import { ResetRow } from './ResetRow';
 import { RestoreRow } from './RestoreRow';
 import { SettingsGroup, SettingsHeading, SettingsRow } from './SettingsRow';
@@ -19,6 +20,8 @@ export function SettingsHomeScreen({ navigation }: ScreenProps<'SettingsHome'>) 
     <Screen>
       <ScreenHeader isRoot={isWide} title={t('tabs.SettingsTab')} />
       <AppScrollView contentContainerStyle={screenStyles.content}>
+        <SettingsHeading title={t('settings.languageHeading')} />
+        <LanguagePicker />
         <SettingsHeading title={t('settings.dataHeading')} />
         <SettingsGroup>
           <ExportRow />

@@ -5,6 +5,7 @@ import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { SUBJECT_STYLES } from '../../constants/subjectStyles';
 import type { SubjectTotals } from '../../domain/studyModels';
+import { useEdition } from '../../hooks/useLanguage';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { useContent } from '../../hooks/useRuntime';
 import { useColors } from '../../hooks/useTheme';
@@ -20,13 +21,14 @@ const AXIS_MAX_FACTOR = 1.15;
 
 export function AttemptsCard({ subjectTotals }: { subjectTotals: SubjectTotals }) {
   const { subjects } = useContent();
+  const edition = useEdition();
   const colors = useColors();
   const getChartColor = useChartColor();
   const [width, measureWidth] = useMeasuredWidth();
   const columnWidth = width / subjects.length;
-  const bars = subjects.map(({ id, name }) => ({
+  const bars = subjects.map(({ id }) => ({
     id,
-    name,
+    name: edition.getSubjectName(id),
     count: subjectTotals[id]?.attemptCount ?? 0,
   }));
 

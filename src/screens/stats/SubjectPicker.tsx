@@ -9,6 +9,7 @@ import { Column } from '../../components/ui/Stack';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../constants/layout';
 import { SUBJECT_STYLES } from '../../constants/subjectStyles';
 import type { SubjectId } from '../../domain/contentModels';
+import { useEdition } from '../../hooks/useLanguage';
 import { useContent } from '../../hooks/useRuntime';
 import { useColors } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
@@ -19,12 +20,13 @@ interface SubjectPickerProps {
 }
 
 export function SubjectPicker({ selectedId, onSelect }: SubjectPickerProps) {
+  const edition = useEdition();
   const content = useContent();
   const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
 
   function describeOption(id: SubjectId | 'all') {
-    if (id !== 'all') return { title: content.getSubject(id).name, ...SUBJECT_STYLES[id] };
+    if (id !== 'all') return { title: edition.getSubjectName(id), ...SUBJECT_STYLES[id] };
     return {
       title: t('stats.allSubjects'),
       icon: 'layer-group',

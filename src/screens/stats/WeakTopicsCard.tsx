@@ -11,6 +11,7 @@ import {
   WEAK_TOPIC_MIN_ATTEMPTS,
   type TopicTotals,
 } from '../../domain/stats/weakTopics';
+import { useEdition } from '../../hooks/useLanguage';
 import { useAppStore, useContent } from '../../hooks/useRuntime';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useStartSession } from '../../hooks/useStartSession';
@@ -18,17 +19,16 @@ import { formatAccuracy, formatTotals } from '../../localization/format';
 import { t } from '../../localization/translate';
 
 function WeakTopicRow({ totals }: { totals: TopicTotals }) {
-  const { subjectId, topic } = totals;
+  const { subjectId, topicId } = totals;
+  const edition = useEdition();
+  const topic = edition.getTopicName({ id: topicId, subjectId });
   const content = useContent();
   const navigation = useStackNavigation();
   const startSession = useStartSession();
   const sessionLength = useAppStore('preference', (state) => state.preferences.sessionLength);
 
   function practiseTopic() {
-    const questions = content
-      .listSubjectCards(subjectId)
-      .filter((card) => card.topic === topic)
-      .flatMap((card) => content.listCardQuestions(card.id));
+    const questions = content.listTopicQuestions(topicId);
     startSession({ mode: 'topic', subjectId, questions }, sessionLength);
   }
 
@@ -39,7 +39,7 @@ function WeakTopicRow({ totals }: { totals: TopicTotals }) {
         <Column shouldFill>
           <AppText variant="smallBold">{topic}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {content.getSubject(subjectId).name}
+            {edition.getSubjectName(subjectId)}
           </AppText>
           <AppText
             variant="caption"
@@ -55,7 +55,7 @@ function WeakTopicRow({ totals }: { totals: TopicTotals }) {
           icon="book-open"
           variant="muted"
           label={t('stats.readTopic', { topic })}
-          onPress={() => navigation.push('ConceptList', { subjectId, topic })}
+          onPress={() => navigation.push('ConceptList', { subjectId, topicId })}
         />
         <IconButton
           icon="play"
@@ -83,7 +83,7 @@ export function WeakTopicsCard({ topics }: { topics: readonly TopicTotals[] }) {
         </AppText>
       </Column>
       {topics.map((totals) => (
-        <WeakTopicRow key={`${totals.subjectId}/${totals.topic}`} totals={totals} />
+        <WeakTopicRow key={totals.topicId} totals={totals} />
       ))}
     </Card>
   );

@@ -7,6 +7,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { SpringPressable } from '../../components/ui/SpringPressable';
 import { RADIUS, TOUCH_TARGET } from '../../constants/layout';
 import type { WrongItem } from '../../domain/studyModels';
+import { useEdition } from '../../hooks/useLanguage';
 import { useActions, useContent } from '../../hooks/useRuntime';
 import { createThemedStyles, useColors } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
@@ -41,6 +42,7 @@ function ResolvedToggle({ item, stem }: { item: WrongItem; stem: string }) {
 
 // A reload returns new item objects, so the props are compared by value.
 export const WrongItemRow = memo(function WrongItemRow({ item, onDelete }: WrongItemRowProps) {
+  const edition = useEdition();
   const content = useContent();
   const question = content.findQuestion(item.questionId);
   const deleteProps = {
@@ -57,12 +59,12 @@ export const WrongItemRow = memo(function WrongItemRow({ item, onDelete }: Wrong
       />
     );
   }
-  const subjectName = content.getSubject(question.subjectId).name;
+  const subjectName = edition.getSubjectName(question.subjectId);
   return (
     <ExpandableQuestion
       question={question}
       caption={`${subjectName} · ${t('wrongNotes.wrongCount', { count: item.wrongCount })}`}
-      leadingAccessory={<ResolvedToggle item={item} stem={question.stem} />}
+      leadingAccessory={<ResolvedToggle item={item} stem={edition.getQuestion(question).stem} />}
     >
       <Button {...deleteProps} variant="danger" isCompact />
     </ExpandableQuestion>

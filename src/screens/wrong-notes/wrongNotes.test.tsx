@@ -22,7 +22,7 @@ const THREE_MISSES = { 'q-dm-0001': false, 'q-dm-0002': false, 'q-dm-0003': fals
 /** `currentQuestions` replaces the content after the history is stored. */
 async function openWrongNotes(answersByDate, currentQuestions = undefined) {
   const services = await createServicesWithHistory(answersByDate);
-  services.readContentFiles = () => buildContentFiles({ questions: currentQuestions });
+  services.readContentFile = buildContentFiles({ questions: currentQuestions });
   await renderApp({ services });
   await openTab('Wrong Notes');
   return services;

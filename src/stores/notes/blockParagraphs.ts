@@ -1,4 +1,5 @@
 import type { ContentIndex } from '../../content/contentIndex';
+import { removeKeyTermMarks } from '../../domain/keyTerms';
 import type { Paragraph } from '../../domain/notes/blockText';
 import type { ConceptCard, Question } from '../../domain/contentModels';
 import type { BlockReference } from '../../domain/notes/noteModels';
@@ -6,16 +7,16 @@ import { formatChoiceMarker, listChoiceTexts } from '../../localization/choices'
 import { t } from '../../localization/translate';
 
 function toBody(text: string): Paragraph {
-  return { style: 'body', text };
+  return { style: 'body', text: removeKeyTermMarks(text) };
 }
 
-function listCardParagraphs(card: ConceptCard): Paragraph[] {
+function listCardParagraphs(card: ConceptCard, koreanTitle: string): Paragraph[] {
   const warnings: Paragraph[] = [{ style: 'bold', text: t('notes.block.needsCheck') }];
   return [
-    { style: 'title', text: `${card.title} · ${card.koreanTerm}` },
+    { style: 'title', text: `${card.title} · ${koreanTitle}` },
     ...(card.needsCheck ? warnings : []),
     toBody(card.definition),
-    ...card.characteristics.map((text): Paragraph => ({ style: 'body', marker: '•', text })),
+    ...card.characteristics.map((text): Paragraph => ({ ...toBody(text), marker: '•' })),
     toBody(t('notes.block.example', { text: card.example })),
     toBody(t('notes.block.simplyPut', { text: card.simplyPut })),
   ];
@@ -45,10 +46,11 @@ export function listBlockParagraphs(
   content: ContentIndex,
   { kind, refId }: BlockReference,
 ): Paragraph[] {
+  const { en, ko } = content.editions;
   const card = kind === 'concept' && content.findCard(refId);
-  if (card) return listCardParagraphs(card);
+  if (card) return listCardParagraphs(en.getCard(card), ko.getCard(card).title);
   const question = kind === 'question' && content.findQuestion(refId);
-  if (question) return listQuestionParagraphs(question);
+  if (question) return listQuestionParagraphs(en.getQuestion(question));
   const text = t(kind === 'concept' ? 'notes.block.conceptUnavailable' : 'question.unavailable');
   return [{ style: 'bold', text }, toBody(t('question.unavailableHint'))];
 }

@@ -8,7 +8,7 @@ import {
   insertSession,
   updateSessionProgress,
 } from '../../database/practice/sessionRepository';
-import type { Question, SubjectId } from '../../domain/contentModels';
+import type { QuestionOutline, SubjectId } from '../../domain/contentModels';
 import { toLocalDate } from '../../domain/localDate';
 import {
   accumulateActiveTime,
@@ -26,7 +26,7 @@ import { PROGRESS_QUERY_KEY, type Progress } from './progressQuery';
 export interface SessionRequest {
   mode: SessionMode;
   /** In the order of presentation. */
-  questions: readonly Question[];
+  questions: readonly QuestionOutline[];
   subjectId?: SubjectId;
   folderId?: string | null;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { LANGUAGE_SETTINGS } from '../../domain/language';
 import { SESSION_LENGTHS } from '../../domain/studyModels';
 import { FOLDER_FILTERS } from '../../domain/wrong-notes/wrongNotes';
 import type { KeyValueStorage } from '../../services/services';
@@ -7,6 +8,7 @@ import type { WriteStore } from '../writeStore';
 
 /** Each field is stored as JSON under its own name. A missing or invalid one takes its default. */
 export const preferencesSchema = z.object({
+  language: z.enum(LANGUAGE_SETTINGS).catch('device'),
   isPalmRejectionEnabled: z.boolean().catch(false),
   sessionLength: z.literal(SESSION_LENGTHS).catch(10),
   reviewLength: z.literal(SESSION_LENGTHS).catch(10),

@@ -42,7 +42,7 @@ export function buildStatsQuery({ content, runQuery }: StoreContext, today: Loca
       const question = content.findQuestion(questionId);
       const card = question && content.findCard(question.conceptId);
       return card
-        ? [{ subjectId: card.subjectId, topic: card.topic, attemptCount, correctCount }]
+        ? [{ subjectId: card.subjectId, topicId: card.topicId, attemptCount, correctCount }]
         : [];
     });
     return findWeakTopics(entries);

@@ -1,0 +1,23 @@
+export const stats = {
+  emptyTitle: '아직 통계가 없어요',
+  emptyMessage: '문제를 몇 개 풀면 여기에서 실력 변화를 볼 수 있어요.',
+  attempts: '푼 문제',
+  correct: '정답',
+  accuracy: '정답률',
+  totals: { zero: '푼 문제 없음', other: '%{formattedCount}문제 중 %{correctCount}문제 정답' },
+  dailyAccuracy: '날짜별 정답률',
+  dailyAccuracyLabel: '날짜별 정답률: %{values}',
+  allSubjects: '전 과목',
+  chartSubject: '그래프 과목: %{name}',
+  chooseSubject: '과목 선택',
+  rangeLabel: '그래프 기간',
+  noPoints: '최근 %{dayCount}일 동안 푼 문제가 없어요. 기간을 늘리거나 다른 과목을 골라 보세요.',
+  attemptsPerSubject: '과목별 푼 문제',
+  attemptsLabel: '과목별 푼 문제: %{values}',
+  weakTopics: '취약 단원',
+  weakTopicsHint: '최근 %{dayCount}일 동안 정답률이 가장 낮은 단원이에요.',
+  noWeakTopics:
+    '아직 없어요. %{dayCount}일 안에 %{attemptCount}문제 이상 풀고 한 번이라도 틀린 단원이 여기에 나와요.',
+  readTopic: '%{topic} 개념 보기',
+  practiseTopic: '%{topic} 문제 풀기',
+};
