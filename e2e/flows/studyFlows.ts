@@ -78,6 +78,9 @@ export const STUDY_FLOWS = {
     await pressControl(page, 'Back');
     await pressControl(page, /^Bookmarks/);
     await visitState('bookmarks');
+    await page.getByRole('button', { name: 'Remove bookmark' }).first().click();
+    await visitState('bookmarks-undo');
+    await pressControl(page, 'Undo');
     await queryRows(
       page,
       `UPDATE wrongItems SET questionId = 'removed' WHERE rowid = (SELECT min(rowid) + 2 FROM wrongItems WHERE folderId = (SELECT id FROM wrongFolders ORDER BY date DESC))`,
