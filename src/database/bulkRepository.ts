@@ -23,6 +23,15 @@ export async function insertRows(sql: SqlConnection, table: string, rows: readon
   }
 }
 
+/** Inserts `row`, replacing the row of `table` that has the same primary key. */
+export async function upsertRow(sql: SqlConnection, table: UserTable, row: TableRow) {
+  const columns = Object.keys(row);
+  await sql.runAsync(
+    `INSERT OR REPLACE INTO ${table} (${columns.join()}) VALUES (${columns.map(() => '?').join()})`,
+    Object.values(row),
+  );
+}
+
 export async function countRows(sql: SqlConnection, table: UserTable): Promise<number> {
   const [row] = await sql.getAllAsync<{ rowCount: number }>(
     `SELECT count(*) AS rowCount FROM ${table}`,

@@ -1,5 +1,7 @@
 import { listBookmarkedQuestionIds } from '../database/practice/bookmarkRepository';
 import type { Database } from '../database/connection';
+import { createAnnotationStore } from './annotations/annotationStore';
+import { createCardStore } from './concepts/cardStore';
 import { createBookmarkStore } from './practice/bookmarkStore';
 import { createCalendarStore } from './calendarStore';
 import { createExamStore } from './exam/examStore';
@@ -31,8 +33,10 @@ export async function createStores(
   return {
     write,
     session,
+    annotation: createAnnotationStore(context),
     bookmark: createBookmarkStore(context, bookmarkedIds),
     calendar: createCalendarStore(context),
+    card: createCardStore(context),
     exam: createExamStore(context, session),
     language: createLanguageStore(context, preference),
     note: createNoteStore(context),

@@ -1,9 +1,17 @@
+import { z } from 'zod';
 import type { UserTable } from '../../database/userTables';
-import { count, id, localDate, timestamp } from './columnSchemas';
+import { isMemoWithinLimit } from '../../domain/annotations';
+import { CARD_STATUSES } from '../../domain/concepts/cardStates';
+import { count, flag, id, localDate, timestamp } from './columnSchemas';
 import { FORMAT_VERSION_1 } from './formatVersion1';
 import type { TableFormat } from './tableFormat';
 
 const { examDrafts, reviewCards, sessions } = FORMAT_VERSION_1;
+
+const reviewCardSchema = reviewCards.rowSchema.extend({
+  lastReviewedDate: localDate,
+  lastMissedDate: localDate.nullable(),
+});
 
 export const FORMAT_VERSION_2 = {
   ...FORMAT_VERSION_1,
@@ -14,12 +22,34 @@ export const FORMAT_VERSION_2 = {
       resumeOrder: count.nullable(),
     }),
   },
-  reviewCards: {
-    ...reviewCards,
-    rowSchema: reviewCards.rowSchema.extend({
-      lastReviewedDate: localDate,
-      lastMissedDate: localDate.nullable(),
+  reviewCards: { ...reviewCards, rowSchema: reviewCardSchema },
+  cardStatuses: {
+    rowSchema: z.object({ conceptId: id, status: z.enum(CARD_STATUSES), changedAt: timestamp }),
+    uniqueKeys: [['conceptId']],
+  },
+  savedCards: {
+    rowSchema: z.object({ conceptId: id, isSaved: flag, changedAt: timestamp }),
+    uniqueKeys: [['conceptId']],
+  },
+  memos: {
+    rowSchema: z.object({
+      refId: id,
+      text: z.string().refine(isMemoWithinLimit),
+      changedAt: timestamp,
     }),
+    uniqueKeys: [['refId']],
+  },
+  errorMarks: {
+    rowSchema: z.object({ refId: id, isMarked: flag, changedAt: timestamp }),
+    uniqueKeys: [['refId']],
+  },
+  recalls: {
+    rowSchema: z.object({ id, conceptId: id, correct: flag, answeredAt: timestamp, localDate }),
+    uniqueKeys: [['id']],
+  },
+  recallSchedules: {
+    rowSchema: reviewCardSchema.omit({ questionId: true }).extend({ conceptId: id }),
+    uniqueKeys: [['conceptId']],
   },
   examDrafts: {
     ...examDrafts,

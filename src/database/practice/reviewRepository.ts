@@ -1,6 +1,7 @@
 import { addCalendarDays, parseLocalDate, type LocalDate } from '../../domain/localDate';
 import type { ReviewCard } from '../../domain/practice/review';
 import type { SqlConnection } from '../../services/services';
+import { upsertRow } from '../bulkRepository';
 import { selectJson } from '../selectJson';
 
 export async function findReviewCard(sql: SqlConnection, questionId: string) {
@@ -11,27 +12,27 @@ export async function findReviewCard(sql: SqlConnection, questionId: string) {
   return card;
 }
 
-export async function upsertReviewCard(sql: SqlConnection, card: ReviewCard): Promise<void> {
-  const columns = Object.keys(card);
-  await sql.runAsync(
-    `INSERT OR REPLACE INTO reviewCards (${columns.join()}) VALUES (${columns.map(() => '?').join()})`,
-    Object.values(card),
-  );
+export function upsertReviewCard(sql: SqlConnection, card: ReviewCard): Promise<void> {
+  return upsertRow(sql, 'reviewCards', { ...card });
 }
 
+const SCHEDULE_ID_COLUMNS = { reviewCards: 'questionId', recallSchedules: 'conceptId' };
+
 /**
- * Returns every scheduled question with its due time, earliest first. A question last answered
+ * Returns every question or card in `table` with its due time, earliest first. One last answered
  * after tomorrow was answered with a wrong clock, and is due `today`. Tomorrow itself can have
  * answers after westward travel.
  */
 export function listDueTimes(
   sql: SqlConnection,
   today: LocalDate,
-): Promise<[questionId: string, dueAt: number][]> {
+  table: keyof typeof SCHEDULE_ID_COLUMNS = 'reviewCards',
+): Promise<[id: string, dueAt: number][]> {
   return selectJson(
     sql,
-    `SELECT json_group_array(json_array(questionId, dueTime) ORDER BY dueTime) AS json FROM (
-       SELECT questionId, iif(lastReviewedDate > ?, CAST(? AS INTEGER), dueAt) AS dueTime FROM reviewCards
+    `SELECT json_group_array(json_array(id, dueTime) ORDER BY dueTime) AS json FROM (
+       SELECT ${SCHEDULE_ID_COLUMNS[table]} AS id,
+              iif(lastReviewedDate > ?, CAST(? AS INTEGER), dueAt) AS dueTime FROM ${table}
      )`,
     [addCalendarDays(today, 1), parseLocalDate(today).getTime()],
   );

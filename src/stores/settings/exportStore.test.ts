@@ -8,8 +8,18 @@ function addBookmark({ stores }) {
   stores.bookmark.getState().toggleBookmark('q-dm-0002');
 }
 
+/** Fills the tables that the version 1 fixture lacks. */
+async function addCardRecords({ stores }) {
+  stores.card.getState().gradeRecall('c-dm-0001', true);
+  stores.card.getState().setCardSaved('c-dm-0001', true);
+  stores.annotation.getState().setMemo('c-dm-0001', '메모');
+  stores.annotation.getState().setErrorMark('c-dm-0001', true);
+  await flushPromises();
+}
+
 test.each(USER_TABLES)('exports every row and column of %s', async (table) => {
   const runtime = await startPopulatedRuntime();
+  await addCardRecords(runtime);
   const expectedRows = dumpTables(runtime.services)[table].map(({ thumbnailPath, ...row }) => row);
   expect(expectedRows).not.toEqual([]);
   expect(JSON.parse(await exportBackup(runtime))[table]).toEqual(expectedRows);

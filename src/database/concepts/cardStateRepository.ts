@@ -1,0 +1,31 @@
+import type { CardStates, CardStatus } from '../../domain/concepts/cardStates';
+import type { SqlConnection } from '../../services/services';
+import { upsertRow } from '../bulkRepository';
+import { selectJson } from '../selectJson';
+
+export async function getCardStates(sql: SqlConnection): Promise<CardStates> {
+  return {
+    statuses: await selectJson(
+      sql,
+      'SELECT json_group_object(conceptId, status) AS json FROM cardStatuses',
+    ),
+    savedFlags: await selectJson(
+      sql,
+      "SELECT json_group_object(conceptId, json('true')) AS json FROM savedCards WHERE isSaved",
+    ),
+  };
+}
+
+export function upsertCardStatus(
+  sql: SqlConnection,
+  row: { conceptId: string; status: CardStatus; changedAt: number },
+): Promise<void> {
+  return upsertRow(sql, 'cardStatuses', row);
+}
+
+export function upsertSavedFlag(
+  sql: SqlConnection,
+  { isSaved, ...row }: { conceptId: string; isSaved: boolean; changedAt: number },
+): Promise<void> {
+  return upsertRow(sql, 'savedCards', { ...row, isSaved: Number(isSaved) });
+}

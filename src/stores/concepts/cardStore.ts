@@ -1,0 +1,52 @@
+import { createStore } from 'zustand/vanilla';
+import { upsertCardStatus, upsertSavedFlag } from '../../database/concepts/cardStateRepository';
+import { recordRecall } from '../../database/concepts/recallRepository';
+import { getStatusAfterRecall, type CardStatus } from '../../domain/concepts/cardStates';
+import { toLocalDate } from '../../domain/localDate';
+import type { StoreContext } from '../storeContext';
+import { updateCachedQuery } from '../updateCachedQuery';
+import { buildCardStatesQuery } from './cardQueries';
+
+interface CardState {
+  setCardStatus(conceptId: string, status: CardStatus): void;
+  setCardSaved(conceptId: string, isSaved: boolean): void;
+  /** Schedules the card's next recall. `correct` is true for "Got it" and false for "Again". */
+  gradeRecall(conceptId: string, correct: boolean): void;
+}
+
+export function createCardStore(context: StoreContext) {
+  const { services, queryClient, saveChanges } = context;
+  const statesQuery = buildCardStatesQuery(context);
+
+  function cacheStatus(conceptId: string, status: CardStatus) {
+    updateCachedQuery(queryClient, statesQuery, (states) => ({
+      ...states,
+      statuses: { ...states.statuses, [conceptId]: status },
+    }));
+  }
+
+  return createStore<CardState>()(() => ({
+    setCardStatus(conceptId, status) {
+      const row = { conceptId, status, changedAt: services.getTime() };
+      cacheStatus(conceptId, status);
+      void saveChanges((sql) => upsertCardStatus(sql, row), ['cards']);
+    },
+
+    setCardSaved(conceptId, isSaved) {
+      const row = { conceptId, isSaved, changedAt: services.getTime() };
+      updateCachedQuery(queryClient, statesQuery, (states) => ({
+        ...states,
+        savedFlags: { ...states.savedFlags, [conceptId]: isSaved },
+      }));
+      void saveChanges((sql) => upsertSavedFlag(sql, row), ['cards']);
+    },
+
+    gradeRecall(conceptId, correct) {
+      const answeredAt = services.getTime();
+      const localDate = toLocalDate(answeredAt);
+      const recall = { id: services.createId(), conceptId, correct, answeredAt, localDate };
+      cacheStatus(conceptId, getStatusAfterRecall(correct));
+      void saveChanges((sql) => recordRecall(sql, recall), ['cards']);
+    },
+  }));
+}
