@@ -1,6 +1,7 @@
 import { captureRef } from 'react-native-view-shot';
 import type { DatabaseFile, Services, SqlConnection } from '../src/services/services';
 import { browserBackupFiles } from './browserBackupFiles';
+import { preserveStatementErrors } from './browserDatabaseFile';
 import { browserThumbnailStorage } from './browserThumbnailStorage';
 import { readMinimalContentFile } from './minimalContent';
 import { addSampleData } from './sampleData/loadSampleData';
@@ -28,7 +29,9 @@ export function applyBrowserStandIns(deviceServices: Services): Services {
     ...deviceServices,
     ...(query.get('content') === 'minimal' && { readContentFile: readMinimalContentFile }),
     ...(query.has('seed') && { random: createSeededRandom(Number(query.get('seed'))) }),
-    databaseFile: exposeConnection(addSampleData(deviceServices, query.get('sample'))),
+    databaseFile: exposeConnection(
+      preserveStatementErrors(addSampleData(deviceServices, query.get('sample'))),
+    ),
     thumbnailStorage: browserThumbnailStorage,
     captureView: (viewRef) =>
       captureRef(viewRef, { format: 'jpg', quality: 0.8, result: 'data-uri' }),
