@@ -9,9 +9,13 @@ import { startRuntime } from './startRuntime';
 import { createTestServices } from './testServices';
 
 const BACKUP_V1 = JSON.parse(BACKUP_V1_TEXT);
-const EXPECTED_TABLES = Object.fromEntries(
-  Object.entries(BACKUP_V1).filter(([, value]) => Array.isArray(value)),
-);
+const moveToFirstPage = ({ noteId, ...row }) => ({ ...row, pageId: noteId });
+const EXPECTED_TABLES = {
+  ...Object.fromEntries(Object.entries(BACKUP_V1).filter(([, value]) => Array.isArray(value))),
+  notePages: BACKUP_V1.notes.map(({ id }) => ({ id, noteId: id, position: 0 })),
+  strokes: BACKUP_V1.strokes.map(moveToFirstPage),
+  insertedBlocks: BACKUP_V1.insertedBlocks.map(moveToFirstPage),
+};
 
 function listSchemaObjects({ databaseFile }) {
   return databaseFile.queryRows('SELECT name, sql FROM sqlite_schema ORDER BY name');

@@ -20,7 +20,8 @@ export function listStrokes(elements) {
 export function seedNote(databaseFile, strokeCount = 0) {
   databaseFile.execute(`
     INSERT INTO notes VALUES ('note-1', 'Stored', 'lined', 'white', 0, 0, NULL);
+    INSERT INTO notePages VALUES ('note-1', 'note-1', 0);
     WITH RECURSIVE numbers(z) AS (SELECT 0 UNION ALL SELECT z + 1 FROM numbers LIMIT ${strokeCount})
-    INSERT INTO strokes
+    INSERT INTO strokes (id, pageId, tool, color, width, z, points)
     SELECT 'stroke-' || z, 'note-1', 'pen', '#111827', 4, z, '[100,100,0.5]' FROM numbers`);
 }

@@ -49,7 +49,7 @@ function addBlock(context: SampleContext, noteId: string, card: CardOutline, not
   const [question] = noteIndex % 3 === 1 ? context.content.listCardQuestions(card.id) : [];
   context.tables.insertedBlocks.push({
     id: context.createId(),
-    noteId,
+    pageId: noteId,
     kind: question ? 'question' : 'concept',
     refId: (question ?? card).id,
     x: 48,
@@ -78,9 +78,16 @@ export function addNotes(context: SampleContext): void {
       updatedAt,
       thumbnailPath: null,
     });
+    tables.notePages.push({ id: noteId, noteId, position: 0 });
     addBlock(context, noteId, card, noteIndex);
     drawPage(context).forEach(({ points, ...pen }, z) =>
-      tables.strokes.push({ id: createId(), noteId, ...pen, z, points: JSON.stringify(points) }),
+      tables.strokes.push({
+        id: createId(),
+        pageId: noteId,
+        ...pen,
+        z,
+        points: JSON.stringify(points),
+      }),
     );
   }
 }

@@ -84,8 +84,10 @@ export async function seedNote(page, title, strokePoints) {
         noteId,
         noteId,
       ]);
+      await database.runAsync('INSERT INTO notePages VALUES (?1, ?1, 0)', [noteId]);
       await database.runAsync(
-        `INSERT INTO strokes SELECT ?1 || '-' || key, ?1, 'pen', '#111827', 2, key, value
+        `INSERT INTO strokes (id, pageId, tool, color, width, z, points)
+         SELECT ?1 || '-' || key, ?1, 'pen', '#111827', 2, key, value
          FROM json_each(?2)`,
         [noteId, pointsJson],
       );

@@ -129,6 +129,13 @@ test.each([
       }))),
   ],
   ['invalid points', (backup) => (backup.strokes[0].points = `[${Array(3_000_000).fill(1)}]`)],
+  [
+    'note-1 has more than 2000000 points',
+    (backup) => {
+      backup.strokes[0].points = `[${Array(60_000).fill(1)}]`;
+      setStrokeCount(backup, 101);
+    },
+  ],
   ['invalid formatVersion', (backup) => (backup.formatVersion = '1')],
 ])('reports the damage "%s"', (message, mutate) =>
   expectErrorCode(editBackup(mutate), 'damaged', message),

@@ -39,9 +39,17 @@ const usage = fc.record({
 
 async function insertNote(sql, { strokeCount, width, points, frame, ...settings }, noteId) {
   await insertRows(sql, 'notes', [{ ...settings, id: noteId, createdAt: 1, updatedAt: 2 }]);
-  const block = { ...frame, id: `${noteId}-block`, noteId, kind: 'concept', refId: 'c-1', z: 0 };
+  await insertRows(sql, 'notePages', [{ id: noteId, noteId, position: 0 }]);
+  const block = {
+    ...frame,
+    id: `${noteId}-block`,
+    pageId: noteId,
+    kind: 'concept',
+    refId: 'c-1',
+    z: 0,
+  };
   await insertRows(sql, 'insertedBlocks', [block]);
-  const stroke = { noteId, tool: 'pen', color: '#111827', width, points: `[${points}]` };
+  const stroke = { pageId: noteId, tool: 'pen', color: '#111827', width, points: `[${points}]` };
   const strokes = Array.from({ length: strokeCount }, (_, z) => ({
     ...stroke,
     id: `${noteId}-${z}`,

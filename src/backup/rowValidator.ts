@@ -1,4 +1,6 @@
 import type { TableRow } from '../database/bulkRepository';
+import { MAX_PAGE_POINT_COUNT } from '../domain/notes/noteModels';
+import { countEncodedPoints } from '../domain/notes/strokeGeometry';
 import { BackupError } from './backupError';
 import type { TableFormat, TableFormats } from './formats/tableFormat';
 
@@ -23,6 +25,7 @@ function createTableIndex(format: TableFormat): TableIndex {
 export function createRowValidator(formats: TableFormats) {
   const indexes = new Map<string, TableIndex>();
   const examSessions: { id: string; isFinished: boolean }[] = [];
+  const pointCountsByPage = new Map<unknown, number>();
 
   function getIndex(table: string): TableIndex {
     return indexes.get(table) ?? throwValidationError(`${table} is missing`);
@@ -47,6 +50,16 @@ export function createRowValidator(formats: TableFormats) {
     }
   }
 
+  function countPagePoints({ reference }: TableIndex, row: TableRow) {
+    const pageId = reference && row[reference.column];
+    const pointCount =
+      (pointCountsByPage.get(pageId) ?? 0) + countEncodedPoints(String(row.points));
+    pointCountsByPage.set(pageId, pointCount);
+    if (pointCount > MAX_PAGE_POINT_COUNT) {
+      throwValidationError(`strokes: page ${pageId} has more than ${MAX_PAGE_POINT_COUNT} points`);
+    }
+  }
+
   function parseRow(table: string, index: TableIndex, value: unknown): TableRow {
     index.rowCount += 1;
     const result = index.rowSchema.safeParse(value);
@@ -63,6 +76,7 @@ export function createRowValidator(formats: TableFormats) {
       values.add(key);
     }
     countReference(table, index, row);
+    if (table === 'strokes') countPagePoints(index, row);
     if (table === 'sessions' && row.mode === 'exam') {
       examSessions.push({ id: String(row.id), isFinished: row.finishedAt !== null });
     }

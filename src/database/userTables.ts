@@ -18,8 +18,10 @@ export const USER_TABLES = [
   'examDrafts',
   'examScores',
   'notes',
+  'notePages',
   'strokes',
   'insertedBlocks',
+  'tapes',
 ] as const;
 export type UserTable = (typeof USER_TABLES)[number];
 

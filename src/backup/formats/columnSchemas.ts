@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { SUBJECT_IDS } from '../../domain/contentModels';
+import { blockDrawingSchema } from '../../domain/notes/blockDrawing';
 import { MAX_STROKE_POINT_COUNT, PAGE_HEIGHT } from '../../domain/notes/noteModels';
 
 /** Keeps a date, and any review date calculated from it, within four-digit years. */
@@ -24,17 +25,22 @@ export const coordinate = z.number().min(-MAX_COORDINATE).max(MAX_COORDINATE);
 export const stability = z.number().min(MIN_STABILITY);
 export const length = z.number().positive().max(MAX_COORDINATE);
 
-/** A column that holds the JSON text of an array. The text is restored unchanged. */
-export function defineJsonArray(isValid: (elements: unknown[]) => boolean) {
+/** A column that holds JSON text. The text is restored unchanged. */
+function defineJson(isValid: (value: unknown) => boolean) {
   return z.string().refine((text) => {
     try {
-      const value: unknown = JSON.parse(text);
-      return Array.isArray(value) && value.length > 0 && isValid(value);
+      return isValid(JSON.parse(text));
     } catch {
       return false;
     }
   });
 }
+
+export function defineJsonArray(isValid: (elements: unknown[]) => boolean) {
+  return defineJson((value) => Array.isArray(value) && value.length > 0 && isValid(value));
+}
+
+export const blockDrawing = defineJson((value) => blockDrawingSchema.safeParse(value).success);
 
 export const questionIds = defineJsonArray(
   (ids) => new Set(ids).size === ids.length && ids.every((value) => typeof value === 'string'),

@@ -1,12 +1,27 @@
 import { z } from 'zod';
 import type { UserTable } from '../../database/userTables';
+import {
+  MAX_BLOCK_COUNT,
+  MAX_PAGE_COUNT,
+  MAX_STROKE_COUNT,
+  MAX_TAPE_COUNT,
+} from '../../domain/notes/noteModels';
 import { isMemoWithinLimit } from '../../domain/annotations';
 import { CARD_STATUSES } from '../../domain/concepts/cardStates';
-import { count, flag, id, localDate, timestamp } from './columnSchemas';
+import {
+  blockDrawing,
+  coordinate,
+  count,
+  length,
+  flag,
+  id,
+  localDate,
+  timestamp,
+} from './columnSchemas';
 import { FORMAT_VERSION_1 } from './formatVersion1';
 import type { TableFormat } from './tableFormat';
 
-const { examDrafts, reviewCards, sessions } = FORMAT_VERSION_1;
+const { examDrafts, insertedBlocks, reviewCards, sessions, strokes } = FORMAT_VERSION_1;
 
 const reviewCardSchema = reviewCards.rowSchema.extend({
   lastReviewedDate: localDate,
@@ -57,5 +72,36 @@ export const FORMAT_VERSION_2 = {
       answeredAt: timestamp.nullable(),
       localDate: localDate.nullable(),
     }),
+  },
+  notePages: {
+    rowSchema: z.object({ id, noteId: id, position: count }),
+    uniqueKeys: [['id']],
+    reference: { column: 'noteId', parentTable: 'notes', maxRowCount: MAX_PAGE_COUNT },
+  },
+  // Omits the columns that are derived from `points`.
+  strokes: {
+    ...strokes,
+    rowSchema: strokes.rowSchema.omit({ noteId: true }).extend({ pageId: id }),
+    reference: { column: 'pageId', parentTable: 'notePages', maxRowCount: MAX_STROKE_COUNT },
+  },
+  insertedBlocks: {
+    ...insertedBlocks,
+    rowSchema: insertedBlocks.rowSchema
+      .omit({ noteId: true })
+      .extend({ pageId: id, drawing: blockDrawing.nullable() }),
+    reference: { column: 'pageId', parentTable: 'notePages', maxRowCount: MAX_BLOCK_COUNT },
+  },
+  tapes: {
+    rowSchema: z.object({
+      id,
+      pageId: id,
+      x: coordinate,
+      y: coordinate,
+      w: length,
+      h: length,
+      z: z.int32(),
+    }),
+    uniqueKeys: [['id']],
+    reference: { column: 'pageId', parentTable: 'notePages', maxRowCount: MAX_TAPE_COUNT },
   },
 } satisfies Record<UserTable, TableFormat>;

@@ -79,4 +79,70 @@ CREATE TABLE recallSchedules (
 ) STRICT;
 `;
 
-export const SCHEMA_VERSION_2 = [SESSIONS, REVIEW_CARDS, EXAMS, CARD_STATES, RECALLS].join('');
+const NOTE_PAGES = `
+CREATE TABLE notePages (
+  id TEXT PRIMARY KEY,
+  noteId TEXT NOT NULL REFERENCES notes (id) ON DELETE CASCADE,
+  position INTEGER NOT NULL
+) STRICT;
+CREATE INDEX notePagesByNote ON notePages (noteId, position);
+-- A note's first page takes the note's ID, so that every device upgrades a note to the same rows.
+INSERT INTO notePages SELECT id, id, 0 FROM notes ORDER BY rowid;
+
+ALTER TABLE strokes RENAME TO version1Strokes;
+CREATE TABLE strokes (
+  id TEXT PRIMARY KEY,
+  pageId TEXT NOT NULL REFERENCES notePages (id) ON DELETE CASCADE,
+  tool TEXT NOT NULL CHECK (tool IN ('pen', 'highlighter')),
+  color TEXT NOT NULL,
+  width REAL NOT NULL,
+  z INTEGER NOT NULL,
+  -- The next three are derived from points, and null until the page is first read.
+  metrics TEXT, -- JSON array: left, top, right, bottom and the number of points
+  miniaturePath TEXT,
+  path TEXT,
+  points TEXT NOT NULL -- JSON array of numbers: x, y and pressure of each point in turn
+) STRICT;
+INSERT INTO strokes (id, pageId, tool, color, width, z, points)
+SELECT id, noteId, tool, color, width, z, points FROM version1Strokes ORDER BY rowid;
+DROP TABLE version1Strokes;
+CREATE INDEX strokesByPage ON strokes (pageId, z);
+
+ALTER TABLE insertedBlocks RENAME TO version1Blocks;
+CREATE TABLE insertedBlocks (
+  id TEXT PRIMARY KEY,
+  pageId TEXT NOT NULL REFERENCES notePages (id) ON DELETE CASCADE,
+  kind TEXT NOT NULL CHECK (kind IN ('concept', 'question')),
+  refId TEXT NOT NULL,
+  x REAL NOT NULL,
+  y REAL NOT NULL,
+  w REAL NOT NULL,
+  h REAL NOT NULL,
+  z INTEGER NOT NULL,
+  drawing TEXT -- JSON BlockDrawing; null in a block of schema version 1 until its page is first read
+) STRICT;
+INSERT INTO insertedBlocks (id, pageId, kind, refId, x, y, w, h, z)
+SELECT id, noteId, kind, refId, x, y, w, h, z FROM version1Blocks ORDER BY rowid;
+DROP TABLE version1Blocks;
+CREATE INDEX insertedBlocksByPage ON insertedBlocks (pageId, z);
+
+CREATE TABLE tapes (
+  id TEXT PRIMARY KEY,
+  pageId TEXT NOT NULL REFERENCES notePages (id) ON DELETE CASCADE,
+  x REAL NOT NULL,
+  y REAL NOT NULL,
+  w REAL NOT NULL,
+  h REAL NOT NULL,
+  z INTEGER NOT NULL
+) STRICT;
+CREATE INDEX tapesByPage ON tapes (pageId, z);
+`;
+
+export const SCHEMA_VERSION_2 = [
+  SESSIONS,
+  REVIEW_CARDS,
+  EXAMS,
+  CARD_STATES,
+  RECALLS,
+  NOTE_PAGES,
+].join('');

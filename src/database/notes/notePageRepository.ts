@@ -17,57 +17,57 @@ function parseStroke({ id, tool, color, width, z, points }: StrokeRow) {
   return attachBounds({ id, tool, color, width, z, points: JSON.parse(points) as number[] });
 }
 
-function listStrokeRows(sql: SqlConnection, noteId: string, previousRow: StrokeRow | undefined) {
+function listStrokeRows(sql: SqlConnection, pageId: string, previousRow: StrokeRow | undefined) {
   return sql.getAllAsync<StrokeRow>(
     `SELECT rowid, id, tool, color, width, z, points FROM strokes
-     WHERE noteId = ? AND (z, rowid) > (?, ?) ORDER BY z, rowid LIMIT ${ROWS_PER_QUERY}`,
-    [noteId, previousRow?.z ?? Number.MIN_SAFE_INTEGER, previousRow?.rowid ?? 0],
+     WHERE pageId = ? AND (z, rowid) > (?, ?) ORDER BY z, rowid LIMIT ${ROWS_PER_QUERY}`,
+    [pageId, previousRow?.z ?? Number.MIN_SAFE_INTEGER, previousRow?.rowid ?? 0],
   );
 }
 
-export async function readPageElements(sql: SqlConnection, noteId: string): Promise<PageElements> {
+export async function readPageElements(sql: SqlConnection, pageId: string): Promise<PageElements> {
   const blocks = await sql.getAllAsync<InsertedBlock>(
-    'SELECT id, kind, refId, x, y, w, h, z FROM insertedBlocks WHERE noteId = ? ORDER BY z',
-    [noteId],
+    'SELECT id, kind, refId, x, y, w, h, z FROM insertedBlocks WHERE pageId = ? ORDER BY z',
+    [pageId],
   );
   let elements: PageElements = { ...EMPTY_ELEMENTS, blocks };
   let rows: StrokeRow[] = [];
   do {
-    rows = await listStrokeRows(sql, noteId, rows.at(-1));
+    rows = await listStrokeRows(sql, pageId, rows.at(-1));
     elements = applyEdit(elements, { strokes: { removed: [], added: rows.map(parseStroke) } });
   } while (rows.length === ROWS_PER_QUERY);
   return elements;
 }
 
-function upsertStroke(sql: SqlConnection, noteId: string, stroke: Stroke) {
+function upsertStroke(sql: SqlConnection, pageId: string, stroke: Stroke) {
   const { id, tool, color, width, z, points } = stroke;
   return sql.runAsync(
-    `INSERT OR REPLACE INTO strokes (id, noteId, tool, color, width, z, points)
+    `INSERT OR REPLACE INTO strokes (id, pageId, tool, color, width, z, points)
      VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    [id, noteId, tool, color, width, z, JSON.stringify(points)],
+    [id, pageId, tool, color, width, z, JSON.stringify(points)],
   );
 }
 
-function upsertBlock(sql: SqlConnection, noteId: string, block: InsertedBlock) {
+function upsertBlock(sql: SqlConnection, pageId: string, block: InsertedBlock) {
   const { id, kind, refId, x, y, w, h, z } = block;
   return sql.runAsync(
-    `INSERT OR REPLACE INTO insertedBlocks (id, noteId, kind, refId, x, y, w, h, z)
+    `INSERT OR REPLACE INTO insertedBlocks (id, pageId, kind, refId, x, y, w, h, z)
      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [id, noteId, kind, refId, x, y, w, h, z],
+    [id, pageId, kind, refId, x, y, w, h, z],
   );
 }
 
 export async function writePageChanges(
   sql: SqlConnection,
-  noteId: string,
+  pageId: string,
   { strokes, blocks }: PageChanges,
 ): Promise<void> {
   for (const [id, stroke] of strokes) {
-    if (stroke) await upsertStroke(sql, noteId, stroke);
+    if (stroke) await upsertStroke(sql, pageId, stroke);
     else await sql.runAsync('DELETE FROM strokes WHERE id = ?', [id]);
   }
   for (const [id, block] of blocks) {
-    if (block) await upsertBlock(sql, noteId, block);
+    if (block) await upsertBlock(sql, pageId, block);
     else await sql.runAsync('DELETE FROM insertedBlocks WHERE id = ?', [id]);
   }
 }

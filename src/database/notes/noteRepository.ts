@@ -19,6 +19,12 @@ export async function upsertNote(sql: SqlConnection, note: Note): Promise<void> 
   );
 }
 
+/** Stores `note` with one blank page, which has the note's ID. */
+export async function insertNote(sql: SqlConnection, note: Note): Promise<void> {
+  await upsertNote(sql, note);
+  await sql.runAsync('INSERT OR IGNORE INTO notePages VALUES (?1, ?1, 0)', [note.id]);
+}
+
 /** Also deletes the note's strokes and blocks. */
 export async function deleteNote(sql: SqlConnection, noteId: string): Promise<void> {
   await sql.runAsync('DELETE FROM notes WHERE id = ?', [noteId]);

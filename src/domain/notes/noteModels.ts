@@ -31,7 +31,11 @@ export const MAX_STROKE_COUNT = 5000;
 export const WARNING_STROKE_COUNT = 4500;
 /** Over a minute of continuous writing at a stylus's 240 samples a second. */
 export const MAX_STROKE_POINT_COUNT = 20_000;
+/** An average of 400 points in each of a full page's strokes; handwriting has about 40. */
+export const MAX_PAGE_POINT_COUNT = 2_000_000;
 export const MAX_BLOCK_COUNT = 200;
+export const MAX_TAPE_COUNT = 500;
+export const MAX_PAGE_COUNT = 200;
 
 export type StrokeTool = 'pen' | 'highlighter';
 

@@ -40,6 +40,19 @@ export function encodePoint({ x, y, pressure }: StrokePoint): number[] {
   return [round(x, 1), round(y, 1), round(pressure, 2)];
 }
 
+/** Returns the number of points in the JSON text of a stroke's `points`, without parsing it. */
+export function countEncodedPoints(pointsJson: string): number {
+  let valueCount = 1;
+  for (
+    let index = pointsJson.indexOf(',');
+    index >= 0;
+    index = pointsJson.indexOf(',', index + 1)
+  ) {
+    valueCount += 1;
+  }
+  return Math.floor(valueCount / VALUES_PER_POINT);
+}
+
 function decodePoints(values: readonly number[]): StrokePoint[] {
   const points: StrokePoint[] = [];
   for (let index = 0; index < values.length; index += VALUES_PER_POINT) {

@@ -129,7 +129,7 @@ test.each([
 ])('a block says that its %s is gone', async (kind, expectedText) => {
   const { databaseFile } = await openStoredNotes();
   databaseFile.execute(
-    `INSERT INTO insertedBlocks VALUES ('b', 'note-1', '${kind}', 'gone', 0, 0, 400, 200, 0)`,
+    `INSERT INTO insertedBlocks VALUES ('b', 'note-1', '${kind}', 'gone', 0, 0, 400, 200, 0, NULL)`,
   );
   await openStoredNote();
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
@@ -157,7 +157,7 @@ test('sending to another note replaces the open editor, with the list beneath it
   await pressControl('Back');
   expect(screen.getByText('2 notes')).toBeOnTheScreen();
   expect(
-    databaseFile.queryRows('SELECT title FROM notes JOIN insertedBlocks ON noteId = notes.id'),
+    databaseFile.queryRows('SELECT title FROM notes JOIN insertedBlocks ON pageId = notes.id'),
   ).toEqual([{ title: '11 January 2027' }]);
 });
 

@@ -78,7 +78,7 @@ test('renames a note and keeps its strokes', async () => {
   await renameStoredNote(' Waxes ');
   expect(screen.getByText('Waxes')).toBeOnTheScreen();
   expect(
-    databaseFile.queryRows('SELECT title FROM notes JOIN strokes ON noteId = notes.id'),
+    databaseFile.queryRows('SELECT title FROM notes JOIN strokes ON pageId = notes.id'),
   ).toEqual([{ title: 'Waxes' }, { title: 'Waxes' }]);
 });
 

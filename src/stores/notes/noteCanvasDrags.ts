@@ -1,8 +1,13 @@
+import chunk from 'lodash/chunk';
 import isEqual from 'lodash/isEqual';
 import { findBlockAt, moveBlock, resizeBlock } from '../../domain/notes/blockPlacement';
 import type { Paragraph } from '../../domain/notes/blockText';
 import { measureDistance, mergeBounds, type Bounds, type Point } from '../../domain/geometry';
-import type { BlockReference, Stroke } from '../../domain/notes/noteModels';
+import {
+  MAX_STROKE_POINT_COUNT,
+  type BlockReference,
+  type Stroke,
+} from '../../domain/notes/noteModels';
 import type { Drag } from '../../domain/notes/pointerArbiter';
 import {
   calculateBounds,
@@ -62,7 +67,10 @@ export function startStrokeDrag(
       showPoints();
     },
     commit() {
-      addStroke({ ...style, points });
+      // The backup format limits the length of a stroke, so a longer one is stored in parts.
+      for (const part of chunk(points, MAX_STROKE_POINT_COUNT * VALUES_PER_POINT)) {
+        addStroke({ ...style, points: part });
+      }
       showStroke(null);
     },
     cancel: () => showStroke(null),

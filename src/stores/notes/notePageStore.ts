@@ -1,8 +1,15 @@
+import sumBy from 'lodash/sumBy';
 import throttle from 'lodash/throttle';
 import { createStore } from 'zustand/vanilla';
 import { readPageElements } from '../../database/notes/notePageRepository';
 import { findBlockFrame } from '../../domain/notes/blockPlacement';
-import type { BlockReference, InsertedBlock, Stroke } from '../../domain/notes/noteModels';
+import {
+  MAX_BLOCK_COUNT,
+  MAX_PAGE_POINT_COUNT,
+  type BlockReference,
+  type InsertedBlock,
+  type Stroke,
+} from '../../domain/notes/noteModels';
 import {
   applyEdit,
   getNextStrokeZ,
@@ -12,7 +19,7 @@ import {
   type PageElements,
   type PageEdit,
 } from '../../domain/notes/pageElements';
-import { attachBounds } from '../../domain/notes/strokeGeometry';
+import { attachBounds, VALUES_PER_POINT } from '../../domain/notes/strokeGeometry';
 import { listBlockParagraphs } from './blockParagraphs';
 import type { StoreContext } from '../storeContext';
 
@@ -124,6 +131,9 @@ export function createNotePageStore(
       addStroke(fields) {
         const { elements } = get();
         if (!elements) return;
+        const strokes = [fields, ...elements.batches.flatMap((batch) => batch.strokes)];
+        if (sumBy(strokes, ({ points }) => points.length / VALUES_PER_POINT) > MAX_PAGE_POINT_COUNT)
+          return;
         const z = getNextStrokeZ(elements);
         const stroke = attachBounds({ ...fields, id: services.createId(), z });
         commitEdit({ strokes: { removed: [], added: [stroke] } });
@@ -135,6 +145,7 @@ export function createNotePageStore(
           deferredReferences.push(reference);
           return;
         }
+        if (elements.blocks.length >= MAX_BLOCK_COUNT) return;
         const frame = findBlockFrame(
           listBlockParagraphs(contentIndex, reference),
           elements.blocks,

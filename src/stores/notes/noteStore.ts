@@ -1,7 +1,7 @@
 import noop from 'lodash/noop';
 import { createStore } from 'zustand/vanilla';
 import { writePageChanges } from '../../database/notes/notePageRepository';
-import { deleteNote, upsertNote } from '../../database/notes/noteRepository';
+import { deleteNote, insertNote, upsertNote } from '../../database/notes/noteRepository';
 import type { Note, NoteSettings } from '../../domain/notes/noteModels';
 import { buildThumbnailFileName } from '../../domain/notes/noteThumbnail';
 import { normalizeTitle } from '../../domain/notes/noteTitle';
@@ -74,7 +74,7 @@ export function createNoteStore(context: StoreContext) {
           thumbnailPath: null,
         };
         setNotes([note, ...listOtherNotes(note.id)]);
-        void saveChanges((sql) => upsertNote(sql, note));
+        void saveChanges((sql) => insertNote(sql, note));
         return note.id;
       },
 
