@@ -37,6 +37,25 @@ export function buildQuestion(number, fields = {}) {
   };
 }
 
+export function buildFigure(fields = {}) {
+  return {
+    id: 'dm-curve',
+    subjectId: 'dental-materials',
+    caption: 'Stress and strain',
+    alt: 'A rising curve',
+    width: 600,
+    height: 400,
+    labels: [
+      { text: 'Yield point', x: 100, y: 200, marker: 'A' },
+      { text: 'Fracture', x: 200, y: 100, pinX: 300, pinY: 50 },
+    ],
+    annotations: [{ text: 'Strain', x: 300, y: 390 }],
+    drawing: ["<path d='M0 400l200-300'/>"],
+    ko: { caption: '응력과 변형', labels: [{ text: '항복점' }, { text: '파절' }] },
+    ...fields,
+  };
+}
+
 export function buildQuestions(questionCount) {
   return Array.from({ length: questionCount }, (_, index) => buildQuestion(index + 1));
 }
@@ -45,6 +64,7 @@ export function buildQuestions(questionCount) {
 export function buildContentFiles({
   cards = [buildCard()],
   questions = buildQuestions(3),
+  figures = [buildFigure()],
   version = 'test-1',
 } = {}) {
   const topics = uniqBy(cards, 'topicId').map(({ topicId, subjectId }) => ({
@@ -58,7 +78,12 @@ export function buildContentFiles({
     'ko/subjects': koreanSubjects,
   };
   for (const subject of subjects) {
-    for (const [name, allRecords] of Object.entries({ topics, concepts: cards, questions })) {
+    for (const [name, allRecords] of Object.entries({
+      topics,
+      concepts: cards,
+      questions,
+      figures,
+    })) {
       const records = allRecords.filter(({ subjectId }) => subjectId === subject.id);
       files[`${subject.id}/${name}`] = records;
       files[`${subject.id}/ko/${name}`] = records.map(({ id, ko }) => ({ id, ...ko }));

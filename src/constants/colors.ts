@@ -38,8 +38,8 @@ export const LIGHT_COLORS = {
   progress: '#00CEC9',
   trueMark: '#3742FA',
   falseMark: '#702963',
-  /** Diagrams are drawn on white in both themes. */
-  diagram: WHITE,
+  /** Covers text in recall mode. */
+  recallMask: '#D9D4FF',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -67,4 +67,5 @@ export const DARK_COLORS: Colors = {
   onNoticeContainer: '#FFE89A',
   trueMark: '#8F9BFF',
   falseMark: '#FF9CC2',
+  recallMask: '#554FA3',
 };

@@ -24,6 +24,8 @@ const FILE_READERS: Record<string, () => unknown> = {
     require('../../assets/content/tooth-morphology/ko/questions.json'),
   'tooth-morphology/ko/figures': () =>
     require('../../assets/content/tooth-morphology/ko/figures.json'),
+  'tooth-morphology/atlas': () => require('../../assets/content/tooth-morphology/atlas.json'),
+  'tooth-morphology/ko/atlas': () => require('../../assets/content/tooth-morphology/ko/atlas.json'),
   'oral-health/topics': () => require('../../assets/content/oral-health/topics.json'),
   'oral-health/concepts': () => require('../../assets/content/oral-health/concepts.json'),
   'oral-health/questions': () => require('../../assets/content/oral-health/questions.json'),

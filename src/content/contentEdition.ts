@@ -1,4 +1,5 @@
-import type { z } from 'zod';
+import once from 'lodash/once';
+import { z } from 'zod';
 import type {
   CardOutline,
   ConceptCard,
@@ -7,10 +8,15 @@ import type {
   SubjectId,
   Topic,
 } from '../domain/contentModels';
+import type { AtlasTooth } from '../domain/figures/atlas';
+import { findFigureSubjectId, type Figure } from '../domain/figures/figureModels';
 import type { Language } from '../domain/language';
-import { ContentError, type ReadContentFile } from './contentFiles';
+import { ContentError, parseContent, type ReadContentFile } from './contentFiles';
+import { atlasToothSchema, figureSchema } from './figureSchemas';
 import { createRecordFinder } from './localizedRecords';
 import { conceptCardSchema, namedRecordSchema, questionSchema } from './schemas';
+
+const ATLAS_PATH = 'tooth-morphology/atlas';
 
 /** The text of the content in one language. A record keeps its identity between calls. */
 export interface ContentEdition {
@@ -19,6 +25,9 @@ export interface ContentEdition {
   getTopicName(topic: Topic): string;
   getCard(outline: CardOutline): ConceptCard;
   getQuestion(outline: QuestionOutline): Question;
+  /** Returns undefined for an ID that this content version does not contain. */
+  findFigure(figureId: string): Figure | undefined;
+  listAtlasTeeth(): readonly AtlasTooth[];
 }
 
 export function createContentEdition(
@@ -37,11 +46,22 @@ export function createContentEdition(
   const getNamedRecord = createRecordGetter(namedRecordSchema);
   const getCard = createRecordGetter(conceptCardSchema);
   const getQuestion = createRecordGetter(questionSchema);
+  const findFigure = createRecordFinder(readFile, language, figureSchema);
+  const getAtlasTooth = createRecordGetter(atlasToothSchema);
   return {
     language,
     getSubjectName: (subjectId) => getNamedRecord('subjects', subjectId).name,
     getTopicName: ({ subjectId, id }) => getNamedRecord(`${subjectId}/topics`, id).name,
     getCard: ({ subjectId, id }) => getCard(`${subjectId}/concepts`, id),
     getQuestion: ({ subjectId, id }) => getQuestion(`${subjectId}/questions`, id),
+    findFigure(figureId) {
+      const subjectId = findFigureSubjectId(figureId);
+      return subjectId && findFigure(`${subjectId}/figures`, figureId);
+    },
+    listAtlasTeeth: once(() =>
+      parseContent(ATLAS_PATH, z.array(namedRecordSchema), readFile(ATLAS_PATH)).map(({ id }) =>
+        getAtlasTooth(ATLAS_PATH, id),
+      ),
+    ),
   };
 }

@@ -98,7 +98,7 @@ function QuestionRow({
       </Row>
       {isExpanded && (
         <Column gap="md" style={styles.details}>
-          <QuestionImage question={question} />
+          <QuestionImage question={question} isAnswerShown />
           <ChoiceList question={question} chosen={chosen} isCompact />
           <Explanation question={question} chosen={chosen} />
           <SendToNoteButton reference={{ kind: 'question', refId: question.id }} />

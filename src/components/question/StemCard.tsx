@@ -11,11 +11,12 @@ import { QuestionImage } from './QuestionImage';
 
 interface StemCardProps {
   question: QuestionOutline;
+  isAnswerShown: boolean;
   /** Shown opposite the subject. */
   accessory?: ReactNode;
 }
 
-export function StemCard({ question: outline, accessory }: StemCardProps) {
+export function StemCard({ question: outline, isAnswerShown, accessory }: StemCardProps) {
   const question = useEdition().getQuestion(outline);
   return (
     <Card style={styles.card}>
@@ -26,7 +27,7 @@ export function StemCard({ question: outline, accessory }: StemCardProps) {
       <AppText role="heading" variant="stem" testID="question-stem">
         {question.stem}
       </AppText>
-      <QuestionImage question={question} />
+      <QuestionImage question={question} isAnswerShown={isAnswerShown} />
     </Card>
   );
 }

@@ -8,6 +8,8 @@ export const common = {
   delete: 'Delete',
   retry: 'Retry',
   save: 'Save',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
   loading: 'Loading',
   noValue: '–',
   today: 'Today',

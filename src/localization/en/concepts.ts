@@ -29,7 +29,5 @@ export const concepts = {
   table: {
     open: 'Open table full screen: %{caption}',
     close: 'Close table',
-    zoomIn: 'Zoom in',
-    zoomOut: 'Zoom out',
   },
 };

@@ -2,6 +2,7 @@ export * from './backup';
 export * from './common';
 export * from './concepts';
 export * from './exam';
+export * from './learning';
 export * from './notes';
 export * from './practice';
 export * from './settings';

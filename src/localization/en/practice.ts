@@ -53,7 +53,6 @@ export const question = {
   readConcept: 'Read: %{title}',
   next: 'Next',
   seeResults: 'See results',
-  imageUnavailable: 'Image not available',
   unavailable: 'Question no longer available',
   unavailableHint: 'It was removed in a content update.',
 };

@@ -8,6 +8,8 @@ export const common = {
   retry: '다시 시도',
   save: '저장',
   undo: '되돌리기',
+  zoomIn: '확대',
+  zoomOut: '축소',
   loading: '불러오는 중',
   noValue: '–',
   today: '오늘',

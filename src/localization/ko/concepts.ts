@@ -25,5 +25,5 @@ export const concepts = {
   practise: '%{formattedCount}문제로 확인하기',
   unavailable: '더 이상 제공하지 않는 개념이에요',
   unavailableHint: '학습 자료가 업데이트되면서 빠졌어요.',
-  table: { open: '표 크게 보기: %{caption}', close: '표 닫기', zoomIn: '확대', zoomOut: '축소' },
+  table: { open: '표 크게 보기: %{caption}', close: '표 닫기' },
 };

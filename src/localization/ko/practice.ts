@@ -52,7 +52,6 @@ export const question = {
   readConcept: '개념 보기: %{title}',
   next: '다음',
   seeResults: '결과 보기',
-  imageUnavailable: '그림을 표시할 수 없어요',
   unavailable: '더 이상 제공하지 않는 문제예요',
   unavailableHint: '학습 자료가 업데이트되면서 빠졌어요.',
 };

@@ -2,20 +2,18 @@ import { useState } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { IconButton } from '../../components/ui/IconButton';
+import { ZOOM_TOOLBAR_HEIGHT, ZoomToolbar } from '../../components/ZoomToolbar';
 import { Screen } from '../../components/ui/Screen';
-import { Row } from '../../components/ui/Stack';
-import { GUTTER, SPACING, TOUCH_TARGET } from '../../constants/layout';
+import { SPACING } from '../../constants/layout';
 import type { TableBlock } from '../../domain/contentModels';
 import { useContent } from '../../hooks/useRuntime';
 import { useCloseScreen } from '../../hooks/useStackNavigation';
+import { useZoomGestures } from '../../hooks/useZoomGestures';
 import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
 import { ConceptUnavailableScreen } from './ConceptUnavailableScreen';
 import { TableSheet } from './TableSheet';
-import { useZoomGestures } from './useZoomGestures';
 
-const ZOOM_BUTTON_FACTOR = 1.5;
 // Not zero, which would make the scale that fits the sheet NaN.
 const UNMEASURED_LAYOUT: LayoutRectangle = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -32,30 +30,12 @@ function TableViewer({ table }: { table: TableBlock }) {
 
   return (
     <Screen width="full">
-      <Row style={styles.toolbar}>
-        <IconButton
-          icon="xmark"
-          variant="primary"
-          label={t('concepts.table.close')}
-          onPress={closeScreen}
-          style={styles.closeButton}
-        />
-        <IconButton
-          icon="magnifying-glass-minus"
-          variant="primary"
-          label={t('concepts.table.zoomOut')}
-          disabled={isFitted}
-          isRepeatable
-          onPress={() => zoomAboutCenter(1 / ZOOM_BUTTON_FACTOR)}
-        />
-        <IconButton
-          icon="magnifying-glass-plus"
-          variant="primary"
-          label={t('concepts.table.zoomIn')}
-          isRepeatable
-          onPress={() => zoomAboutCenter(ZOOM_BUTTON_FACTOR)}
-        />
-      </Row>
+      <ZoomToolbar
+        closeLabel={t('concepts.table.close')}
+        isFitted={isFitted}
+        onZoom={zoomAboutCenter}
+        onClose={closeScreen}
+      />
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.gestureArea}>
           <View
@@ -88,17 +68,7 @@ export function TableViewerScreen({ route }: ScreenProps<'TableViewer'>) {
 }
 
 const styles = StyleSheet.create({
-  // Floats above the zoomed table, which uses the whole screen.
-  toolbar: {
-    position: 'absolute',
-    zIndex: 1,
-    top: SPACING.md,
-    left: GUTTER,
-    right: GUTTER,
-    pointerEvents: 'box-none',
-  },
-  closeButton: { marginRight: 'auto' },
   gestureArea: { flex: 1, overflow: 'hidden' },
-  viewport: { flex: 1, margin: SPACING.sm, marginTop: TOUCH_TARGET + SPACING.md + SPACING.sm },
+  viewport: { flex: 1, margin: SPACING.sm, marginTop: ZOOM_TOOLBAR_HEIGHT + SPACING.sm },
   sheet: { position: 'absolute' },
 });

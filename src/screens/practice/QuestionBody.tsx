@@ -65,7 +65,7 @@ export function QuestionBody({ question, chosen, onChoose, stemAccessory }: Ques
         onScroll={({ nativeEvent }) => updateMetrics({ offset: nativeEvent.contentOffset.y })}
       >
         <ContentLanguageProvider>
-          <StemCard question={question} accessory={stemAccessory} />
+          <StemCard question={question} isAnswerShown={!onChoose} accessory={stemAccessory} />
           <ChoiceList question={question} chosen={chosen} onChoose={onChoose} />
           {!onChoose && (
             <View onLayout={scrollToExplanation}>
