@@ -31,6 +31,7 @@ export function dumpTables({ databaseFile: { queryRows } }) {
       USER_TABLES.map((table) => [table, queryRows(`SELECT * FROM ${table} ORDER BY rowid`)]),
     ),
     questionTotals: queryRows('SELECT * FROM questionTotals'),
+    firstAttempts: queryRows('SELECT * FROM firstAttempts'),
     studyDays: queryRows('SELECT * FROM studyDays'),
   };
 }

@@ -26,7 +26,7 @@ export const USER_TABLES = [
 export type UserTable = (typeof USER_TABLES)[number];
 
 /** Triggers fill these from `attempts`, so a backup omits them. */
-export const DERIVED_TABLES = ['questionTotals', 'studyDays'] as const;
+export const DERIVED_TABLES = ['questionTotals', 'studyDays', 'firstAttempts'] as const;
 
 /** Shrinks the log, which otherwise keeps the size of the largest transaction. */
 export function truncateWriteAheadLog(sql: SqlConnection): Promise<void> {

@@ -21,7 +21,7 @@ import {
 import { FORMAT_VERSION_1 } from './formatVersion1';
 import type { TableFormat } from './tableFormat';
 
-const { examDrafts, insertedBlocks, reviewCards, sessions, strokes } = FORMAT_VERSION_1;
+const { attempts, examDrafts, insertedBlocks, reviewCards, sessions, strokes } = FORMAT_VERSION_1;
 
 const reviewCardSchema = reviewCards.rowSchema.extend({
   lastReviewedDate: localDate,
@@ -37,6 +37,7 @@ export const FORMAT_VERSION_2 = {
       resumeOrder: count.nullable(),
     }),
   },
+  attempts: { ...attempts, rowSchema: attempts.rowSchema.extend({ isGuessed: flag }) },
   reviewCards: { ...reviewCards, rowSchema: reviewCardSchema },
   cardStatuses: {
     rowSchema: z.object({ conceptId: id, status: z.enum(CARD_STATUSES), changedAt: timestamp }),

@@ -7,6 +7,36 @@ WHERE finishedAt IS NULL;
 DROP INDEX resumableSessions;
 CREATE INDEX resumableSessions ON sessions (resumeOrder)
 WHERE resumeOrder IS NOT NULL AND isDismissed = 0;
+CREATE INDEX sessionsByStartTime ON sessions (startedAt);
+`;
+
+const ATTEMPTS = `
+ALTER TABLE attempts ADD COLUMN isGuessed INTEGER NOT NULL DEFAULT 0;
+
+-- Derived from attempts, in any insertion order. One row per question bounds the cost of readiness.
+CREATE TABLE firstAttempts (
+  questionId TEXT PRIMARY KEY,
+  attemptId TEXT NOT NULL,
+  sessionMode TEXT NOT NULL,
+  answeredAt INTEGER NOT NULL,
+  isKnown INTEGER NOT NULL -- correct and not guessed
+) STRICT, WITHOUT ROWID;
+INSERT INTO firstAttempts
+SELECT questionId, attempts.id, mode, min(answeredAt), correct
+FROM attempts JOIN sessions ON sessions.id = sessionId GROUP BY questionId;
+CREATE TRIGGER insertFirstAttempt AFTER INSERT ON attempts BEGIN
+  INSERT INTO firstAttempts
+  SELECT NEW.questionId, NEW.id, mode, NEW.answeredAt, NEW.correct AND NOT NEW.isGuessed
+  FROM sessions WHERE id = NEW.sessionId
+  ON CONFLICT (questionId) DO UPDATE
+  SET attemptId = excluded.attemptId, sessionMode = excluded.sessionMode,
+      answeredAt = excluded.answeredAt, isKnown = excluded.isKnown
+  WHERE excluded.answeredAt < answeredAt;
+END;
+CREATE TRIGGER updateFirstAttempt AFTER UPDATE OF isGuessed ON attempts BEGIN
+  UPDATE firstAttempts SET isKnown = NEW.correct AND NOT NEW.isGuessed
+  WHERE questionId = NEW.questionId AND attemptId = NEW.id;
+END;
 `;
 
 const REVIEW_CARDS = `
@@ -140,6 +170,7 @@ CREATE INDEX tapesByPage ON tapes (pageId, z);
 
 export const SCHEMA_VERSION_2 = [
   SESSIONS,
+  ATTEMPTS,
   REVIEW_CARDS,
   EXAMS,
   CARD_STATES,
