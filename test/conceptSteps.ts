@@ -30,18 +30,26 @@ export const CARDS = [
 ];
 
 export async function openConceptsHome({ cards = CARDS, ...options } = {}) {
-  await renderApp({ ...options, content: { cards } });
+  const services = await renderApp({ ...options, content: { cards } });
   await openTab('Concepts');
+  return services;
 }
 
 export async function openConceptList({ subjectName = 'Dental Materials', ...options } = {}) {
-  await openConceptsHome(options);
+  const services = await openConceptsHome(options);
   await pressControl(new RegExp(`^${subjectName}`));
+  return services;
 }
 
 export async function openConcept(title, options = {}) {
-  await openConceptList(options);
-  await pressControl(new RegExp(`^${title},`));
+  const services = await openConceptList(options);
+  const name = new RegExp(`^${title},`);
+  if (!screen.queryByRole('button', { name })) {
+    const { topicId } = (options.cards ?? CARDS).find((card) => card.title === title);
+    await pressControl(new RegExp(`^${topicId},`));
+  }
+  await pressControl(name);
+  return services;
 }
 
 export function searchConcepts(query) {

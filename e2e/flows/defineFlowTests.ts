@@ -1,5 +1,6 @@
 import { classifyDevice } from '../../src/domain/deviceClass';
 import { expect, test } from '../support/fixtures';
+import { createLearningFlows } from './learningFlows';
 import { NOTE_FLOWS } from './noteFlows';
 import { REFERENCE_FLOWS } from './referenceFlows';
 import { STUDY_FLOWS } from './studyFlows';
@@ -7,14 +8,7 @@ import { STUDY_FLOWS } from './studyFlows';
 // Longer than the search debounce and than the longest animation, the score ring.
 const SETTLE_DELAY_MS = 900;
 
-/**
- * Defines one test per flow of `device`. Together the flows reach every screen and state, and call
- * `inspectState(page, stateName)` on each.
- */
-export function defineFlowTests(device, inspectState) {
-  const isTablet = classifyDevice(device.viewport) === 'tablet';
-  const flows = { ...STUDY_FLOWS, ...REFERENCE_FLOWS, ...(isTablet && NOTE_FLOWS) };
-  test.use(device);
+function defineTests(flows, inspectState) {
   for (const [flowName, runFlow] of Object.entries(flows)) {
     test(flowName, async ({ page, pageProblems }) => {
       test.slow();
@@ -26,4 +20,28 @@ export function defineFlowTests(device, inspectState) {
       await runFlow(page, visitState, pageProblems);
     });
   }
+}
+
+/**
+ * Defines one test per flow of `device`. Together the flows reach every screen and state, and call
+ * `inspectState(page, stateName)` on each.
+ */
+export function defineFlowTests(device, inspectState) {
+  const isTablet = classifyDevice(device.viewport) === 'tablet';
+  test.use(device);
+  defineTests(
+    {
+      ...STUDY_FLOWS,
+      ...REFERENCE_FLOWS,
+      ...createLearningFlows('en'),
+      ...(isTablet && NOTE_FLOWS),
+    },
+    inspectState,
+  );
+  test.describe('in Korean', () => {
+    test.use({ locale: 'ko-KR' });
+    defineTests(createLearningFlows('ko'), (page, stateName) =>
+      inspectState(page, `${stateName}-ko`),
+    );
+  });
 }

@@ -3,10 +3,16 @@ import { expect } from '@playwright/test';
 const RANDOM_SEED = '20270111';
 
 /** Seeds the app's random source, so that a test draws the same questions on every run. */
-export async function openApp(page, query = '') {
+export async function loadApp(page, query = '') {
   const parameters = new URLSearchParams(query);
   parameters.set('seed', RANDOM_SEED);
   await page.goto(`/?${parameters}`);
+  await expect(page.getByRole('tab').first()).toBeVisible({ timeout: 60_000 });
+}
+
+/** Loads the app in English, and waits for Practice home. */
+export async function openApp(page, query = '') {
+  await loadApp(page, query);
   await expect(page.getByRole('button', { name: 'Random all' })).toBeVisible({ timeout: 60_000 });
 }
 

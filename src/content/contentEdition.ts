@@ -8,7 +8,7 @@ import type {
   SubjectId,
   Topic,
 } from '../domain/contentModels';
-import type { AtlasTooth } from '../domain/figures/atlas';
+import { ATLAS_SUBJECT_ID, type AtlasTooth } from '../domain/figures/atlas';
 import { findFigureSubjectId, type Figure } from '../domain/figures/figureModels';
 import type { Language } from '../domain/language';
 import { ContentError, parseContent, type ReadContentFile } from './contentFiles';
@@ -16,7 +16,7 @@ import { atlasToothSchema, figureSchema } from './figureSchemas';
 import { createRecordFinder } from './localizedRecords';
 import { conceptCardSchema, namedRecordSchema, questionSchema } from './schemas';
 
-const ATLAS_PATH = 'tooth-morphology/atlas';
+const ATLAS_PATH = `${ATLAS_SUBJECT_ID}/atlas`;
 
 /** The text of the content in one language. A record keeps its identity between calls. */
 export interface ContentEdition {

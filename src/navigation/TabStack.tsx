@@ -1,5 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { ScreenVisibilityContext } from '../hooks/useScreenPlacement';
+import { AtlasToothScreen } from '../screens/concepts/atlas/AtlasToothScreen';
+import { ToothAtlasScreen } from '../screens/concepts/atlas/ToothAtlasScreen';
 import { ConceptDetailScreen } from '../screens/concepts/ConceptDetailScreen';
 import { ConceptListScreen } from '../screens/concepts/ConceptListScreen';
 import { ConceptsHomeScreen } from '../screens/concepts/ConceptsHomeScreen';
@@ -15,6 +17,7 @@ import { QuestionScreen } from '../screens/practice/QuestionScreen';
 import { ReviewScreen } from '../screens/practice/ReviewScreen';
 import { SessionResultScreen } from '../screens/practice/SessionResultScreen';
 import { StatsHomeScreen } from '../screens/stats/StatsHomeScreen';
+import { ErrorMarksScreen } from '../screens/settings/ErrorMarksScreen';
 import { LicencesScreen } from '../screens/settings/LicencesScreen';
 import { LicenceTextScreen } from '../screens/settings/LicenceTextScreen';
 import { SettingsHomeScreen } from '../screens/settings/SettingsHomeScreen';
@@ -40,6 +43,8 @@ export function TabStack({ route }: { route: { name: TabName } }) {
         <SplitStack.Screen name="ConceptsHome" component={ConceptsHomeScreen} />
         <SplitStack.Screen name="ConceptList" component={ConceptListScreen} />
         <SplitStack.Screen name="ConceptDetail" component={ConceptDetailScreen} />
+        <SplitStack.Screen name="ToothAtlas" component={ToothAtlasScreen} />
+        <SplitStack.Screen name="AtlasTooth" component={AtlasToothScreen} />
         <SplitStack.Screen name="TableViewer" component={TableViewerScreen} />
 
         <SplitStack.Screen name="WrongNotesHome" component={WrongNotesHomeScreen} />
@@ -51,6 +56,7 @@ export function TabStack({ route }: { route: { name: TabName } }) {
         <SplitStack.Screen name="NoteEditor" component={NoteEditorScreen} />
 
         <SplitStack.Screen name="SettingsHome" component={SettingsHomeScreen} />
+        <SplitStack.Screen name="ErrorMarks" component={ErrorMarksScreen} />
         <SplitStack.Screen name="Licences" component={LicencesScreen} />
         <SplitStack.Screen name="LicenceText" component={LicenceTextScreen} />
       </SplitStack.Navigator>

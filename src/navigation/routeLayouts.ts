@@ -20,6 +20,8 @@ const ROUTE_LAYOUTS: Partial<Record<keyof StackParamList, RouteLayout>> = {
   ExamResult: { isImmersive: true },
 
   ConceptList: { detail: { routeName: 'ConceptDetail', placeholder: 'concepts.selectCard' } },
+  ConceptDetail: { isImmersive: true },
+  AtlasTooth: { isImmersive: true },
   TableViewer: { isImmersive: true, isFullScreen: true, isEdgeSwipeDisabled: true },
 
   WrongNotesHome: { detail: { routeName: 'FolderDetail', placeholder: 'wrongNotes.selectFolder' } },

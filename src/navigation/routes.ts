@@ -6,7 +6,9 @@ import type {
   StackNavigationState,
 } from '@react-navigation/native';
 import type { Licence } from '../content/licences';
+import type { CardCategory } from '../domain/concepts/cardCategories';
 import type { SubjectId } from '../domain/contentModels';
+import type { ToothView } from '../domain/figures/atlas';
 import type { Language } from '../domain/language';
 import type { LocalDate } from '../domain/localDate';
 
@@ -25,8 +27,12 @@ export type StackParamList = {
   ExamResult: { sessionId: string };
 
   ConceptsHome: Pick<CardFilter, 'query'> | undefined;
-  ConceptList: CardFilter & { subjectId: SubjectId };
-  ConceptDetail: { conceptId: string };
+  ConceptList: CardFilter & { subjectId: SubjectId; category?: CardCategory };
+  /** Shows `conceptId` and pages through `conceptIds`, in recall mode if `isRecall` is set. */
+  ConceptDetail: { conceptId: string; conceptIds?: readonly string[]; isRecall?: boolean };
+  ToothAtlas: undefined;
+  /** Two `toothIds` are compared side by side. */
+  AtlasTooth: { toothIds: readonly string[]; view?: ToothView };
   TableViewer: { conceptId: string; tableIndex: number; language: Language };
 
   WrongNotesHome: undefined;
@@ -38,6 +44,7 @@ export type StackParamList = {
   NoteEditor: { noteId: string };
 
   SettingsHome: undefined;
+  ErrorMarks: undefined;
   Licences: undefined;
   LicenceText: Licence;
 };

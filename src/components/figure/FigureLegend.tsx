@@ -6,19 +6,17 @@ import { RecallText } from '../recall/RecallText';
 import { AppText } from '../ui/AppText';
 
 const PIN_DIAMETER = 24;
-const MIN_COLUMN_WIDTH = 130;
+const TWO_COLUMN_MAX_FONT_SCALE = 1.3;
 
 /** Two columns where they fit, and one otherwise. */
 export function FigureLegend({ labels }: { labels: readonly FigureLabel[] }) {
   const { fontScale } = useWindowDimensions();
   const pinSize = { width: PIN_DIAMETER * fontScale, height: PIN_DIAMETER * fontScale };
+  const flexBasis = fontScale > TWO_COLUMN_MAX_FONT_SCALE ? '100%' : '45%';
   return (
     <View testID="figure-legend" style={styles.legend}>
       {labels.map((label, index) => (
-        <View
-          key={index}
-          style={[styles.entry, { minWidth: Math.min(fontScale, 1.5) * MIN_COLUMN_WIDTH }]}
-        >
+        <View key={index} style={[styles.entry, { flexBasis }]}>
           <View style={[styles.pin, pinSize]}>
             <AppText variant="captionBold" style={styles.pinText}>
               {getPinText(label, index)}
@@ -33,7 +31,7 @@ export function FigureLegend({ labels }: { labels: readonly FigureLabel[] }) {
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs },
-  entry: { flexDirection: 'row', alignItems: 'center', flexBasis: '45%', flexGrow: 1, gap: 6 },
+  entry: { flexDirection: 'row', alignItems: 'center', minWidth: 120, flexGrow: 1, gap: 6 },
   pin: {
     alignItems: 'center',
     justifyContent: 'center',

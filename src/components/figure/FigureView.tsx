@@ -15,8 +15,7 @@ import { FigureKey } from './FigureKey';
 import { FigurePlaceholder } from './FigurePlaceholder';
 import { FigureViewer } from './FigureViewer';
 
-// In dp per unit of the view box.
-const MAX_SCALE = 0.7;
+const DEFAULT_MAX_SCALE = 0.7;
 const SHORT_WINDOW_MAX_SCALE = 0.53;
 
 interface FigureViewProps {
@@ -25,16 +24,23 @@ interface FigureViewProps {
   alt?: string;
   /** Hides the caption, the legend and the pins without a marker, in the viewer too. */
   isAnswerHidden?: boolean;
+  /** In dp per unit of the view box. */
+  maxScale?: number;
 }
 
 /** A figure with its caption and legend, or the placeholder. A tap opens the zoom viewer. */
-export function FigureView({ figureId, alt, isAnswerHidden = false }: FigureViewProps) {
+export function FigureView({
+  figureId,
+  alt,
+  isAnswerHidden = false,
+  maxScale = DEFAULT_MAX_SCALE,
+}: FigureViewProps) {
   const fullFigure = useEdition().findFigure(figureId);
   const figure = useMemo(
     () => (fullFigure && isAnswerHidden ? removeUnmarkedLabels(fullFigure) : fullFigure),
     [fullFigure, isAnswerHidden],
   );
-  const maxScale = useIsShort() ? SHORT_WINDOW_MAX_SCALE : MAX_SCALE;
+  const scale = useIsShort() ? SHORT_WINDOW_MAX_SCALE : maxScale;
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   if (!figure) return <FigurePlaceholder alt={alt} />;
 
@@ -48,7 +54,7 @@ export function FigureView({ figureId, alt, isAnswerHidden = false }: FigureView
         style={styles.frame}
       >
         {/* Yoga applies `aspectRatio` before `maxWidth`, so they cannot be on the same view. */}
-        <View style={[styles.fullWidth, { maxWidth: figure.width * maxScale }]}>
+        <View style={[styles.fullWidth, { maxWidth: figure.width * scale }]}>
           <View style={[styles.fullWidth, { aspectRatio: figure.width / figure.height }]}>
             <FigureDrawing figure={figure} />
           </View>

@@ -1,18 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING, TOUCH_TARGET } from '../../constants/layout';
+import { SPACING } from '../../constants/layout';
 import type { QuestionOutline } from '../../domain/contentModels';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useEdition } from '../../hooks/useLanguage';
 import { useContent } from '../../hooks/useRuntime';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { useColors } from '../../hooks/useTheme';
 import { formatAnswer } from '../../localization/choices';
 import { t } from '../../localization/translate';
+import { AnnotationControls } from '../annotation/AnnotationControls';
 import { ContentLanguageButton } from '../ContentLanguage';
 import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
-import { SpringPressable } from '../ui/SpringPressable';
 import { Column, Row } from '../ui/Stack';
+import { TextButton } from '../ui/TextButton';
 
 interface ExplanationProps {
   question: QuestionOutline;
@@ -29,7 +28,6 @@ function describeVerdict({ question, chosen }: ExplanationProps) {
 }
 
 export function Explanation({ question, chosen }: ExplanationProps) {
-  const colors = useColors();
   const navigation = useStackNavigation();
   const edition = useEdition();
   const card = useContent().findCard(question.conceptId);
@@ -49,28 +47,17 @@ export function Explanation({ question, chosen }: ExplanationProps) {
       </Row>
       <AppText>{edition.getQuestion(question).explanation}</AppText>
       {linkLabel && (
-        <SpringPressable
+        <TextButton
+          icon="book-open"
           label={linkLabel}
           onPress={() => navigation.push('ConceptDetail', { conceptId: question.conceptId })}
-          style={styles.link}
-        >
-          <Icon name="book-open" color={colors.accent} size={14} />
-          <AppText variant="smallBold" color="accent">
-            {linkLabel}
-          </AppText>
-        </SpringPressable>
+        />
       )}
+      <AnnotationControls refId={question.id} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   explanation: { gap: SPACING.xs },
-  link: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    minHeight: TOUCH_TARGET,
-    marginBottom: -SPACING.sm,
-  },
 });

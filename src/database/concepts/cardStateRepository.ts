@@ -23,6 +23,16 @@ export function upsertCardStatus(
   return upsertRow(sql, 'cardStatuses', row);
 }
 
+/** Changes nothing unless the card is unread. */
+export async function upsertReadStatus(sql: SqlConnection, conceptId: string, changedAt: number) {
+  await sql.runAsync(
+    `INSERT INTO cardStatuses (conceptId, status, changedAt) VALUES (?, 'read', ?)
+     ON CONFLICT DO UPDATE SET status = 'read', changedAt = excluded.changedAt
+     WHERE status = 'unread'`,
+    [conceptId, changedAt],
+  );
+}
+
 export function upsertSavedFlag(
   sql: SqlConnection,
   { isSaved, ...row }: { conceptId: string; isSaved: boolean; changedAt: number },

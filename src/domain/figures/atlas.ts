@@ -12,8 +12,7 @@ export const TOOTH_DIMENSIONS = [
   'cervicalFaciolingualWidth',
 ] as const;
 
-/** Every atlas figure has this scale, in view box units, and the same size. */
-export const ATLAS_UNITS_PER_MM = 12;
+export const ATLAS_SUBJECT_ID = 'tooth-morphology';
 
 export interface AtlasTooth {
   /** `tooth-` and the FDI number. */
@@ -25,5 +24,6 @@ export interface AtlasTooth {
   dimensions: Record<(typeof TOOTH_DIMENSIONS)[number], number>;
   /** What identifies the tooth. */
   features: string[];
+  /** The figures of all teeth have one size and one scale. */
   figureIds: Record<ToothView, string>;
 }

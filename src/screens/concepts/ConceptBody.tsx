@@ -1,25 +1,36 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { FigureView } from '../../components/figure/FigureView';
 import { KeyTermText } from '../../components/KeyTermText';
+import { RecallContext } from '../../components/recall/RecallContext';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Row } from '../../components/ui/Stack';
 import { GUTTER, SPACING } from '../../constants/layout';
 import { SUBJECT_STYLES } from '../../constants/subjectStyles';
-import type { ConceptCard } from '../../domain/contentModels';
-import { useLanguage, useOtherEdition } from '../../hooks/useLanguage';
+import { getCardTopic, type ConceptCard } from '../../domain/contentModels';
+import { useEdition, useLanguage, useOtherEdition } from '../../hooks/useLanguage';
 import { useContent } from '../../hooks/useRuntime';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { useStartSession } from '../../hooks/useStartSession';
 import { t } from '../../localization/translate';
+import { BulletItem } from './BulletItem';
+import { CardRecordSection } from './CardRecordSection';
 import { ConceptSection } from './ConceptSection';
 import { OftenExaminedBadge } from './OftenExaminedBadge';
+import { RecallTable } from './RecallTable';
 import { TableCard } from './TableCard';
 
 // The longest word of a title must fit on one line of a small phone.
 const TITLE_MAX_FONT_SCALE = 1.4;
 
-function TitleCard({ card, caption }: { card: ConceptCard; caption: string }) {
+function TitleCard({ card }: { card: ConceptCard }) {
+  const topicCards = useContent().listTopicCards(card.topicId);
+  const caption = t('concepts.position', {
+    topic: useEdition().getTopicName(getCardTopic(card)),
+    number: topicCards.findIndex(({ id }) => id === card.id) + 1,
+    total: topicCards.length,
+  });
   const { color, onColor } = SUBJECT_STYLES[card.subjectId];
   const otherEdition = useOtherEdition();
   return (
@@ -67,44 +78,34 @@ function RevisionBanner({ card }: { card: ConceptCard }) {
   );
 }
 
-function PracticeButton({ card }: { card: ConceptCard }) {
-  const startSession = useStartSession();
-  const questions = useContent().listCardQuestions(card.id);
-  if (questions.length === 0) return null;
-  return (
-    <Button
-      icon="pencil"
-      label={t('concepts.practise', { count: questions.length })}
-      onPress={() => startSession({ mode: 'concept', subjectId: card.subjectId, questions })}
-    />
-  );
-}
-
 interface ConceptBodyProps {
   card: ConceptCard;
-  /** The line above the title. */
-  caption: string;
+  isRecall: boolean;
   screenWidth: number;
 }
 
-export function ConceptBody({ card, caption, screenWidth }: ConceptBodyProps) {
+export function ConceptBody({ card, isRecall, screenWidth }: ConceptBodyProps) {
+  const [isAllRevealed, setIsAllRevealed] = useState(false);
+  const isRecalling = isRecall && !isAllRevealed;
   const navigation = useStackNavigation();
   const language = useLanguage();
   return (
-    <>
-      <TitleCard card={card} caption={caption} />
+    <RecallContext value={isRecalling}>
+      <TitleCard card={card} />
       {card.needsCheck && <RevisionBanner card={card} />}
+      {card.figureIds.map((figureId) => (
+        <Card key={figureId} style={styles.figureCard}>
+          <FigureView figureId={figureId} />
+        </Card>
+      ))}
       <ConceptSection icon="bullseye" title={t('concepts.sections.definition')}>
         <KeyTermText text={card.definition} />
       </ConceptSection>
       <ConceptSection icon="list-check" title={t('concepts.sections.characteristics')}>
         {card.characteristics.map((characteristic, index) => (
-          <Row key={index} style={styles.listItem}>
-            <AppText aria-hidden color="accent" style={styles.bullet}>
-              •
-            </AppText>
+          <BulletItem key={index}>
             <KeyTermText text={characteristic} />
-          </Row>
+          </BulletItem>
         ))}
       </ConceptSection>
       <ConceptSection icon="screwdriver-wrench" title={t('concepts.sections.example')}>
@@ -113,29 +114,41 @@ export function ConceptBody({ card, caption, screenWidth }: ConceptBodyProps) {
       <ConceptSection tone="notice" icon="lightbulb" title={t('concepts.sections.simplyPut')}>
         <AppText>{card.simplyPut}</AppText>
       </ConceptSection>
-      {card.tables.map((table, tableIndex) => (
-        <TableCard
-          key={tableIndex}
-          table={table}
-          width={screenWidth - 2 * GUTTER}
-          onOpen={() =>
-            navigation.navigate('TableViewer', { conceptId: card.id, tableIndex, language })
-          }
-        />
-      ))}
+      {card.tables.map((table, tableIndex) =>
+        isRecalling ? (
+          <RecallTable key={tableIndex} table={table} />
+        ) : (
+          <TableCard
+            key={tableIndex}
+            table={table}
+            width={screenWidth - 2 * GUTTER}
+            onOpen={() =>
+              navigation.navigate('TableViewer', { conceptId: card.id, tableIndex, language })
+            }
+          />
+        ),
+      )}
       {card.legalBasis && !card.needsCheck && (
         <ConceptSection icon="scale-balanced" title={t('concepts.sections.legalBasis')}>
           <AppText>{card.legalBasis}</AppText>
         </ConceptSection>
       )}
-      <PracticeButton card={card} />
-    </>
+      {isRecalling ? (
+        <Button
+          variant="secondary"
+          icon="eye"
+          label={t('recall.revealAll')}
+          onPress={() => setIsAllRevealed(true)}
+        />
+      ) : (
+        <CardRecordSection conceptId={card.id} />
+      )}
+    </RecallContext>
   );
 }
 
 const styles = StyleSheet.create({
   titleCard: { gap: SPACING.xs },
   title: { fontSize: 26, lineHeight: 32 },
-  listItem: { alignItems: 'flex-start' },
-  bullet: { flexShrink: 0 },
+  figureCard: { padding: SPACING.md },
 });

@@ -8,7 +8,7 @@ import {
 } from '../../../test/conceptSteps';
 import { answerQuestion, startSubjectSession } from '../../../test/practiceSteps';
 import { advanceTime, pressControl, renderApp, resizeWindow } from '../../../test/renderApp';
-import { buildQuestions } from '../../../test/testContent';
+import { buildCard, buildQuestions } from '../../../test/testContent';
 
 async function swipeCard(translationX, velocityX = 0) {
   await act(async () =>
@@ -59,7 +59,17 @@ test('Previous stays within the search results', async () => {
   await pressControl(/^Setting time/);
   await pressControl('Previous concept');
   expect(getHeading('Needle penetration')).toBeOnTheScreen();
-  expect(screen.getByText('Waxes · 1 of 2')).toBeOnTheScreen();
+});
+
+test('the position caption counts within the topic that it names', async () => {
+  await openConcept('Needle penetration');
+  expect(screen.getByText('Waxes · 2 of 2')).toBeOnTheScreen();
+});
+
+test('a figure shows its labels in the language of the card', async () => {
+  await openConcept('Setting expansion', { cards: [buildCard({ figureIds: ['dm-curve'] })] });
+  await pressControl('Show in Korean');
+  expect(screen.getByText('항복점')).toBeOnTheScreen();
 });
 
 test.each([

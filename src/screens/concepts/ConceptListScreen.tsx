@@ -8,10 +8,11 @@ import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
 import { ConceptList } from './ConceptList';
 import { ConceptSearchField } from './ConceptSearchField';
+import { TopicBrowser } from './topics/TopicBrowser';
 import { isInScope, useListedCards } from './useListedCards';
 
 export function ConceptListScreen({ route, navigation }: ScreenProps<'ConceptList'>) {
-  const { subjectId, topicId, query = '' } = route.params;
+  const { subjectId, topicId, query = '', category = 'all' } = route.params;
   const content = useContent();
   const edition = useEdition();
   const cards = useListedCards(route.params);
@@ -40,7 +41,16 @@ export function ConceptListScreen({ route, navigation }: ScreenProps<'ConceptLis
           />
         )}
       </Column>
-      <ConceptList key={`${topicId}/${query}`} cards={cards} query={query} />
+      {query === '' ? (
+        <TopicBrowser
+          key={topicId}
+          cards={scopeCards}
+          category={category}
+          onSelectCategory={(value) => navigation.setParams({ category: value })}
+        />
+      ) : (
+        <ConceptList key={`${topicId}/${query}`} cards={cards} query={query} />
+      )}
     </Screen>
   );
 }

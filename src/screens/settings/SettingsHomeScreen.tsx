@@ -34,6 +34,13 @@ export function SettingsHomeScreen({ navigation }: ScreenProps<'SettingsHome'>) 
         <AboutCard />
         <SettingsGroup>
           <SettingsRow
+            icon="circle-exclamation"
+            title={t('errorMarks.title')}
+            description={t('errorMarks.description')}
+            onPress={() => navigation.navigate('ErrorMarks')}
+          />
+          <Divider />
+          <SettingsRow
             icon="file-lines"
             title={t('licences.title')}
             description={t('licences.description')}

@@ -18,6 +18,7 @@ async function readQuery(runtime, buildQuery, ...parameters) {
 }
 
 const WRITE_OPERATIONS = {
+  'opening a card': ({ markCardRead }) => markCardRead(CARD_ID),
   'setting a status': ({ setCardStatus }) => setCardStatus(CARD_ID, 'read'),
   'saving a card': ({ setCardSaved }) => setCardSaved(CARD_ID, true),
   'grading a recall': ({ gradeRecall }) => gradeRecall(CARD_ID, true),
@@ -92,4 +93,12 @@ test('a change stays in the cached states while the disk is full', async () => {
   runtime.setCardSaved(CARD_ID, true);
   const { savedFlags } = await readQuery(runtime, buildCardStatesQuery);
   expect(savedFlags).toEqual({ [CARD_ID]: true });
+});
+
+test('opening a known card leaves it known, also before the states have been read', async () => {
+  const runtime = await prepareRuntime();
+  runtime.setCardStatus(CARD_ID, 'known');
+  runtime.markCardRead(CARD_ID);
+  const { statuses } = await readQuery(runtime, buildCardStatesQuery);
+  expect(statuses).toEqual({ [CARD_ID]: 'known' });
 });

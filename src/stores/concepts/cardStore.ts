@@ -1,13 +1,23 @@
 import { createStore } from 'zustand/vanilla';
-import { upsertCardStatus, upsertSavedFlag } from '../../database/concepts/cardStateRepository';
+import {
+  upsertCardStatus,
+  upsertReadStatus,
+  upsertSavedFlag,
+} from '../../database/concepts/cardStateRepository';
 import { recordRecall } from '../../database/concepts/recallRepository';
-import { getStatusAfterRecall, type CardStatus } from '../../domain/concepts/cardStates';
+import {
+  getCardStatus,
+  getStatusAfterRecall,
+  type CardStatus,
+} from '../../domain/concepts/cardStates';
 import { toLocalDate } from '../../domain/localDate';
 import type { StoreContext } from '../storeContext';
 import { updateCachedQuery } from '../updateCachedQuery';
 import { buildCardStatesQuery } from './cardQueries';
 
 interface CardState {
+  /** Makes an unread card read, and leaves a known card known. */
+  markCardRead(conceptId: string): void;
   setCardStatus(conceptId: string, status: CardStatus): void;
   setCardSaved(conceptId: string, isSaved: boolean): void;
   /** Schedules the card's next recall. `correct` is true for "Got it" and false for "Again". */
@@ -26,6 +36,14 @@ export function createCardStore(context: StoreContext) {
   }
 
   return createStore<CardState>()(() => ({
+    markCardRead(conceptId) {
+      const states = queryClient.getQueryData(statesQuery.queryKey);
+      if (states && getCardStatus(states, conceptId) !== 'unread') return;
+      const changedAt = services.getTime();
+      cacheStatus(conceptId, 'read');
+      void saveChanges((sql) => upsertReadStatus(sql, conceptId, changedAt), ['cards']);
+    },
+
     setCardStatus(conceptId, status) {
       const row = { conceptId, status, changedAt: services.getTime() };
       cacheStatus(conceptId, status);

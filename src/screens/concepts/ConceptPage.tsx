@@ -1,0 +1,88 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import { Screen } from '../../components/ui/Screen';
+import { Column } from '../../components/ui/Stack';
+import type { CardOutline } from '../../domain/contentModels';
+import { useEdition } from '../../hooks/useLanguage';
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
+import { useActions } from '../../hooks/useRuntime';
+import { useCloseScreen, useStackNavigation } from '../../hooks/useStackNavigation';
+import { t } from '../../localization/translate';
+import { ConceptBody } from './ConceptBody';
+import { ReadingFooter, RecallFooter } from './ConceptFooter';
+import { ConceptHeader } from './ConceptHeader';
+import { SwipePage, type PageStep } from './SwipePage';
+
+export interface ConceptPageProps {
+  card: CardOutline;
+  /** The cards for previous and next. Empty when the card stands alone. */
+  siblings: readonly CardOutline[];
+  isRecall: boolean;
+  /** Shows the position among `siblings` in the header. */
+  hasCounter?: boolean;
+}
+
+export function ConceptPage({ card, siblings, isRecall, hasCounter }: ConceptPageProps) {
+  const navigation = useStackNavigation();
+  const closeScreen = useCloseScreen();
+  const edition = useEdition();
+  const { markCardRead, gradeRecall } = useActions('card');
+  const { showNotice } = useActions('notice');
+  const { width: windowWidth } = useWindowDimensions();
+  const [measuredWidth, measureWidth] = useMeasuredWidth();
+  const [lastStep, setLastStep] = useState<PageStep>();
+  useEffect(() => markCardRead(card.id), [markCardRead, card.id]);
+
+  const width = measuredWidth || windowWidth;
+  // -1 when a new search excludes the open card. Next then leads to the first result.
+  const siblingIndex = siblings.findIndex(({ id }) => id === card.id);
+  const paging = { hasPrevious: siblingIndex > 0, hasNext: siblingIndex + 1 < siblings.length };
+
+  function showSibling(step: PageStep) {
+    const sibling = siblings[siblingIndex + step];
+    if (!sibling) return;
+    setLastStep(step);
+    navigation.setParams({ conceptId: sibling.id });
+    AccessibilityInfo.announceForAccessibility(edition.getCard(sibling).title);
+  }
+
+  function gradeAndAdvance(correct: boolean) {
+    gradeRecall(card.id, correct);
+    if (paging.hasNext) return showSibling(1);
+    showNotice(t('recall.finished'));
+    closeScreen();
+  }
+
+  return (
+    <Screen>
+      <Column shouldFill onLayout={measureWidth}>
+        <ConceptHeader
+          conceptId={card.id}
+          title={hasCounter ? `${siblingIndex + 1}/${siblings.length}` : undefined}
+          width={width}
+          isRecall={isRecall}
+          onToggleRecall={() => navigation.setParams({ isRecall: !isRecall })}
+        />
+        <SwipePage
+          key={card.id}
+          width={width}
+          enteringStep={lastStep}
+          {...paging}
+          onSwipe={showSibling}
+        >
+          <ConceptBody
+            key={String(isRecall)}
+            card={edition.getCard(card)}
+            isRecall={isRecall}
+            screenWidth={width}
+          />
+        </SwipePage>
+        {isRecall ? (
+          <RecallFooter onGrade={gradeAndAdvance} />
+        ) : (
+          <ReadingFooter card={card} {...paging} onStep={showSibling} />
+        )}
+      </Column>
+    </Screen>
+  );
+}
