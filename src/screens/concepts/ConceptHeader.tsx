@@ -29,6 +29,7 @@ function SaveCardButton({ conceptId }: { conceptId: string }) {
 interface ConceptHeaderProps {
   conceptId: string;
   title: string | undefined;
+  subtitle: string | undefined;
   width: number;
   isRecall: boolean;
   onToggleRecall(): void;
@@ -37,13 +38,14 @@ interface ConceptHeaderProps {
 export function ConceptHeader({
   conceptId,
   title,
+  subtitle,
   width,
   isRecall,
   onToggleRecall,
 }: ConceptHeaderProps) {
   const { fontScale } = useWindowDimensions();
   return (
-    <ScreenHeader title={title}>
+    <ScreenHeader title={title} subtitle={subtitle}>
       <IconButton
         icon={isRecall ? 'eye-slash' : 'eye'}
         variant={isRecall ? 'primary' : 'surface'}

@@ -6,7 +6,11 @@ import type { CardOutline } from '../../domain/contentModels';
 import { useEdition } from '../../hooks/useLanguage';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { useActions } from '../../hooks/useRuntime';
-import { useCloseScreen, useStackNavigation } from '../../hooks/useStackNavigation';
+import {
+  useCloseScreen,
+  usePreviousRoute,
+  useStackNavigation,
+} from '../../hooks/useStackNavigation';
 import { t } from '../../localization/translate';
 import { ConceptBody } from './ConceptBody';
 import { ReadingFooter, RecallFooter } from './ConceptFooter';
@@ -25,6 +29,7 @@ export interface ConceptPageProps {
 export function ConceptPage({ card, siblings, isRecall, hasCounter }: ConceptPageProps) {
   const navigation = useStackNavigation();
   const closeScreen = useCloseScreen();
+  const isInSubjectList = usePreviousRoute()?.name === 'ConceptList';
   const edition = useEdition();
   const { markCardRead, gradeRecall } = useActions('card');
   const { showNotice } = useActions('notice');
@@ -59,6 +64,7 @@ export function ConceptPage({ card, siblings, isRecall, hasCounter }: ConceptPag
         <ConceptHeader
           conceptId={card.id}
           title={hasCounter ? `${siblingIndex + 1}/${siblings.length}` : undefined}
+          subtitle={isInSubjectList ? undefined : edition.getSubjectName(card.subjectId)}
           width={width}
           isRecall={isRecall}
           onToggleRecall={() => navigation.setParams({ isRecall: !isRecall })}
