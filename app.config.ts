@@ -12,6 +12,10 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
+  locales: {
+    en: { ios: { CFBundleDisplayName: 'Cuspid' }, android: { app_name: 'Cuspid' } },
+    ko: { ios: { CFBundleDisplayName: '커스피드' }, android: { app_name: '커스피드' } },
+  },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
@@ -37,6 +41,7 @@ const config: ExpoConfig = {
     './plugins/withDebugInternetPermission',
     // An app that is built with Xcode 27 launches only with the scene life cycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-localization', { supportedLocales: ['ko', 'en'] }],
     ['expo-screen-orientation', { initialOrientation: 'ALL' }],
     [
       'expo-splash-screen',

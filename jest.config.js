@@ -6,7 +6,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   // These packages are published untranspiled or as ES modules only.
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|gifted-charts-core|i18n-js|make-plural|bignumber.js))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|gifted-charts-core|i18n-js|make-plural|bignumber.js|pretendard))',
     '/node_modules/@react-native/babel-preset/',
   ],
   transform: { '\\.mjs$': 'babel-jest' },

@@ -24,6 +24,8 @@ function exposeConnection(file: DatabaseFile): DatabaseFile {
 
 /** Replaces the services that need a device. SQLite and AsyncStorage run in the browser as they are. */
 export function applyBrowserStandIns(deviceServices: Services): Services {
+  // The browser's equivalent of the line breaking that AppText asks of a device.
+  document.body.style.wordBreak = 'keep-all';
   const query = new URLSearchParams(location.search);
   return {
     ...deviceServices,

@@ -84,6 +84,11 @@ function listFonts() {
   const fontAwesomeCopyright = readFontCopyright(`${ICON_FONT_DIRECTORY}/FontAwesome6_Solid.ttf`);
   return [
     { name: 'Jua', licence: 'OFL-1.1', text: readFontLicence('jua') },
+    {
+      name: 'Pretendard',
+      licence: 'OFL-1.1',
+      text: readText('node_modules/pretendard/dist/LICENSE.txt'),
+    },
     { name: 'Plus Jakarta Sans', licence: 'OFL-1.1', text: readFontLicence('plus-jakarta-sans') },
     {
       name: 'Font Awesome 6 Free',

@@ -75,6 +75,7 @@ export function buildContentFiles({
   const files = {
     meta: { version, cardCount: cards.length, questionCount: questions.length },
     subjects,
+    'search-variants': [],
     'ko/subjects': koreanSubjects,
   };
   for (const subject of subjects) {

@@ -1,22 +1,27 @@
-import type { TextStyle } from 'react-native';
-
 export const FONT_FAMILIES = {
-  heading: 'Jua_400Regular',
-  medium: 'PlusJakartaSans_500Medium',
-  bold: 'PlusJakartaSans_700Bold',
+  jua: { medium: 'Jua_400Regular', bold: 'Jua_400Regular' },
+  jakarta: { medium: 'PlusJakartaSans_500Medium', bold: 'PlusJakartaSans_700Bold' },
+  pretendard: { medium: 'Pretendard-Medium', bold: 'Pretendard-Bold' },
 } as const;
 
+/** AppText selects the typeface from a style's role, the language and the text. */
 export const TEXT_STYLES = {
-  display: { fontFamily: FONT_FAMILIES.heading, fontSize: 30, lineHeight: 38 },
-  title: { fontFamily: FONT_FAMILIES.heading, fontSize: 22, lineHeight: 28 },
-  heading: { fontFamily: FONT_FAMILIES.heading, fontSize: 18, lineHeight: 24 },
-  stem: { fontFamily: FONT_FAMILIES.bold, fontSize: 18, lineHeight: 27 },
-  body: { fontFamily: FONT_FAMILIES.medium, fontSize: 16, lineHeight: 24 },
-  bodyBold: { fontFamily: FONT_FAMILIES.bold, fontSize: 16, lineHeight: 24 },
-  small: { fontFamily: FONT_FAMILIES.medium, fontSize: 14, lineHeight: 21 },
-  smallBold: { fontFamily: FONT_FAMILIES.bold, fontSize: 14, lineHeight: 21 },
-  caption: { fontFamily: FONT_FAMILIES.medium, fontSize: 12, lineHeight: 18 },
-  captionBold: { fontFamily: FONT_FAMILIES.bold, fontSize: 12, lineHeight: 18 },
-} satisfies Record<string, TextStyle>;
+  display: { role: 'heading', weight: 'bold', fontSize: 30, lineHeight: 38 },
+  title: { role: 'heading', weight: 'bold', fontSize: 22, lineHeight: 28 },
+  heading: { role: 'heading', weight: 'bold', fontSize: 18, lineHeight: 24 },
+  stem: { role: 'body', weight: 'bold', fontSize: 18, lineHeight: 27 },
+  body: { role: 'body', weight: 'medium', fontSize: 16, lineHeight: 24 },
+  bodyBold: { role: 'body', weight: 'bold', fontSize: 16, lineHeight: 24 },
+  small: { role: 'body', weight: 'medium', fontSize: 14, lineHeight: 21 },
+  smallBold: { role: 'body', weight: 'bold', fontSize: 14, lineHeight: 21 },
+  caption: { role: 'body', weight: 'medium', fontSize: 12, lineHeight: 18 },
+  captionBold: { role: 'body', weight: 'bold', fontSize: 12, lineHeight: 18 },
+} as const;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** The style of `variant` for a text that a library draws. Pretendard has every character. */
+export function getLibraryTextStyle(variant: TextVariant) {
+  const { weight, fontSize, lineHeight } = TEXT_STYLES[variant];
+  return { fontFamily: FONT_FAMILIES.pretendard[weight], fontSize, lineHeight };
+}

@@ -1,6 +1,7 @@
 /** require() defers each file's evaluation, and keeps tsc from inferring a type for every record. */
 const FILE_READERS: Record<string, () => unknown> = {
   meta: () => require('../../assets/content/meta.json'),
+  'search-variants': () => require('../../assets/content/search-variants.json'),
   subjects: () => require('../../assets/content/subjects.json'),
   'ko/subjects': () => require('../../assets/content/ko/subjects.json'),
   'oral-anatomy/topics': () => require('../../assets/content/oral-anatomy/topics.json'),

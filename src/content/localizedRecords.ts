@@ -1,6 +1,6 @@
 import keyBy from 'lodash/keyBy';
+import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
-import merge from 'lodash/merge';
 import { z } from 'zod';
 import type { Language } from '../domain/language';
 import { ContentError, parseContent, type ReadContentFile } from './contentFiles';
@@ -10,6 +10,15 @@ const BASE_LANGUAGE: Language = 'en';
 
 function getTranslationPath(basePath: string, language: Language): string {
   return basePath.replace(/[^/]+$/, `${language}/$&`);
+}
+
+/** Replaces each text of `base` by the one at the same path of `translation`. */
+function applyTranslation(base: unknown, translation: unknown): unknown {
+  if (typeof translation !== 'object' || typeof base !== 'object' || !base || !translation)
+    return translation ?? base;
+  const translateChild = (child: unknown, key: number | string) =>
+    applyTranslation(child, (translation as Record<string, unknown>)[key]);
+  return Array.isArray(base) ? base.map(translateChild) : mapValues(base, translateChild);
 }
 
 /**
@@ -34,7 +43,7 @@ export function createRecordFinder<T>(
     if (!baseRecord) return undefined;
     if (language === BASE_LANGUAGE) return parseContent(basePath, listSchema, [baseRecord])[0];
     const path = getTranslationPath(basePath, language);
-    return parseContent(path, listSchema, [merge({}, baseRecord, readRecords(path)[id])])[0];
+    return parseContent(path, listSchema, [applyTranslation(baseRecord, readRecords(path)[id])])[0];
   }
 
   return function findRecord(basePath: string, id: string): T | undefined {

@@ -11,6 +11,7 @@ export const SESSION_MODES = [
   'topic',
   'review',
   'bookmarks',
+  'search',
   'exam',
 ] as const;
 export type SessionMode = (typeof SESSION_MODES)[number];

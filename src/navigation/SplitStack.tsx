@@ -45,10 +45,7 @@ function SplitStackNavigator(props: SplitStackProps) {
     object,
     NoEvents
   >(StackRouter, props);
-  const panes = assignPanes(
-    state.routes.map((route) => route.name),
-    useIsWide(),
-  );
+  const panes = assignPanes(state.routes, useIsWide());
   const firstVisibleIndex = panes[state.index] === 'detail' ? state.index - 1 : state.index;
   const isMounted = (index: number) => index === 0 || index > state.index - MAX_MOUNTED_ROUTE_COUNT;
   const popRoute = useCallback(() => navigation.dispatch(StackActions.pop()), [navigation]);

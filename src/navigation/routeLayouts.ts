@@ -10,7 +10,12 @@ export interface RouteLayout {
   /** For a screen whose own horizontal gestures start at the left edge. */
   isEdgeSwipeDisabled?: boolean;
   /** Makes the route a list: a wide window shows `routeName`, or the placeholder, beside it. */
-  detail?: { routeName: keyof StackParamList; placeholder: TranslationKey };
+  detail?: {
+    routeName: keyof StackParamList;
+    placeholder: TranslationKey;
+    /** The route is a list only while it has a search query or an open detail. */
+    needsQuery?: boolean;
+  };
 }
 
 const ROUTE_LAYOUTS: Partial<Record<keyof StackParamList, RouteLayout>> = {
@@ -19,6 +24,9 @@ const ROUTE_LAYOUTS: Partial<Record<keyof StackParamList, RouteLayout>> = {
   Exam: { isImmersive: true },
   ExamResult: { isImmersive: true },
 
+  ConceptsHome: {
+    detail: { routeName: 'ConceptDetail', placeholder: 'concepts.selectCard', needsQuery: true },
+  },
   ConceptList: { detail: { routeName: 'ConceptDetail', placeholder: 'concepts.selectCard' } },
   ConceptDetail: { isImmersive: true },
   AtlasTooth: { isImmersive: true },
@@ -43,12 +51,16 @@ export function getTopRouteLayout(tabRoute: Route<string> | undefined): RouteLay
 export type Pane = 'full' | 'list' | 'detail';
 
 /** Returns the pane of each route of a stack, from the bottom up. */
-export function assignPanes(routeNames: readonly string[], isWide: boolean): Pane[] {
-  return routeNames.map((routeName, index) => {
+export function assignPanes(
+  routes: readonly { name: string; params?: { query?: string } }[],
+  isWide: boolean,
+): Pane[] {
+  return routes.map(({ name, params }, index) => {
     if (!isWide) return 'full';
-    if (getRouteLayout(routeName).detail) return 'list';
-    return getRouteLayout(routeNames[index - 1]).detail?.routeName === routeName
-      ? 'detail'
-      : 'full';
+    const { detail } = getRouteLayout(name);
+    if (!detail)
+      return getRouteLayout(routes[index - 1]?.name).detail?.routeName === name ? 'detail' : 'full';
+    const hasOpenDetail = routes[index + 1]?.name === detail.routeName;
+    return !detail.needsQuery || params?.query || hasOpenDetail ? 'list' : 'full';
   });
 }

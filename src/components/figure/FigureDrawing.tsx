@@ -15,7 +15,7 @@ export const FigureDrawing = memo(function FigureDrawing({
   figure,
   viewBox = `0 0 ${figure.width} ${figure.height}`,
 }: FigureDrawingProps) {
-  const markup = useMemo(() => formatFigureSvg(figure, FONT_FAMILIES.medium), [figure]);
+  const markup = useMemo(() => formatFigureSvg(figure, FONT_FAMILIES.pretendard.medium), [figure]);
   return (
     <SvgXml
       xml={markup}

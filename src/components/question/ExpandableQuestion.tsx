@@ -10,6 +10,7 @@ import { ContentLanguageProvider } from '../ContentLanguage';
 import { SendToNoteButton } from '../notes/SendToNoteButton';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { HighlightedText } from '../ui/HighlightedText';
 import { Icon } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';
 import { SpringPressable } from '../ui/SpringPressable';
@@ -25,6 +26,8 @@ interface ExpandableQuestionProps {
   chosen?: number | null;
   /** Shown below the stem. */
   caption?: string;
+  /** The search query whose matches are marked in the stem and the caption. */
+  query?: string;
   /** Replaces the subject's icon at the left edge. */
   leadingAccessory?: ReactNode;
   /** Shown at the right edge, before the bookmark of an available question. */
@@ -37,6 +40,7 @@ function QuestionRow({
   question: outline,
   chosen = null,
   caption,
+  query = '',
   leadingAccessory,
   accessory,
   children,
@@ -75,16 +79,19 @@ function QuestionRow({
         >
           {!leadingAccessory && <IconCircle {...SUBJECT_STYLES[question.subjectId]} />}
           <Column shouldFill>
-            <AppText
+            <HighlightedText
               variant={isExpanded ? 'smallBold' : 'small'}
               numberOfLines={isExpanded ? undefined : 2}
-            >
-              {question.stem}
-            </AppText>
+              text={question.stem}
+              query={query}
+            />
             {caption && (
-              <AppText variant="caption" color="textSecondary">
-                {caption}
-              </AppText>
+              <HighlightedText
+                variant="caption"
+                color="textSecondary"
+                text={caption}
+                query={query}
+              />
             )}
           </Column>
           <Icon

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'rea
 import { Button as PaperButton, Dialog as PaperDialog, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../constants/layout';
-import { TEXT_STYLES } from '../../constants/typography';
+import { FONT_FAMILIES, getLibraryTextStyle } from '../../constants/typography';
 import { createThemedStyles, useColors } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
 import { AppScrollView } from './AppScrollView';
@@ -87,7 +87,7 @@ export function Dialog({
         textColor={colors.accent}
         style={styles.closeButton}
         contentStyle={styles.closeButtonContent}
-        labelStyle={TEXT_STYLES.heading}
+        labelStyle={{ ...getLibraryTextStyle('heading'), fontFamily: FONT_FAMILIES.jua.medium }}
       >
         {closeLabel}
       </PaperButton>

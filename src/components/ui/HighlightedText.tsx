@@ -1,5 +1,4 @@
-import { Text } from 'react-native';
-import { splitAtMatches } from '../../domain/search/searchHighlights';
+import { useActions } from '../../hooks/useRuntime';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { AppText, type AppTextProps } from './AppText';
 
@@ -11,14 +10,20 @@ interface HighlightedTextProps extends Omit<AppTextProps, 'children'> {
 
 export function HighlightedText({ text, query, ...props }: HighlightedTextProps) {
   const styles = useStyles();
+  const { splitAtMatches } = useActions('search');
   if (query === '') return <AppText {...props}>{text}</AppText>;
   return (
     <AppText {...props}>
       {splitAtMatches(text, query).map((segment, index) =>
         segment.isMatch ? (
-          <Text key={index} testID="search-highlight" style={styles.match}>
+          <AppText
+            key={index}
+            variant={props.variant}
+            testID="search-highlight"
+            style={styles.match}
+          >
             {segment.text}
-          </Text>
+          </AppText>
         ) : (
           segment.text
         ),

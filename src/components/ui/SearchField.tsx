@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../constants/layout';
-import { TEXT_STYLES } from '../../constants/typography';
+import { FONT_FAMILIES, TEXT_STYLES } from '../../constants/typography';
 import { createThemedStyles, useColors } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
 import { Icon } from './Icon';
@@ -87,7 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.sm,
     paddingVertical: 0,
     // No lineHeight: iOS draws the text of a single-line input off-centre with one.
-    fontFamily: TEXT_STYLES.body.fontFamily,
+    fontFamily: FONT_FAMILIES.pretendard.medium,
     fontSize: TEXT_STYLES.body.fontSize,
     color: colors.text,
     // The border of the field is the focus indicator.

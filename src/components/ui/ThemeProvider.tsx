@@ -20,7 +20,11 @@ function createPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
     ...baseTheme,
     // The weight is part of the font file; a fontWeight would make Android fall back to Roboto.
     fonts: configureFonts({
-      config: { fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal', letterSpacing: 0 },
+      config: {
+        fontFamily: FONT_FAMILIES.pretendard.medium,
+        fontWeight: 'normal',
+        letterSpacing: 0,
+      },
     }),
     colors: {
       ...baseTheme.colors,

@@ -1,13 +1,6 @@
-import sumBy from 'lodash/sumBy';
 import type { TableBlock } from '../contentModels';
+import { measureTextWidth } from '../textMeasurement';
 
-// Glyph widths in em, rounded up from those of the bold body font.
-const WIDTH_CLASSES = [
-  { pattern: /[ fijlrtI.,:;'’()/]/, width: 0.36 },
-  { pattern: /[mwMW%\uac00-\ud7a3]/, width: 1 },
-  { pattern: /[A-Z]/, width: 0.76 },
-];
-const DEFAULT_GLYPH_WIDTH = 0.64;
 /** The runs between the positions at which a line can break. */
 const UNBREAKABLE_RUNS = /[^\s-]+-?/g;
 
@@ -19,12 +12,9 @@ export interface ColumnWidths {
   maxWidth: number;
 }
 
+/** In em. Latin text is widest in Plus Jakarta Sans Bold, so this bounds every font of a table. */
 function estimateTextWidth(text: string): number {
-  return sumBy(
-    [...text],
-    (character) =>
-      WIDTH_CLASSES.find(({ pattern }) => pattern.test(character))?.width ?? DEFAULT_GLYPH_WIDTH,
-  );
+  return measureTextWidth(text, 1, 'bold', 'jakarta');
 }
 
 /** Estimates from the text, because flexbox cannot align measured cells across rows. */

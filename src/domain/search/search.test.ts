@@ -2,13 +2,19 @@ import * as fc from 'fast-check';
 import { buildCard, buildQuestion } from '../../../test/testContent';
 import { createSearchIndex } from './search';
 import { getCardSearchFields, getQuestionSearchFields } from './searchFields';
+import { createQueryParser } from './searchTerms';
 import { composeText, normalizeText } from './searchText';
 
+const parseQuery = createQueryParser(() => [
+  ['안면신경', '얼굴신경'],
+  ['타액', '침'],
+]);
+
 function searchTitles(cardFields, query) {
-  const index = createSearchIndex(cardFields.map(buildCard), (card) =>
-    getCardSearchFields(card, card.ko.title),
+  const index = createSearchIndex(cardFields.map(buildCard), (card, language) =>
+    getCardSearchFields(language === 'ko' ? { ...card, ...card.ko } : card),
   );
-  return index.search(query).map((card) => card.title);
+  return index.search(parseQuery(query)).map((card) => card.title);
 }
 
 function isMatch(fields, query) {
@@ -78,8 +84,61 @@ describe('matching', () => {
     expect(searchTitles(cards, '석고'.normalize(queryForm))).toEqual(['Stone', 'Die']);
   });
 
-  test('does not match part of a Hangul syllable', () => {
-    expect(isMatch({ ko: { title: '침' } }, '치')).toBe(false);
+  test.each([
+    ['a missing space', '주조 링을 고른다', '주조링'],
+    ['an extra space', '주조링을 고른다', '주조 링'],
+    ['a missing hyphen', 'A wax-up', 'waxup'],
+    ['an extra hyphen', 'The facebow', 'face-bow'],
+    ['a plural after a missing space', 'Two face bows', 'facebow'],
+    ['a middle dot', '근·원심', '근원심'],
+    ['a trailing particle', '매몰재의 팽창', '매몰재는'],
+    ['a particle after one syllable', '납이 흐른다', '납을'],
+    ['a syllable without its final consonant', '주조 링', '주조리'],
+    ['half of a compound vowel', '금속 치관', '치고'],
+    ['a consonant of the next syllable', '도재 소부', '도잿'],
+    ['a lone consonant', '주조 링', '주조ㄹ'],
+    ['a variant', '얼굴신경의 가지', '안면신경'],
+    ['a spaced variant with a particle', '얼굴신경', '안면 신경은'],
+    ['a tilde for a range', '10–15 mm', '10~15'],
+    ['key term marks', '**주조** 링', '주조링'],
+  ])('allows for %s', (_rule, definition, query) => {
+    expect(isMatch({ ko: { definition } }, query)).toBe(true);
+  });
+
+  test.each([
+    ['mold', 'mould'],
+    ['discoloration', 'discolouration'],
+    ['center', 'centre'],
+    ['polymerization', 'polymerisation'],
+    ['esthetics', 'aesthetics'],
+    ['beveled', 'bevelled'],
+    ['license', 'licence'],
+    ['aluminum', 'aluminium'],
+    ['sulphur', 'sulfur'],
+  ])('"%s" finds "%s"', (query, definition) => {
+    expect(isMatch({ definition }, query)).toBe(true);
+  });
+
+  test('initial consonants find a title', () => {
+    expect(isMatch({ ko: { title: '주조 링' } }, 'ㅈㅈㄹ')).toBe(true);
+  });
+
+  test.each([
+    ['the end of one English word and the start of the next', 'Mill in gold', 'milling'],
+    ['the end of one Korean word and the start of the next', '장치 관리', '치관'],
+    ['two numbers as one', '1–2 mm', '12'],
+    ['a word that only ends like a particle', '수축', '수은'],
+    ['a one-syllable variant', '침전', '타액'],
+  ])('does not match %s', (_rule, definition, query) => {
+    expect(isMatch({ definition, ko: { definition } }, query)).toBe(false);
+  });
+
+  test('does not complete a word in a body once anything else matches', () => {
+    const cards = [
+      { title: 'Dentistry', ko: { definition: '치과는' } },
+      { title: 'Crown', ko: { definition: '치관' } },
+    ];
+    expect(searchTitles(cards, '치관')).toEqual(['Crown']);
   });
 
   test('returns every record for a blank query', () => {
@@ -88,13 +147,29 @@ describe('matching', () => {
 
   test.each(['stem 7', 'fourth', 'explanation 7'])('finds a question by "%s"', (query) => {
     const question = buildQuestion(7);
-    expect(createSearchIndex([question], getQuestionSearchFields).search(query)).toEqual([
-      question,
-    ]);
+    expect(
+      createSearchIndex([question], getQuestionSearchFields).search(parseQuery(query)),
+    ).toEqual([question]);
   });
 });
 
 describe('ranking', () => {
+  test('lists a title that equals the query first', () => {
+    const cards = [
+      { title: 'Liner', ko: { title: '주조링 라이너' } },
+      { title: 'Ring', ko: { title: '주조 링' } },
+    ];
+    expect(searchTitles(cards, '주조링')).toEqual(['Ring', 'Liner']);
+  });
+
+  test('lists an exact match before a variant', () => {
+    const cards = [
+      { title: 'Variant', ko: { example: '얼굴신경' } },
+      { title: 'Exact', ko: { example: '안면신경' } },
+    ];
+    expect(searchTitles(cards, '안면신경')).toEqual(['Exact', 'Variant']);
+  });
+
   test('lists title matches first, and otherwise keeps the order of the records', () => {
     const cards = [
       { title: 'Body 1', example: 'Vicat' },
@@ -121,7 +196,7 @@ describe('ranking', () => {
 });
 
 describe('indexing', () => {
-  const records = Array.from({ length: 100 }, (_, index) => `record ${index}`);
+  const records = Array.from({ length: 30 }, (_, index) => `record ${index}`);
 
   function createObservedIndex() {
     const getFields = jest.fn((record) => ({ titles: [record], passages: [] }));
@@ -130,7 +205,7 @@ describe('indexing', () => {
 
   test('reads no record on creation or for a blank query', () => {
     const { index, getFields } = createObservedIndex();
-    index.search('');
+    index.search(parseQuery(''));
     expect(getFields).not.toHaveBeenCalled();
   });
 
@@ -142,9 +217,9 @@ describe('indexing', () => {
   test('finds every record once when a search interrupts the slices', () => {
     const { index } = createObservedIndex();
     index.indexNextSlice();
-    index.search('record');
+    index.search(parseQuery('record'));
     index.indexNextSlice();
-    expect(index.search('record')).toEqual(records);
+    expect(index.search(parseQuery('record'))).toEqual(records);
   });
 });
 
@@ -158,5 +233,22 @@ test('normalizeText preserves the length of the composed text', () => {
       },
     ),
     { seed: 1, numRuns: 500 },
+  );
+});
+
+test('any query finds the text that it was copied from', () => {
+  fc.assert(
+    fc.property(
+      fc.oneof(
+        fc.string({ unit: 'binary' }),
+        fc.stringMatching(/^[ㄱ-ㅣ가-힣a-z0-9 ()\\-]{1,12}$/),
+      ),
+      (text) => {
+        expect(
+          isMatch({ definition: text, ko: { definition: text } }, text.replaceAll('*', ' ')),
+        ).toBe(true);
+      },
+    ),
+    { seed: 1, numRuns: 300 },
   );
 });

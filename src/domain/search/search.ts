@@ -1,7 +1,13 @@
-import { normalizeText, parseQuery } from './searchText';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+import { LANGUAGES, type Language } from '../language';
+import { toInitialConsonants } from './koreanForms';
+import { matchTerm, type IndexEntry } from './matchTerm';
+import type { SearchTerm } from './searchTerms';
+import { normalizeText, removeSeparators } from './searchText';
 
-/** A slice of this many concept cards takes a small fraction of a frame without a JIT. */
-const SLICE_RECORD_COUNT = 40;
+/** A slice of this many concept cards takes a fraction of a frame without a JIT. */
+const SLICE_RECORD_COUNT = 12;
 
 export interface SearchFields {
   /** A match here ranks above a match in `passages`. */
@@ -14,58 +20,68 @@ export interface SearchIndex<Item> {
   /** Indexes the next slice of records. Returns true while records remain. */
   indexNextSlice(): boolean;
   /**
-   * Returns the records that contain every word of `query`, title matches first and otherwise in
-   * their original order. A blank `query` matches every record.
+   * Returns the records that match every term in either language: title matches first, then exact
+   * ones, and otherwise in their original order. No terms match every record.
    */
-  search(query: string): readonly Item[];
+  search(terms: readonly SearchTerm[]): readonly Item[];
 }
 
-interface IndexEntry<Item> {
-  record: Item;
-  /** Normalized. It starts with a space, so that a space precedes each of its words. */
-  title: string;
-  /** The normalized titles and passages. */
-  text: string;
+function joinLines(texts: readonly string[]): string {
+  return normalizeText(`\n${texts.join('\n')}\n`);
 }
 
-function createEntry<Item>(record: Item, { titles, passages }: SearchFields): IndexEntry<Item> {
-  const title = normalizeText(` ${titles.join(' ')}`);
-  return { record, title, text: `${title} ${normalizeText(passages.join(' '))}` };
+function createEntry<Item>(record: Item, fields: readonly SearchFields[]): IndexEntry<Item> {
+  const title = joinLines(fields.flatMap(({ titles }) => titles));
+  const text = title + joinLines(fields.flatMap(({ passages }) => passages));
+  const compactTitle = removeSeparators(title);
+  const titleInitials = toInitialConsonants(compactTitle);
+  return { record, title, compactTitle, titleInitials, text, compactText: removeSeparators(text) };
 }
 
-type Rank = 'titleWordStart' | 'title' | 'partialTitle' | 'body';
-
-function rankTitle(title: string, words: readonly string[]): Rank {
-  const titleWords = words.filter((word) => title.includes(word));
-  if (titleWords.length === 0) return 'body';
-  if (titleWords.length < words.length) return 'partialTitle';
-  // For "ring", "Casting ring" is a better result than "Soldering".
-  return words.every((word) => title.includes(` ${word}`)) ? 'titleWordStart' : 'title';
-}
-
-function findMatches<Item>(entries: readonly IndexEntry<Item>[], words: readonly string[]): Item[] {
-  const matches: Record<Rank, Item[]> = {
-    titleWordStart: [],
-    title: [],
-    partialTitle: [],
-    body: [],
-  };
-  for (const { record, title, text } of entries) {
-    if (words.every((word) => text.includes(word))) matches[rankTitle(title, words)].push(record);
+function findMatches<Item>(
+  entries: readonly IndexEntry<Item>[],
+  terms: readonly SearchTerm[],
+  shouldCompleteInBody: boolean,
+): Item[] {
+  // The longest word rejects the most records.
+  const orderedTerms = sortBy(uniqBy(terms, 'word'), ({ word }) => -word.length);
+  let candidates = entries;
+  const ranks = new Map<IndexEntry<Item>, number>();
+  for (const term of orderedTerms) {
+    const getMatchLevel = matchTerm(term, shouldCompleteInBody);
+    candidates = candidates.filter((entry) => {
+      const level = getMatchLevel(entry);
+      if (level !== undefined) ranks.set(entry, (ranks.get(entry) ?? 1) + level);
+      return level !== undefined;
+    });
   }
-  return matches.titleWordStart.concat(matches.title, matches.partialTitle, matches.body);
+
+  // Rank 0 is a title that equals the query.
+  const wholeTitle = `\n${removeSeparators(terms.map(({ word }) => word).join(''))}\n`;
+  const recordsByRank: Item[][] = [];
+  candidates.forEach((entry) => {
+    const rank = entry.compactTitle.includes(wholeTitle) ? 0 : (ranks.get(entry) ?? 1);
+    (recordsByRank[rank] ??= []).push(entry.record);
+  });
+  return recordsByRank.flat();
 }
 
 /** Reads no record until `indexNextSlice` or `search` is called, so creating an index is free. */
 export function createSearchIndex<Item>(
   records: readonly Item[],
-  getFields: (record: Item) => SearchFields,
+  getFields: (record: Item, language: Language) => SearchFields,
 ): SearchIndex<Item> {
   const entries: IndexEntry<Item>[] = [];
 
   function indexRecords(recordCount: number) {
-    const slice = records.slice(entries.length, entries.length + recordCount);
-    for (const record of slice) entries.push(createEntry(record, getFields(record)));
+    for (const record of records.slice(entries.length, entries.length + recordCount)) {
+      entries.push(
+        createEntry(
+          record,
+          LANGUAGES.map((language) => getFields(record, language)),
+        ),
+      );
+    }
   }
 
   return {
@@ -73,11 +89,13 @@ export function createSearchIndex<Item>(
       indexRecords(SLICE_RECORD_COUNT);
       return entries.length < records.length;
     },
-    search(query) {
-      const words = parseQuery(query);
-      if (words.length === 0) return records;
+    search(terms) {
+      if (terms.length === 0) return records;
       indexRecords(records.length - entries.length);
-      return findMatches(entries, words);
+      // A finished word often completes to another (치관 to 치과는), so in a body that is a last resort.
+      const matches = findMatches(entries, terms, false);
+      const canComplete = terms.some(({ completions }) => completions[0]?.prefix);
+      return matches.length === 0 && canComplete ? findMatches(entries, terms, true) : matches;
     },
   };
 }

@@ -6,9 +6,9 @@ function listTablePassages({ caption, headers, rows }: TableBlock): string[] {
   return [caption, ...[headers, ...rows].map((cells) => cells.join(' · '))];
 }
 
-export function getCardSearchFields(card: ConceptCard, otherTitle: string): SearchFields {
+export function getCardSearchFields(card: ConceptCard): SearchFields {
   return {
-    titles: [card.title, otherTitle],
+    titles: [card.title],
     passages: [
       ...[card.definition, ...card.characteristics].map(removeKeyTermMarks),
       card.example,

@@ -1,6 +1,7 @@
-import maxBy from 'lodash/maxBy';
+import { findFormOffset } from './matchTerm';
 import type { SearchFields } from './search';
-import { composeText, normalizeText, parseQuery } from './searchText';
+import type { Form, SearchTerm } from './searchTerms';
+import { composeText, normalizeText, removeSeparators } from './searchText';
 
 // In characters. A snippet fills about three lines of a phone's list row.
 const SNIPPET_LEAD_LENGTH = 30;
@@ -12,6 +13,26 @@ export interface TextSegment {
   isMatch: boolean;
 }
 
+type Range = [start: number, end: number];
+
+function findRanges(normalizedText: string, forms: readonly Form[]): Range[] {
+  const compactText = removeSeparators(normalizedText);
+  return forms
+    .filter(({ prefix }) => compactText.includes(prefix))
+    .flatMap(({ pattern }) =>
+      Array.from(normalizedText.matchAll(pattern), (match): Range => [
+        match.index,
+        match.index + match[0].length,
+      ]),
+    );
+}
+
+/** Completions count only where the text has no equivalent of the term. */
+function findTermRanges(normalizedText: string, { equivalents, completions }: SearchTerm): Range[] {
+  const ranges = findRanges(normalizedText, equivalents);
+  return ranges.length > 0 ? ranges : findRanges(normalizedText, completions);
+}
+
 const LATIN_LETTER = /^[a-z]$/;
 
 /** True for the "a" of "cast": marking it for the query "a die" would mark most words. */
@@ -20,19 +41,15 @@ function isLetterInsideWord(text: string, offset: number, word: string): boolean
   return LATIN_LETTER.test(word) && neighbours.some((character) => LATIN_LETTER.test(character));
 }
 
-/** Splits `text` into alternating segments that do and do not match a word of `query`. */
-export function splitAtMatches(text: string, query: string): TextSegment[] {
+/** Splits `text` into alternating segments that do and do not match one of `terms`. */
+export function splitAtMatches(text: string, terms: readonly SearchTerm[]): TextSegment[] {
   const composed = composeText(text);
   const normalized = normalizeText(text);
   const isMatchAt = new Array<boolean>(composed.length).fill(false);
-  const words = parseQuery(query);
-  for (const word of words) {
-    let offset = normalized.indexOf(word);
-    while (offset >= 0) {
-      if (words.length === 1 || !isLetterInsideWord(normalized, offset, word)) {
-        isMatchAt.fill(true, offset, offset + word.length);
-      }
-      offset = normalized.indexOf(word, offset + 1);
+  for (const term of terms) {
+    for (const [start, end] of findTermRanges(normalized, term)) {
+      if (terms.length === 1 || !isLetterInsideWord(normalized, start, term.word))
+        isMatchAt.fill(true, start, end);
     }
   }
 
@@ -57,21 +74,37 @@ function cutExcerpt(text: string, matchOffset: number): string {
   return start > 0 ? ELLIPSIS + excerpt : excerpt;
 }
 
-/**
- * Returns an excerpt of the passage that has the most words of `query` that the titles lack.
- * Returns undefined when there is none, as when the titles contain every word.
- */
-export function createSnippet({ titles, passages }: SearchFields, query: string) {
-  const title = normalizeText(titles.join(' '));
-  const bodyWords = parseQuery(query).filter((word) => !title.includes(word));
-  if (bodyWords.length === 0) return undefined;
-
-  const candidates = passages.map((passage) => {
+function findExcerpt(passages: readonly string[], formLists: readonly (readonly Form[])[]) {
+  let best = { passage: '', matchOffsets: [] as number[] };
+  for (const passage of passages) {
     const normalized = normalizeText(passage);
-    const offsets = bodyWords.map((word) => normalized.indexOf(word));
-    return { passage, matchOffsets: offsets.filter((offset) => offset >= 0) };
-  });
-  const best = maxBy(candidates, ({ matchOffsets }) => matchOffsets.length);
-  if (!best?.matchOffsets.length) return undefined;
+    const compactText = removeSeparators(normalized);
+    const matchOffsets = formLists
+      .map((forms) => findFormOffset(normalized, compactText, forms))
+      .filter((offset) => offset >= 0);
+    if (matchOffsets.length > best.matchOffsets.length) best = { passage, matchOffsets };
+    if (matchOffsets.length === formLists.length) break;
+  }
+  if (best.matchOffsets.length === 0) return undefined;
   return cutExcerpt(composeText(best.passage), Math.min(...best.matchOffsets));
+}
+
+/**
+ * Returns an excerpt of the first passage that has the most of the `terms` that the titles lack.
+ * Returns undefined when there is none, as when the titles contain every term.
+ */
+export function createSnippet({ titles, passages }: SearchFields, terms: readonly SearchTerm[]) {
+  const title = normalizeText(titles.join('\n'));
+  const bodyTerms = terms.filter((term) => findTermRanges(title, term).length === 0);
+  if (bodyTerms.length === 0) return undefined;
+  return (
+    findExcerpt(
+      passages,
+      bodyTerms.map(({ equivalents }) => equivalents),
+    ) ??
+    findExcerpt(
+      passages,
+      bodyTerms.map(({ completions }) => completions),
+    )
+  );
 }

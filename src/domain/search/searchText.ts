@@ -1,6 +1,6 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
-// Everything except ASCII and Hangul syllables, which have no simpler form.
-const FOLDABLE_CHARACTERS = /[\u0080-\uabff\ud7a4-\uffff]/g;
+// The tilde, and everything outside ASCII except Hangul letters and syllables.
+const FOLDABLE_CHARACTERS = /[~\u0080-\u3130\u3164-\uabff\ud7a4-\uffff]/g;
 
 /** Typographic punctuation of the content, with the character that a keyboard offers for it. */
 const KEYBOARD_EQUIVALENTS: Partial<Record<string, string>> = {
@@ -8,6 +8,7 @@ const KEYBOARD_EQUIVALENTS: Partial<Record<string, string>> = {
   '’': "'",
   '“': '"',
   '”': '"',
+  '~': '-',
   '–': '-',
   '—': '-',
   '−': '-',
@@ -35,7 +36,15 @@ export function normalizeText(text: string): string {
   return composeText(text).replace(FOLDABLE_CHARACTERS, foldCharacter).toLowerCase();
 }
 
-/** Returns the distinct normalized words of `query`; none when it is blank. */
-export function parseQuery(query: string): string[] {
-  return [...new Set(normalizeText(query).match(/\S+/g))];
+/** The characters that a user may type or omit inside a term, as a character class. */
+export const SEPARATOR = '[ ·-]';
+const SEPARATORS = new RegExp(SEPARATOR, 'g');
+
+export function removeSeparators(normalizedText: string): string {
+  return normalizedText.replace(SEPARATORS, '');
+}
+
+/** Returns the normalized words of `query`; none when it is blank. */
+export function splitQuery(query: string): string[] {
+  return normalizeText(query).match(/\S+/g) ?? [];
 }

@@ -74,4 +74,9 @@ export const startup = {
   },
 };
 
-export const search = { clear: 'Clear search' };
+export const search = {
+  clear: 'Clear search',
+  kindLabel: 'Show results',
+  kinds: { cards: 'Concepts %{formattedCount}', questions: 'Questions %{formattedCount}' },
+  practise: 'Practise these questions',
+};

@@ -27,6 +27,7 @@ export const practice = {
     topic: 'Topic practice',
     review: 'Review',
     bookmarks: 'Bookmarks',
+    search: 'Search results',
     exam: 'Mock exam',
   },
 };

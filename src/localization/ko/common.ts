@@ -73,4 +73,9 @@ export const startup = {
   },
 };
 
-export const search = { clear: '검색어 지우기' };
+export const search = {
+  clear: '검색어 지우기',
+  kindLabel: '검색 결과 골라 보기',
+  kinds: { cards: '개념 %{formattedCount}', questions: '문제 %{formattedCount}' },
+  practise: '찾은 문제 풀기',
+};

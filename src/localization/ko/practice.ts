@@ -26,6 +26,7 @@ export const practice = {
     topic: '단원 문제',
     review: '복습',
     bookmarks: '북마크',
+    search: '검색한 문제',
     exam: '모의고사',
   },
 };

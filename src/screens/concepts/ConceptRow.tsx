@@ -9,9 +9,8 @@ import { HighlightedText } from '../../components/ui/HighlightedText';
 import { Row } from '../../components/ui/Stack';
 import { SPACING } from '../../constants/layout';
 import { getCardTopic, isOftenExamined, type CardOutline } from '../../domain/contentModels';
-import { getCardSearchFields } from '../../domain/search/searchFields';
-import { createSnippet } from '../../domain/search/searchHighlights';
 import { useEdition, useOtherEdition } from '../../hooks/useLanguage';
+import { useAppStore } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
 import { OftenExaminedBadge } from './OftenExaminedBadge';
 
@@ -35,7 +34,9 @@ export const ConceptRow = memo(function ConceptRow({
   const edition = useEdition();
   const card = edition.getCard(outline);
   const otherTitle = useOtherEdition().getCard(outline).title;
-  const snippet = query && createSnippet(getCardSearchFields(card, otherTitle), query);
+  const { findSnippet } = useAppStore('search', (search) => search.cards);
+  const matchText = query && findSnippet(outline, query, edition.language);
+  const snippet = matchText === otherTitle ? undefined : matchText;
   const label = compact([
     card.title,
     otherTitle,

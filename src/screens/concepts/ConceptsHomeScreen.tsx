@@ -7,9 +7,10 @@ import type { Subject } from '../../domain/contentModels';
 import { useIsTablet } from '../../hooks/useDeviceLayout';
 import { useEdition } from '../../hooks/useLanguage';
 import { useContent } from '../../hooks/useRuntime';
+import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
-import { ConceptList } from './ConceptList';
+import { SearchResults } from '../search/SearchResults';
 import { ConceptSearchField } from './ConceptSearchField';
 import { useListedCards } from './useListedCards';
 
@@ -17,6 +18,8 @@ export function ConceptsHomeScreen({ route, navigation }: ScreenProps<'ConceptsH
   const content = useContent();
   const edition = useEdition();
   const isTablet = useIsTablet();
+  // Starts indexing ahead of the first search.
+  useSearchIndex('questions');
   const query = route.params?.query ?? '';
   const matches = useListedCards({ query });
 
@@ -56,7 +59,7 @@ export function ConceptsHomeScreen({ route, navigation }: ScreenProps<'ConceptsH
           <SubjectGrid describeSubject={describeSubject} onSelect={openSubject} />
         </AppScrollView>
       ) : (
-        <ConceptList key={query} cards={matches} query={query} hasSubjectBadges />
+        <SearchResults cards={matches} query={query} />
       )}
     </Screen>
   );

@@ -14,9 +14,9 @@ import { listBlockParagraphs } from '../../stores/notes/blockParagraphs';
 import type { PageSvgFrame } from './PageSvg';
 
 const FONTS: Record<Paragraph['style'], string> = {
-  title: FONT_FAMILIES.heading,
-  bold: FONT_FAMILIES.bold,
-  body: FONT_FAMILIES.medium,
+  title: FONT_FAMILIES.jua.medium,
+  bold: FONT_FAMILIES.jakarta.bold,
+  body: FONT_FAMILIES.jakarta.medium,
 };
 
 // Handwriting refers to the position of each word, so neither the system's font size nor Android's

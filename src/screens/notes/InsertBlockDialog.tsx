@@ -12,10 +12,9 @@ import { Column } from '../../components/ui/Stack';
 import { SPACING } from '../../constants/layout';
 import type { CardOutline, QuestionOutline } from '../../domain/contentModels';
 import type { BlockReference } from '../../domain/notes/noteModels';
-import { getCardSearchFields, getQuestionSearchFields } from '../../domain/search/searchFields';
-import { createSnippet } from '../../domain/search/searchHighlights';
 import { useDebouncedQuery } from '../../hooks/useDebouncedQuery';
-import { useEdition, useOtherEdition } from '../../hooks/useLanguage';
+import { useEdition } from '../../hooks/useLanguage';
+import { useAppStore } from '../../hooks/useRuntime';
 import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { useColors } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
@@ -33,13 +32,14 @@ interface ResultRowProps {
 function ResultRow({ record, query, onPress }: ResultRowProps) {
   const colors = useColors();
   const edition = useEdition();
-  const otherEdition = useOtherEdition();
-  const fields =
+  const search = useAppStore('search', (state) => state);
+  const [title, snippet] =
     'conceptId' in record
-      ? getQuestionSearchFields(edition.getQuestion(record))
-      : getCardSearchFields(edition.getCard(record), otherEdition.getCard(record).title);
-  const title = fields.titles.join(' · ');
-  const snippet = createSnippet(fields, query);
+      ? [
+          edition.getQuestion(record).stem,
+          search.questions.findSnippet(record, query, edition.language),
+        ]
+      : [edition.getCard(record).title, search.cards.findSnippet(record, query, edition.language)];
   return (
     <PressableCard
       label={title}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { AppText } from '../../components/ui/AppText';
-import { TEXT_STYLES } from '../../constants/typography';
+import { getLibraryTextStyle } from '../../constants/typography';
 import type { AccuracyPoint, ChartDayCount } from '../../domain/stats/dailyAccuracy';
 import { addCalendarDays, type LocalDate } from '../../domain/localDate';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
@@ -82,7 +82,7 @@ export function AccuracyChart({ points, firstDate, dayCount, color }: AccuracyCh
             xAxisLength={plotWidth}
             yAxisThickness={0}
             yAxisLabelWidth={Y_LABEL_WIDTH}
-            yAxisTextStyle={{ ...TEXT_STYLES.caption, color: colors.textSecondary }}
+            yAxisTextStyle={{ ...getLibraryTextStyle('caption'), color: colors.textSecondary }}
           />
           {labelledDays.map((dayIndex) => (
             <AppText
