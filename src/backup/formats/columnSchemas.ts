@@ -46,6 +46,9 @@ export const questionIds = defineJsonArray(
   (ids) => new Set(ids).size === ids.length && ids.every((value) => typeof value === 'string'),
 );
 
+/** Unlike `questionIds`, it may be empty. */
+export const questionIdSubset = defineJson((value) => z.array(z.string()).safeParse(value).success);
+
 // A schema call for each of millions of numbers would dominate the duration of a restore.
 export const points = defineJsonArray(
   (values) =>

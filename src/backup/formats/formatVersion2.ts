@@ -16,12 +16,14 @@ import {
   flag,
   id,
   localDate,
+  questionIdSubset,
   timestamp,
 } from './columnSchemas';
 import { FORMAT_VERSION_1 } from './formatVersion1';
 import type { TableFormat } from './tableFormat';
 
-const { attempts, examDrafts, insertedBlocks, reviewCards, sessions, strokes } = FORMAT_VERSION_1;
+const { attempts, examDrafts, exams, insertedBlocks, reviewCards, sessions, strokes } =
+  FORMAT_VERSION_1;
 
 const reviewCardSchema = reviewCards.rowSchema.extend({
   lastReviewedDate: localDate,
@@ -67,11 +69,16 @@ export const FORMAT_VERSION_2 = {
     rowSchema: reviewCardSchema.omit({ questionId: true }).extend({ conceptId: id }),
     uniqueKeys: [['conceptId']],
   },
+  exams: {
+    ...exams,
+    rowSchema: exams.rowSchema.extend({ unseenQuestionIds: questionIdSubset.nullable() }),
+  },
   examDrafts: {
     ...examDrafts,
     rowSchema: examDrafts.rowSchema.extend({
       answeredAt: timestamp.nullable(),
       localDate: localDate.nullable(),
+      struckChoiceMask: z.int().min(0).max(0b11111),
     }),
   },
   notePages: {

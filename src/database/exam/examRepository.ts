@@ -1,6 +1,8 @@
-import type { Exam, ExamDraft, ExamDrafts } from '../../domain/exam/exam';
+import type { Exam } from '../../domain/exam/exam';
+import type { ExamDraft, ExamDrafts } from '../../domain/exam/examDrafts';
 import type { ExamResult, SubjectScore } from '../../domain/exam/examScoring';
 import type { SqlConnection } from '../../services/services';
+import { upsertRow } from '../bulkRepository';
 import { selectJson } from '../selectJson';
 
 // CROSS JOIN fixes the join order, so that SQLite starts from the partial index `examSessions`.
@@ -10,28 +12,29 @@ const SUBJECT_SCORES_JSON = `json_group_array(json_object(
   'subjectId', examScores.subjectId, 'questionCount', questionCount, 'correctCount', examScores.correctCount
 ))`;
 
-export async function insertExam(sql: SqlConnection, { sessionId, scope, timeLimitMs }: Exam) {
-  await sql.runAsync('INSERT INTO exams (sessionId, scope, timeLimitMs) VALUES (?, ?, ?)', [
-    sessionId,
-    scope,
-    timeLimitMs,
-  ]);
+export async function insertExam(sql: SqlConnection, exam: Exam) {
+  const { sessionId, scope, timeLimitMs, unseenQuestionIds } = exam;
+  await sql.runAsync(
+    'INSERT INTO exams (sessionId, scope, timeLimitMs, unseenQuestionIds) VALUES (?, ?, ?, ?)',
+    [sessionId, scope, timeLimitMs, unseenQuestionIds && JSON.stringify(unseenQuestionIds)],
+  );
 }
 
 export async function getExam(sql: SqlConnection, sessionId: string): Promise<Exam> {
-  const [exam] = await sql.getAllAsync<Exam>('SELECT * FROM exams WHERE sessionId = ?', [
-    sessionId,
-  ]);
-  if (!exam) throw new Error(`No exam has the sessionId "${sessionId}"`);
-  return exam;
+  const [row] = await sql.getAllAsync<
+    Omit<Exam, 'unseenQuestionIds'> & { unseenQuestionIds: string | null }
+  >('SELECT * FROM exams WHERE sessionId = ?', [sessionId]);
+  if (!row) throw new Error(`No exam has the sessionId "${sessionId}"`);
+  return { ...row, unseenQuestionIds: JSON.parse(row.unseenQuestionIds ?? 'null') };
 }
 
-export async function findUnfinishedExamId(sql: SqlConnection): Promise<string | null> {
-  const [row] = await sql.getAllAsync<{ id: string }>(
-    `SELECT id FROM ${EXAM_SESSIONS} WHERE finishedAt IS NULL ORDER BY startedAt DESC LIMIT 1`,
+/** Newest first. One device starts one exam at a time, but a merge can add another device's. */
+export async function listUnfinishedExamIds(sql: SqlConnection): Promise<string[]> {
+  const rows = await sql.getAllAsync<{ id: string }>(
+    `SELECT id FROM ${EXAM_SESSIONS} WHERE finishedAt IS NULL ORDER BY startedAt DESC`,
     [],
   );
-  return row?.id ?? null;
+  return rows.map((row) => row.id);
 }
 
 /** Cascades to the exam and its drafts. An unfinished exam has no attempts. */
@@ -45,25 +48,16 @@ export async function upsertExamDraft(
   questionId: string,
   draft: ExamDraft,
 ) {
-  await sql.runAsync(
-    `INSERT OR REPLACE INTO examDrafts (sessionId, questionId, chosen, isFlagged, answeredAt, localDate)
-     VALUES (?, ?, ?, ?, ?, ?)`,
-    [
-      sessionId,
-      questionId,
-      draft.chosen,
-      Number(draft.isFlagged),
-      draft.answeredAt,
-      draft.localDate,
-    ],
-  );
+  const isFlagged = Number(draft.isFlagged);
+  await upsertRow(sql, 'examDrafts', { sessionId, questionId, ...draft, isFlagged });
 }
 
 export async function getExamDrafts(sql: SqlConnection, sessionId: string): Promise<ExamDrafts> {
   const rows = await sql.getAllAsync<
     Omit<ExamDraft, 'isFlagged'> & { questionId: string; isFlagged: number }
   >(
-    'SELECT questionId, chosen, isFlagged, answeredAt, localDate FROM examDrafts WHERE sessionId = ?',
+    `SELECT questionId, chosen, isFlagged, struckChoiceMask, answeredAt, localDate
+     FROM examDrafts WHERE sessionId = ?`,
     [sessionId],
   );
   return Object.fromEntries(
@@ -74,12 +68,11 @@ export async function getExamDrafts(sql: SqlConnection, sessionId: string): Prom
   );
 }
 
-export async function replaceDraftsWithScores(
+export async function insertSubjectScores(
   sql: SqlConnection,
   sessionId: string,
   scores: readonly SubjectScore[],
 ) {
-  await sql.runAsync('DELETE FROM examDrafts WHERE sessionId = ?', [sessionId]);
   for (const { subjectId, questionCount, correctCount } of scores) {
     await sql.runAsync(
       'INSERT INTO examScores (sessionId, subjectId, questionCount, correctCount) VALUES (?, ?, ?, ?)',

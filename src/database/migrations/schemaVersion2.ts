@@ -12,6 +12,7 @@ CREATE INDEX sessionsByStartTime ON sessions (startedAt);
 
 const ATTEMPTS = `
 ALTER TABLE attempts ADD COLUMN isGuessed INTEGER NOT NULL DEFAULT 0;
+CREATE INDEX attemptsByQuestion ON attempts (questionId, answeredAt);
 
 -- Derived from attempts, in any insertion order. One row per question bounds the cost of readiness.
 CREATE TABLE firstAttempts (
@@ -55,6 +56,14 @@ const EXAMS = `
 -- Null in a draft of schema version 1, which takes the time of submission.
 ALTER TABLE examDrafts ADD COLUMN answeredAt INTEGER;
 ALTER TABLE examDrafts ADD COLUMN localDate TEXT;
+-- Bit n is set when choice n is struck out. Drafts outlive submission: the result shows their flags.
+ALTER TABLE examDrafts ADD COLUMN struckChoiceMask INTEGER NOT NULL DEFAULT 0;
+-- JSON array of the questions never seen before the exam started; null when that is unknown.
+ALTER TABLE exams ADD COLUMN unseenQuestionIds TEXT;
+`;
+
+const WRONG_ITEMS = `
+CREATE INDEX wrongItemsByQuestion ON wrongItems (questionId, status);
 `;
 
 // Each value has its own row and `changedAt`. Undoing one stores a value; no row is ever deleted.
@@ -173,6 +182,7 @@ export const SCHEMA_VERSION_2 = [
   ATTEMPTS,
   REVIEW_CARDS,
   EXAMS,
+  WRONG_ITEMS,
   CARD_STATES,
   RECALLS,
   NOTE_PAGES,

@@ -1,7 +1,7 @@
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { EXAM_PAPERS, type QuestionOutline, type Subject } from '../contentModels';
-import type { LocalDate } from '../localDate';
 import { getActiveMs, type OpenSession } from '../practice/openSession';
 import { sampleWithoutRepetition, type RandomSource } from '../sampling';
 
@@ -9,40 +9,16 @@ export const EXAM_SCOPES = ['full', ...EXAM_PAPERS] as const;
 export type ExamScope = (typeof EXAM_SCOPES)[number];
 
 const FULL_EXAM_MINUTES = 165;
+/** The share of statement questions on the real exam. */
+const STATEMENT_SHARE = 0.2;
 export const MS_PER_MINUTE = 60_000;
 
 export interface Exam {
   sessionId: string;
   scope: ExamScope;
   timeLimitMs: number;
-}
-
-/** The state of one question before submission. */
-export interface ExamDraft {
-  chosen: number | null;
-  isFlagged: boolean;
-  /** When `chosen` was chosen. Without it, the answer takes the time of submission. */
-  answeredAt: number | null;
-  localDate: LocalDate | null;
-}
-
-/** By question ID. */
-export type ExamDrafts = Readonly<Partial<Record<string, ExamDraft>>>;
-
-export function getDraft(drafts: ExamDrafts, questionId: string): ExamDraft {
-  return (
-    drafts[questionId] ?? { chosen: null, isFlagged: false, answeredAt: null, localDate: null }
-  );
-}
-
-export function countDrafts(questions: readonly QuestionOutline[], drafts: ExamDrafts) {
-  const questionDrafts = questions.map((question) => getDraft(drafts, question.id));
-  const answeredCount = questionDrafts.filter((draft) => draft.chosen !== null).length;
-  return {
-    answeredCount,
-    blankCount: questions.length - answeredCount,
-    flaggedCount: questionDrafts.filter((draft) => draft.isFlagged).length,
-  };
+  /** The questions never seen before the exam started. Null when that was not recorded. */
+  unseenQuestionIds: readonly string[] | null;
 }
 
 /** `now` is a monotonic time. */
@@ -69,6 +45,16 @@ export function planExam(allSubjects: readonly Subject[], scope: ExamScope): Exa
   return { subjects, questionCount, minuteCount };
 }
 
+/** Takes `questionCount` from the front of `candidates`. One form makes up a shortage of the other. */
+function takeWithStatementShare(candidates: readonly QuestionOutline[], questionCount: number) {
+  const [statements, others] = partition(candidates, (question) => question.isStatement);
+  const statementCount = Math.max(
+    Math.round(questionCount * STATEMENT_SHARE),
+    questionCount - others.length,
+  );
+  return [...statements.slice(0, statementCount), ...others].slice(0, questionCount);
+}
+
 /**
  * Draws each subject's share of multiple-choice questions, least recently seen first and at random
  * among equals. `lastSeenTimes` has no entry for a question that was never seen.
@@ -80,13 +66,14 @@ export function selectExamQuestions(
   random: RandomSource,
 ): QuestionOutline[] {
   return plan.subjects.flatMap((subject) => {
-    const candidates = pool.filter(
+    const subjectPool = pool.filter(
       ({ subjectId, type }) => subjectId === subject.id && type === 'mcq',
     );
-    const shuffled = sampleWithoutRepetition(candidates, 'all', random);
-    return sortBy(shuffled, ({ id }) => lastSeenTimes[id] ?? -Infinity).slice(
-      0,
-      subject.examQuestionCount,
+    const candidates = sortBy(
+      sampleWithoutRepetition(subjectPool, 'all', random),
+      ({ id }) => lastSeenTimes[id] ?? -Infinity,
     );
+    const selected = takeWithStatementShare(candidates, subject.examQuestionCount);
+    return sampleWithoutRepetition(selected, 'all', random);
   });
 }

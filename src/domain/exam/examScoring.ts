@@ -7,7 +7,8 @@ import {
   type Subject,
   type SubjectId,
 } from '../contentModels';
-import type { ExamDrafts, ExamScope } from './exam';
+import type { ExamScope } from './exam';
+import type { ExamDrafts } from './examDrafts';
 
 // Article 9 of the Enforcement Rule of the Medical Service Technologists Act.
 export const PAPER_PASS_PERCENT = 40;

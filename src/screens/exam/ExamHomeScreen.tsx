@@ -43,11 +43,10 @@ export function ExamHomeScreen() {
           contentContainerStyle={screenStyles.content}
           ListHeaderComponent={
             <Column gap="md">
-              {history.unfinishedId ? (
-                <UnfinishedExamCard sessionId={history.unfinishedId} />
-              ) : (
-                <NewExamCard />
-              )}
+              {history.unfinishedIds.map((sessionId) => (
+                <UnfinishedExamCard key={sessionId} sessionId={sessionId} />
+              ))}
+              {history.unfinishedIds.length === 0 && <NewExamCard />}
               <AppText role="heading" variant="title">
                 {t('exam.earlierResults')}
               </AppText>

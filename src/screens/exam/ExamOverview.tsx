@@ -6,7 +6,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
 import { SpringPressable } from '../../components/ui/SpringPressable';
 import { GUTTER, RADIUS, SPACING } from '../../constants/layout';
-import { countDrafts, getDraft } from '../../domain/exam/exam';
+import { countDrafts, getDraft } from '../../domain/exam/examDrafts';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { createThemedStyles, useColors } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';

@@ -6,7 +6,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { ScreenFooter } from '../../components/ui/Screen';
 import { Column, Row } from '../../components/ui/Stack';
 import { GUTTER, SPACING } from '../../constants/layout';
-import { countDrafts, getDraft } from '../../domain/exam/exam';
+import { countDrafts, getDraft } from '../../domain/exam/examDrafts';
 import { useActions } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';

@@ -4,7 +4,7 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { StatTiles } from '../../components/ui/StatTiles';
-import { countDrafts } from '../../domain/exam/exam';
+import { countDrafts } from '../../domain/exam/examDrafts';
 import { useActions } from '../../hooks/useRuntime';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { formatDuration } from '../../localization/format';

@@ -1,8 +1,8 @@
 import { queryOptions } from '@tanstack/react-query';
 import {
-  findUnfinishedExamId,
   getLastSeenTimes,
   listExamResults,
+  listUnfinishedExamIds,
 } from '../../database/exam/examRepository';
 import type { ExamResult } from '../../domain/exam/examScoring';
 import { buildQueryKey } from '../queryKeys';
@@ -11,23 +11,24 @@ import type { Runtime } from '../startupStore';
 export const EXAM_HISTORY_QUERY_KEY = buildQueryKey('study', 'examHistory');
 
 export interface ExamHistory {
-  unfinishedId: string | null;
+  /** Newest first. */
+  unfinishedIds: readonly string[];
   /** Newest first. */
   results: readonly ExamResult[];
   lastSeenTimes: Record<string, number>;
 }
 
-/** Also opens the unfinished exam, so that its card appears with the rest of the screen. */
+/** Also opens the unfinished exams, so that their cards appear with the rest of the screen. */
 export function buildExamHistoryQuery({ runQuery, stores }: Runtime) {
   return queryOptions({
     queryKey: EXAM_HISTORY_QUERY_KEY,
     async queryFn(): Promise<ExamHistory> {
       const history = await runQuery(async (sql) => ({
-        unfinishedId: await findUnfinishedExamId(sql),
+        unfinishedIds: await listUnfinishedExamIds(sql),
         results: await listExamResults(sql),
         lastSeenTimes: await getLastSeenTimes(sql),
       }));
-      if (history.unfinishedId) await stores.exam.getState().loadExam(history.unfinishedId);
+      for (const id of history.unfinishedIds) await stores.exam.getState().loadExam(id);
       return history;
     },
   });

@@ -1,26 +1,25 @@
 import noop from 'lodash/noop';
 import omit from 'lodash/omit';
+import without from 'lodash/without';
 import { createStore } from 'zustand/vanilla';
 import {
   deleteUnfinishedExam,
   getExam,
   getExamDrafts,
   insertExam,
+  insertSubjectScores,
   listSubjectScores,
-  replaceDraftsWithScores,
   upsertExamDraft,
 } from '../../database/exam/examRepository';
 import {
-  getDraft,
   getRemainingMs,
   MS_PER_MINUTE,
   planExam,
   selectExamQuestions,
   type Exam,
-  type ExamDraft,
-  type ExamDrafts,
   type ExamScope,
 } from '../../domain/exam/exam';
+import { getDraft, type DraftChanges, type ExamDrafts } from '../../domain/exam/examDrafts';
 import { scoreSubjects, type SubjectScore } from '../../domain/exam/examScoring';
 import { toLocalDate } from '../../domain/localDate';
 import type { SessionStore } from '../practice/sessionStore';
@@ -44,11 +43,7 @@ interface ExamState {
   loadExam(sessionId: string): Promise<void>;
   /** Returns the session ID. */
   startExam(scope: ExamScope): string;
-  updateDraft(
-    sessionId: string,
-    questionId: string,
-    changes: Partial<Pick<ExamDraft, 'chosen' | 'isFlagged'>>,
-  ): void;
+  updateDraft(sessionId: string, questionId: string, changes: DraftChanges): void;
   /** Runs the exam's timer, and submits it at the deadline. Returns a function that pauses it. */
   runExamTimer(sessionId: string): () => void;
   /** Does nothing for an exam that is already submitted. */
@@ -74,10 +69,10 @@ export function createExamStore(
       set({ openExams: { ...get().openExams, [exam.sessionId]: exam } });
     }
 
-    function setUnfinishedId(unfinishedId: string | null) {
+    function updateUnfinishedIds(transform: (sessionIds: readonly string[]) => string[]) {
       queryClient.setQueryData<ExamHistory>(
         EXAM_HISTORY_QUERY_KEY,
-        (history) => history && { ...history, unfinishedId },
+        (history) => history && { ...history, unfinishedIds: transform(history.unfinishedIds) },
       );
     }
 
@@ -105,19 +100,26 @@ export function createExamStore(
       startExam(scope) {
         const plan = planExam(content.subjects, scope);
         const lastSeenTimes =
-          queryClient.getQueryData<ExamHistory>(EXAM_HISTORY_QUERY_KEY)?.lastSeenTimes ?? {};
+          queryClient.getQueryData<ExamHistory>(EXAM_HISTORY_QUERY_KEY)?.lastSeenTimes;
         const questions = selectExamQuestions(
           plan,
           content.questions,
-          lastSeenTimes,
+          lastSeenTimes ?? {},
           services.random,
         );
-        const timeLimitMs = plan.minuteCount * MS_PER_MINUTE;
+        const questionIds = questions.map(({ id }) => id);
+        const fields = {
+          scope,
+          timeLimitMs: plan.minuteCount * MS_PER_MINUTE,
+          unseenQuestionIds: lastSeenTimes
+            ? questionIds.filter((id) => !(id in lastSeenTimes))
+            : null,
+        };
         const sessionId = startSession({ mode: 'exam', questions }, (sql, { session }) =>
-          insertExam(sql, { sessionId: session.id, scope, timeLimitMs }),
+          insertExam(sql, { sessionId: session.id, ...fields }),
         );
-        putExam({ sessionId, scope, timeLimitMs, drafts: {}, subjectScores: [] });
-        setUnfinishedId(sessionId);
+        putExam({ sessionId, ...fields, drafts: {}, subjectScores: [] });
+        updateUnfinishedIds((ids) => [sessionId, ...ids]);
         return sessionId;
       },
 
@@ -167,15 +169,15 @@ export function createExamStore(
         const subjectScores = scoreSubjects(questions, exam.drafts);
         putExam({ ...exam, subjectScores });
         submitChoices(sessionId, choices, (sql) =>
-          replaceDraftsWithScores(sql, sessionId, subjectScores),
+          insertSubjectScores(sql, sessionId, subjectScores),
         );
-        setUnfinishedId(null);
+        updateUnfinishedIds((ids) => without(ids, sessionId));
       },
 
       discardExam(sessionId) {
         // Closing the exam stops draft writes, which would violate a foreign key.
         set({ openExams: omit(get().openExams, sessionId) });
-        setUnfinishedId(null);
+        updateUnfinishedIds((ids) => without(ids, sessionId));
         void saveChanges((sql) => deleteUnfinishedExam(sql, sessionId), ['study']);
       },
     };

@@ -1,6 +1,6 @@
 import { keepPreviousData, queryOptions } from '@tanstack/react-query';
 import type { ContentIndex } from '../../content/contentIndex';
-import { findUnfinishedExamId, listExamResults } from '../../database/exam/examRepository';
+import { listExamResults, listUnfinishedExamIds } from '../../database/exam/examRepository';
 import { getSessionAnswers } from '../../database/practice/attemptRepository';
 import { listDueTimes } from '../../database/practice/reviewRepository';
 import { listResumeCandidates } from '../../database/practice/sessionRepository';
@@ -59,7 +59,7 @@ async function readProgress(
     streakDayCount: await countStreakDays(sql, today),
     resumable: await findResumable(sql, content, reviewQueue),
     reviewQueue,
-    hasUnfinishedExam: (await findUnfinishedExamId(sql)) !== null,
+    hasUnfinishedExam: (await listUnfinishedExamIds(sql)).length > 0,
     lastExamResult: (await listExamResults(sql, 1))[0],
   };
 }
