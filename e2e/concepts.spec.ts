@@ -160,6 +160,21 @@ test.describe('on a wide window', () => {
     await expectSelectedRow(page, MATERIAL_CARDS[12]);
   });
 
+  test('expanding a topic above the selected row does not scroll the list', async ({ page }) => {
+    await openConcept(page, MATERIAL_CARDS[60]);
+    await pressControl(page, 'Clear search');
+    await expectSelectedRow(page, MATERIAL_CARDS[60]);
+    await page.getByTestId('concept-list').hover();
+    await page.mouse.wheel(0, -5000);
+    const header = page.getByTestId('topic-header').first();
+    await header.click();
+    // Longer than the list's delay and animation.
+    await page.waitForTimeout(800);
+    await header.click();
+    await page.waitForTimeout(800);
+    await expect(header).toBeInViewport();
+  });
+
   test('the selected row stays in view when the search is cleared', async ({ page }) => {
     await openConcept(page, MATERIAL_CARDS[60]);
     await pressControl(page, 'Clear search');

@@ -30,6 +30,11 @@ const figureIds = figures.map(({ id }) => id);
 const cards = content.cards.map(content.editions.en.getCard);
 const teeth = content.editions.en.listAtlasTeeth();
 
+test('at least 250 figures are on at least 400 cards', () => {
+  expect(uniq(cards.flatMap((card) => card.figureIds)).length).toBeGreaterThanOrEqual(250);
+  expect(cards.filter((card) => card.figureIds.length > 0).length).toBeGreaterThanOrEqual(400);
+});
+
 test('figure IDs are unique', () => {
   expect(uniq(figureIds)).toEqual(figureIds);
 });

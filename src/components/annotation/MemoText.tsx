@@ -8,7 +8,7 @@ export function MemoText({ memo }: { memo: string }) {
   if (memo === '') return null;
   return (
     <Card color="surfaceMuted" style={styles.memo}>
-      <AppText variant="small" testID="memo-text">
+      <AppText variant="small" isUserText>
         {memo}
       </AppText>
     </Card>

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LIGHT_COLORS } from '../../constants/colors';
 import { RADIUS, SPACING } from '../../constants/layout';
@@ -42,6 +42,8 @@ export function FigureView({
   );
   const scale = useIsShort() ? SHORT_WINDOW_MAX_SCALE : maxScale;
   const [isViewerOpen, setIsViewerOpen] = useState(false);
+  // The frame has its final size at once, and the screen does not wait for the drawing.
+  const isDrawn = useDeferredValue(true, false);
   if (!figure) return <FigurePlaceholder alt={alt} />;
 
   const description = alt ?? figure.alt;
@@ -56,7 +58,7 @@ export function FigureView({
         {/* Yoga applies `aspectRatio` before `maxWidth`, so they cannot be on the same view. */}
         <View style={[styles.fullWidth, { maxWidth: figure.width * scale }]}>
           <View style={[styles.fullWidth, { aspectRatio: figure.width / figure.height }]}>
-            <FigureDrawing figure={figure} />
+            {isDrawn && <FigureDrawing figure={figure} />}
           </View>
         </View>
         <View style={styles.expandIcon}>

@@ -17,25 +17,23 @@ const RENDER_WINDOW_SIZE = 7;
 
 interface ConceptListProps {
   cards: readonly CardOutline[];
-  /** When it is empty, `cards` are in teaching order and are grouped by topic. */
   query: string;
   hasSubjectBadges?: boolean;
 }
 
-/** Give it a new `key` with new `cards`, so that the list starts from the top. */
+/** The search results for `query`. Give it a new `key` with new `cards`, so that it starts from the top. */
 export function ConceptList({ cards, query, hasSubjectBadges }: ConceptListProps) {
   const navigation = useStackNavigation();
-  const isSearching = query !== '';
   const openCardId = useDetailParams('ConceptDetail')?.conceptId;
   const selectedId = useIsWide() ? openCardId : undefined;
   const scrollProps = useScrollToSelection<CardOutline>(
-    cards.findIndex((card) => card.id === openCardId),
+    { id: openCardId, index: cards.findIndex((card) => card.id === openCardId) },
     // New search results stay at the top, where the best ones are.
-    { shouldScrollOnMount: !isSearching },
+    { shouldScrollOnMount: false },
   );
   const resultCount = t('concepts.resultCount', { count: cards.length });
 
-  useAnnouncement(isSearching ? resultCount : undefined);
+  useAnnouncement(resultCount);
 
   const openCard = useCallback(
     (conceptId: string) => {
@@ -45,12 +43,11 @@ export function ConceptList({ cards, query, hasSubjectBadges }: ConceptListProps
     [navigation],
   );
 
-  function renderRow({ item: card, index }: ListRenderItemInfo<CardOutline>) {
+  function renderRow({ item: card }: ListRenderItemInfo<CardOutline>) {
     return (
       <ConceptRow
         card={card}
         query={query}
-        hasTopicHeading={!isSearching && card.topicId !== cards[index - 1]?.topicId}
         hasSubjectBadge={hasSubjectBadges}
         isSelected={card.id === selectedId}
         onOpen={openCard}
@@ -76,11 +73,9 @@ export function ConceptList({ cards, query, hasSubjectBadges }: ConceptListProps
       data={cards}
       renderItem={renderRow}
       ListHeaderComponent={
-        isSearching ? (
-          <AppText variant="smallBold" color="textSecondary" style={styles.resultCount}>
-            {resultCount}
-          </AppText>
-        ) : null
+        <AppText variant="smallBold" color="textSecondary" style={styles.resultCount}>
+          {resultCount}
+        </AppText>
       }
       windowSize={RENDER_WINDOW_SIZE}
       keyboardDismissMode="on-drag"

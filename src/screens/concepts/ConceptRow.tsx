@@ -2,13 +2,12 @@ import compact from 'lodash/compact';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SubjectBadge } from '../../components/SubjectBadge';
-import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
 import { PressableCard } from '../../components/ui/Card';
 import { HighlightedText } from '../../components/ui/HighlightedText';
 import { Row } from '../../components/ui/Stack';
 import { SPACING } from '../../constants/layout';
-import { getCardTopic, isOftenExamined, type CardOutline } from '../../domain/contentModels';
+import { isOftenExamined, type CardOutline } from '../../domain/contentModels';
 import { useEdition, useOtherEdition } from '../../hooks/useLanguage';
 import { useAppStore } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
@@ -17,7 +16,6 @@ import { OftenExaminedBadge } from './OftenExaminedBadge';
 interface ConceptRowProps {
   card: CardOutline;
   query: string;
-  hasTopicHeading: boolean;
   hasSubjectBadge?: boolean;
   isSelected: boolean;
   onOpen(conceptId: string): void;
@@ -26,7 +24,6 @@ interface ConceptRowProps {
 export const ConceptRow = memo(function ConceptRow({
   card: outline,
   query,
-  hasTopicHeading,
   hasSubjectBadge,
   isSelected,
   onOpen,
@@ -48,11 +45,6 @@ export const ConceptRow = memo(function ConceptRow({
 
   return (
     <View style={styles.cell}>
-      {hasTopicHeading && (
-        <AppText role="heading" variant="heading" style={styles.topic}>
-          {edition.getTopicName(getCardTopic(card))}
-        </AppText>
-      )}
       <PressableCard
         label={label}
         accessibilityState={{ selected: isSelected }}
@@ -80,6 +72,5 @@ export const ConceptRow = memo(function ConceptRow({
 
 const styles = StyleSheet.create({
   cell: { paddingBottom: SPACING.sm },
-  topic: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   card: { gap: SPACING.xs },
 });

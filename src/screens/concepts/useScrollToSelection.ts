@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ViewToken } from 'react-native';
 import type { AppListHandle } from '../../components/ui/AppList';
 import { useIsWide } from '../../hooks/useDeviceLayout';
@@ -8,24 +8,28 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 100 };
 const LAYOUT_DELAY_MS = 100;
 
 /**
- * Returns AppList props that bring row `selectedIndex` (-1 for none) into view when it changes,
- * and when a rotation uncovers the list.
+ * Returns AppList props that bring the selected row into view when the selection changes, and when
+ * a rotation uncovers the list. `index` is -1 for none. A change of `index` alone, as when a topic
+ * above the row expands, does not scroll.
  */
 export function useScrollToSelection<Item>(
-  selectedIndex: number,
+  selection: { id: string | undefined; index: number },
   { shouldScrollOnMount }: { shouldScrollOnMount: boolean },
 ) {
   const isWide = useIsWide();
   const ref = useRef<AppListHandle>(null);
   const viewableRows = useRef<ViewToken<Item>[]>([]);
-  const [initialIndex] = useState(selectedIndex);
+  const selectedId = selection.id;
+  const getSelectedIndex = useEffectEvent(() => selection.index);
+  const [initialId] = useState(selectedId);
   const [failureCount, setFailureCount] = useState(0);
   // The row that has yet to come into view. It outlasts the selection, which Back ends at once.
   const pendingIndex = useRef<number | null>(null);
   const hasSelectionChanged = useRef(false);
 
   useEffect(() => {
-    hasSelectionChanged.current ||= selectedIndex !== initialIndex;
+    const selectedIndex = getSelectedIndex();
+    hasSelectionChanged.current ||= selectedId !== initialId;
     if (selectedIndex >= 0 && (shouldScrollOnMount || hasSelectionChanged.current)) {
       pendingIndex.current = selectedIndex;
     }
@@ -36,7 +40,7 @@ export function useScrollToSelection<Item>(
       ref.current?.scrollToIndex({ index, viewPosition: 0.5, animated: isWide });
     }, LAYOUT_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [selectedIndex, initialIndex, shouldScrollOnMount, isWide, failureCount]);
+  }, [selectedId, initialId, shouldScrollOnMount, isWide, failureCount]);
 
   const recordViewableRows = useCallback((change: { viewableItems: ViewToken<Item>[] }) => {
     viewableRows.current = change.viewableItems;

@@ -38,7 +38,7 @@ export function ToothAtlasScreen({ navigation }: ScreenProps<'ToothAtlas'>) {
             <AppText role="heading" variant="heading">
               {t(`atlas.arches.${arch}`)}
             </AppText>
-            <Grid minCellWidth={88} columnCounts={[2, 3, 4, 7]} gap="sm">
+            <Grid minCellWidth={82} columnCounts={[2, 3, 4, 7]} gap="sm">
               {teeth
                 .filter((tooth) => tooth.arch === arch)
                 .map((tooth) => (
@@ -57,9 +57,14 @@ export function ToothAtlasScreen({ navigation }: ScreenProps<'ToothAtlas'>) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, padding: SPACING.sm, gap: SPACING.xs },
+  tile: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    gap: SPACING.xs,
+  },
   thumbnail: {
-    height: 120,
+    height: 104,
     borderRadius: RADIUS.control,
     overflow: 'hidden',
     backgroundColor: FIGURE_COLORS.background,

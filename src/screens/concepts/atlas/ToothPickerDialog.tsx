@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { AppScrollView } from '../../../components/ui/AppScrollView';
 import { Dialog } from '../../../components/ui/Dialog';
 import { OptionRow } from '../../../components/ui/OptionRow';
 import type { AtlasTooth } from '../../../domain/figures/atlas';
@@ -13,8 +13,8 @@ interface ToothPickerDialogProps {
 
 export function ToothPickerDialog({ teeth, selectedId, onPick, onClose }: ToothPickerDialogProps) {
   return (
-    <Dialog title={t('atlas.chooseTooth')} onClose={onClose}>
-      <View role="radiogroup" aria-label={t('atlas.chooseTooth')}>
+    <Dialog title={t('atlas.chooseTooth')} isScrollable={false} onClose={onClose}>
+      <AppScrollView role="radiogroup" aria-label={t('atlas.chooseTooth')}>
         {teeth.map(({ id, name }) => (
           <OptionRow
             key={id}
@@ -24,7 +24,7 @@ export function ToothPickerDialog({ teeth, selectedId, onPick, onClose }: ToothP
             onSelect={() => onPick(id)}
           />
         ))}
-      </View>
+      </AppScrollView>
     </Dialog>
   );
 }

@@ -63,7 +63,7 @@ export function TopicList({ cards, category, states, header }: TopicListProps) {
   );
   const rows = buildTopicRows(sections, isTopicExpanded);
   const scrollProps = useScrollToSelection<TopicRow>(
-    rows.findIndex((row) => row.key === openCardId),
+    { id: openCardId, index: rows.findIndex((row) => row.key === openCardId) },
     { shouldScrollOnMount: true },
   );
 
