@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { I18n } from 'i18n-js';
 import escapeRegExp from 'lodash/escapeRegExp';
 import { TRANSLATIONS } from '../../src/localization/translate';
-import { excludeCovered, getText, loadApp, openTab, pressControl } from '../support/app';
+import { excludeCovered, getText, loadApp, openTab, pressControl, queryRows } from '../support/app';
 import { CONTENT } from '../support/content';
 
 const matchPrefix = (text) => new RegExp(`^${escapeRegExp(text)}`);
@@ -84,6 +84,7 @@ export function createLearningFlows(language) {
       await page.getByRole('button', { name: t('recall.revealAll') }).scrollIntoViewIfNeeded();
       await visitState('recall-table');
       await pressControl(page, t('recall.gotIt'));
+      await expect.poll(() => queryRows(page, 'SELECT id FROM recalls')).toHaveLength(1);
       await openCard(page);
       await returnToList(page);
       await expectRowStatus(page, 'known');
