@@ -6,6 +6,7 @@ import { browserThumbnailStorage } from './browserThumbnailStorage';
 import { readMinimalContentFile } from './minimalContent';
 import { addSampleData } from './sampleData/loadSampleData';
 import { createSeededRandom } from './seededRandom';
+import { skipOnboarding } from './skipOnboarding';
 
 declare global {
   /** The app's connection, for the browser console, the end-to-end tests and the benchmarks. */
@@ -31,6 +32,9 @@ export function applyBrowserStandIns(deviceServices: Services): Services {
     ...deviceServices,
     ...(query.get('content') === 'minimal' && { readContentFile: readMinimalContentFile }),
     ...(query.has('seed') && { random: createSeededRandom(Number(query.get('seed'))) }),
+    ...(query.get('onboarding') === 'skip' && {
+      preferenceStorage: skipOnboarding(deviceServices.preferenceStorage),
+    }),
     databaseFile: exposeConnection(
       preserveStatementErrors(addSampleData(deviceServices, query.get('sample'))),
     ),

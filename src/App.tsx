@@ -11,9 +11,11 @@ import { SaveFailureBoundary } from './components/SaveFailureBoundary';
 import { DoubleTapGuard } from './components/ui/DoubleTapGuard';
 import { ThemeProvider } from './components/ui/ThemeProvider';
 import { FONT_ASSETS } from './constants/fonts';
-import { RuntimeContext, useRuntime } from './hooks/useRuntime';
+import { useLanguage } from './hooks/useLanguage';
+import { RuntimeContext, useAppStore, useRuntime } from './hooks/useRuntime';
 import { useDeviceRefresh } from './hooks/useDeviceRefresh';
 import { AppNavigator } from './navigation/AppNavigator';
+import { OnboardingScreen } from './screens/plan/OnboardingScreen';
 import { LaunchScreen } from './screens/startup/LaunchScreen';
 import { StartupErrorScreen } from './screens/startup/StartupErrorScreen';
 import type { Services } from './services/services';
@@ -23,11 +25,13 @@ void SplashScreen.preventAutoHideAsync();
 
 function RunningApp() {
   const { errorLog } = useRuntime();
+  const language = useLanguage();
+  const onboarding = useAppStore('preference', (state) => state.preferences.onboarding);
   useDeviceRefresh();
   return (
     <SaveFailureBoundary>
       <RenderErrorBoundary errorLog={errorLog}>
-        <AppNavigator />
+        {onboarding === 'pending' ? <OnboardingScreen key={language} /> : <AppNavigator />}
       </RenderErrorBoundary>
       <NoticeSnackbar />
     </SaveFailureBoundary>

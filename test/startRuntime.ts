@@ -33,5 +33,7 @@ export async function completeSession({ stores, content }, answers, request = {}
 
 export async function readProgress(runtime) {
   await flushPromises();
-  return runtime.queryClient.fetchQuery(buildProgressQuery(runtime, toLocalDate(Date.now())));
+  const { examDate } = runtime.stores.preference.getState().preferences;
+  const query = buildProgressQuery(runtime, toLocalDate(Date.now()), examDate);
+  return runtime.queryClient.fetchQuery(query);
 }

@@ -1,3 +1,4 @@
+import { skipOnboarding } from '../dev/skipOnboarding';
 import { createMemoryBackupFiles } from './testBackupFiles';
 import { buildContentFiles } from './testContent';
 import { createTestDatabaseFile } from './testDatabase';
@@ -36,6 +37,7 @@ function createMemoryThumbnailStorage() {
 export async function createTestServices({
   content = {},
   deviceClass = 'phone',
+  hasOnboarding = false,
   ...overrides
 } = {}) {
   jest.setSystemTime(START_TIME);
@@ -43,7 +45,9 @@ export async function createTestServices({
   return {
     appVersion: '1.2.3',
     databaseFile: await createTestDatabaseFile(),
-    preferenceStorage: createMemoryStorage(),
+    preferenceStorage: hasOnboarding
+      ? createMemoryStorage()
+      : skipOnboarding(createMemoryStorage()),
     thumbnailStorage: createMemoryThumbnailStorage(),
     captureView: async () => 'file:///cache/capture.png',
     backupFiles: createMemoryBackupFiles(),

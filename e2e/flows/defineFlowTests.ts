@@ -2,6 +2,7 @@ import { classifyDevice } from '../../src/domain/deviceClass';
 import { expect, test } from '../support/fixtures';
 import { createLearningFlows } from './learningFlows';
 import { NOTE_FLOWS } from './noteFlows';
+import { createPlanFlows } from './planFlows';
 import { REFERENCE_FLOWS } from './referenceFlows';
 import { STUDY_FLOWS } from './studyFlows';
 
@@ -34,13 +35,14 @@ export function defineFlowTests(device, inspectState) {
       ...STUDY_FLOWS,
       ...REFERENCE_FLOWS,
       ...createLearningFlows('en'),
+      ...createPlanFlows('en'),
       ...(isTablet && NOTE_FLOWS),
     },
     inspectState,
   );
   test.describe('in Korean', () => {
     test.use({ locale: 'ko-KR' });
-    defineTests(createLearningFlows('ko'), (page, stateName) =>
+    defineTests({ ...createLearningFlows('ko'), ...createPlanFlows('ko') }, (page, stateName) =>
       inspectState(page, `${stateName}-ko`),
     );
   });

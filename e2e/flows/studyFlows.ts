@@ -102,7 +102,7 @@ export const STUDY_FLOWS = {
     await pressControl(page, /^Chart subject/);
     await visitState('stats-subject-dialog');
     await pressControl(page, 'Dental Materials', 'radio');
-    await scrollToText(page, 'Weak topics');
+    await scrollToText(page, 'Topics that add the most marks');
     await visitState('stats-weak-topics');
   },
 

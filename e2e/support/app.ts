@@ -6,6 +6,7 @@ const RANDOM_SEED = '20270111';
 export async function loadApp(page, query = '') {
   const parameters = new URLSearchParams(query);
   parameters.set('seed', RANDOM_SEED);
+  parameters.set('onboarding', 'skip');
   await page.goto(`/?${parameters}`);
   await expect(page.getByRole('tab').first()).toBeVisible({ timeout: 60_000 });
 }

@@ -48,7 +48,7 @@ export function SubjectGrid({ describeSubject, onSelect }: SubjectGridProps) {
             <Row shouldSpread>
               <IconCircle icon={icon} color={TRANSLUCENT_WHITE} onColor={onColor} />
               {score && (
-                <AppText variant="heading" style={{ color: onColor }}>
+                <AppText variant="captionBold" style={{ color: onColor }}>
                   {score.text}
                 </AppText>
               )}

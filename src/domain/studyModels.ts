@@ -2,6 +2,17 @@
 import type { SubjectId } from './contentModels';
 import type { LocalDate } from './localDate';
 
+/** The steps of a day's plan, in their order. */
+export const PLAN_MODES = [
+  'planReview',
+  'planLearn',
+  'planFrequent',
+  'planMissed',
+  'planCheck',
+  'planWeak',
+] as const;
+export type PlanMode = (typeof PLAN_MODES)[number];
+
 export const SESSION_MODES = [
   'subject',
   'random',
@@ -13,8 +24,14 @@ export const SESSION_MODES = [
   'bookmarks',
   'search',
   'exam',
+  'levelCheck',
+  ...PLAN_MODES,
 ] as const;
 export type SessionMode = (typeof SESSION_MODES)[number];
+
+export function isPlanMode(mode: SessionMode): mode is PlanMode {
+  return PLAN_MODES.some((planMode) => planMode === mode);
+}
 
 export const SESSION_LENGTHS = [10, 20, 50, 'all'] as const;
 export type SessionLength = (typeof SESSION_LENGTHS)[number];

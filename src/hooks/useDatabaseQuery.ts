@@ -9,6 +9,14 @@ export interface QueryStatus {
   refetch(): unknown;
 }
 
+/** For a screen that needs several queries. */
+export function combineStatuses(...statuses: QueryStatus[]): QueryStatus {
+  return {
+    isError: statuses.some((status) => status.isError),
+    refetch: () => statuses.forEach((status) => status.refetch()),
+  };
+}
+
 /**
  * The one way that a screen reads the database. A covered screen neither reads nor re-renders; it
  * catches up when it is visible again.

@@ -1,7 +1,6 @@
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ko } from 'date-fns/locale/ko';
-import type { Language } from '../domain/language';
 import { calculateAccuracy } from '../domain/stats/accuracy';
 import type { Score } from '../domain/exam/examScoring';
 import { countDaysBetween, parseLocalDate, type LocalDate } from '../domain/localDate';
@@ -19,23 +18,6 @@ export function formatScorePercent({ correctCount, questionCount }: Score): stri
 
 export function formatTotals({ attemptCount, correctCount }: AttemptTotals): string {
   return t('stats.totals', { count: attemptCount, correctCount: formatInteger(correctCount) });
-}
-
-/** The units that abbreviate a number, largest first. Korean counts in ten thousands. */
-const COUNT_UNITS: Record<Language, { size: number; suffix: string }[]> = {
-  en: [{ size: 1000, suffix: 'k' }],
-  ko: [
-    { size: 10_000, suffix: '만' },
-    { size: 1000, suffix: '천' },
-  ],
-};
-
-/** Returns at most four characters for `count` below one million. */
-export function formatCompactCount(count: number): string {
-  const unit = COUNT_UNITS[getInterfaceLanguage()].find(({ size }) => count >= size);
-  if (!unit) return String(count);
-  const value = count / unit.size;
-  return value.toFixed(value < 9.95 ? 1 : 0) + unit.suffix;
 }
 
 /** Returns m:ss, or h:mm:ss from one hour. */

@@ -29,7 +29,13 @@ export type StackParamList = {
   ConceptsHome: Pick<CardFilter, 'query'> | undefined;
   ConceptList: CardFilter & { subjectId: SubjectId; category?: CardCategory };
   /** Shows `conceptId` and pages through `conceptIds`, in recall mode if `isRecall` is set. */
-  ConceptDetail: { conceptId: string; conceptIds?: readonly string[]; isRecall?: boolean };
+  ConceptDetail: {
+    conceptId: string;
+    conceptIds?: readonly string[];
+    isRecall?: boolean;
+    /** The session that opens after the last card. */
+    nextSessionId?: string;
+  };
   ToothAtlas: undefined;
   /** Two `toothIds` are compared side by side. */
   AtlasTooth: { toothIds: readonly string[]; view?: ToothView };

@@ -9,6 +9,7 @@ import { createNoteStore } from './notes/noteStore';
 import { createNoteToolStore } from './notes/noteToolStore';
 import { createExportStore } from './settings/exportStore';
 import { createNoticeStore } from './noticeStore';
+import { createPlanStore } from './plan/planStore';
 import { createPreferenceStore, type Preferences } from './settings/preferenceStore';
 import { createSearchStore } from './concepts/searchStore';
 import { createLanguageStore } from './settings/languageStore';
@@ -43,6 +44,7 @@ export async function createStores(
     noteTool: createNoteToolStore(),
     export: createExportStore(context, preference),
     notice: createNoticeStore(),
+    plan: createPlanStore(context, session),
     preference,
     search: createSearchStore(context),
     reset: createResetStore(context, replaceUserData),

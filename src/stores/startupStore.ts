@@ -43,6 +43,13 @@ function classifyFailure(error: unknown): StartupFailure {
   return error instanceof NewerSchemaError ? 'newerSchema' : 'database';
 }
 
+/** Call it before `announceContentUpdate`: only a new installation has no content version. */
+function initializeOnboarding({ preference }: Stores) {
+  const { preferences, setPreference } = preference.getState();
+  if (preferences.onboarding !== null) return;
+  setPreference('onboarding', preferences.lastSeenContentVersion === null ? 'pending' : 'done');
+}
+
 function announceContentUpdate({ preference, notice }: Stores, version: string) {
   const { preferences, setPreference } = preference.getState();
   if (preferences.lastSeenContentVersion === version) return;
@@ -73,6 +80,7 @@ export function createStartupStore(services: Services) {
         content ??= loadContent(services.readContentFile);
         const context = createStoreContext({ services, content, errorLog }, database);
         const stores = await createStores(context, database, preferences);
+        initializeOnboarding(stores);
         announceContentUpdate(stores, content.meta.version);
         if (noticeKey) stores.notice.getState().showNotice(t(noticeKey));
 

@@ -1,5 +1,5 @@
 import { addCalendarDays, parseLocalDate, type LocalDate } from '../../domain/localDate';
-import type { ReviewCard } from '../../domain/practice/review';
+import type { DueTime, ReviewCard } from '../../domain/practice/review';
 import type { SqlConnection } from '../../services/services';
 import { upsertRow } from '../bulkRepository';
 import { selectJson } from '../selectJson';
@@ -19,7 +19,7 @@ export function upsertReviewCard(sql: SqlConnection, card: ReviewCard): Promise<
 const SCHEDULE_ID_COLUMNS = { reviewCards: 'questionId', recallSchedules: 'conceptId' };
 
 /**
- * Returns every question or card in `table` with its due time, earliest first. One last answered
+ * Returns every question or card in `table` with its due time. One last answered
  * after tomorrow was answered with a wrong clock, and is due `today`. Tomorrow itself can have
  * answers after westward travel.
  */
@@ -27,11 +27,11 @@ export function listDueTimes(
   sql: SqlConnection,
   today: LocalDate,
   table: keyof typeof SCHEDULE_ID_COLUMNS = 'reviewCards',
-): Promise<[id: string, dueAt: number][]> {
+): Promise<DueTime[]> {
   return selectJson(
     sql,
-    `SELECT json_group_array(json_array(id, dueTime) ORDER BY dueTime) AS json FROM (
-       SELECT ${SCHEDULE_ID_COLUMNS[table]} AS id,
+    `SELECT json_group_array(json_array(id, dueTime, lastReviewedAt)) AS json FROM (
+       SELECT ${SCHEDULE_ID_COLUMNS[table]} AS id, lastReviewedAt,
               iif(lastReviewedDate > ?, CAST(? AS INTEGER), dueAt) AS dueTime FROM ${table}
      )`,
     [addCalendarDays(today, 1), parseLocalDate(today).getTime()],

@@ -36,27 +36,17 @@ export async function countStreakDays(sql: SqlConnection, today: LocalDate): Pro
   return row?.dayCount ?? 0;
 }
 
-/** Sums the attempts of `range` per distinct value of `columns`, from the covering index alone. */
-function sumAttemptsBy<Row>(
-  sql: SqlConnection,
-  columns: readonly (keyof Row & string)[],
-  range: DateRange,
-) {
-  const fields = [...columns, 'attemptCount', 'correctCount'].map((name) => `'${name}', ${name}`);
-  return selectJson<Row[]>(
+/** Sums the attempts of `range` per date and subject, from the covering index alone. */
+export function listDailyTotals(sql: SqlConnection, range: DateRange) {
+  return selectJson<DailyTotals[]>(
     sql,
-    `SELECT json_group_array(json_object(${fields.join()})) AS json FROM (
-       SELECT ${columns.join()}, count(*) AS attemptCount, sum(correct) AS correctCount
-       FROM attempts WHERE localDate BETWEEN ? AND ? GROUP BY ${columns.join()}
+    `SELECT json_group_array(json_object(
+       'localDate', localDate, 'subjectId', subjectId,
+       'attemptCount', attemptCount, 'correctCount', correctCount
+     )) AS json FROM (
+       SELECT localDate, subjectId, count(*) AS attemptCount, sum(correct) AS correctCount
+       FROM attempts WHERE localDate BETWEEN ? AND ? GROUP BY localDate, subjectId
      )`,
     [range.firstDate, range.lastDate],
   );
-}
-
-export function listDailyTotals(sql: SqlConnection, range: DateRange) {
-  return sumAttemptsBy<DailyTotals>(sql, ['localDate', 'subjectId'], range);
-}
-
-export function listQuestionTotals(sql: SqlConnection, range: DateRange) {
-  return sumAttemptsBy<AttemptTotals & { questionId: string }>(sql, ['questionId'], range);
 }

@@ -1,5 +1,5 @@
 import type { QuestionOutline } from '../contentModels';
-import type { Answers, Session } from '../studyModels';
+import { isPlanMode, type Answers, type Session } from '../studyModels';
 import type { ReviewQueue } from './review';
 
 /** An unfinished session, or a finished one whose result has not been shown. */
@@ -23,6 +23,8 @@ export function describeResumable(
   answers: Answers,
   reviewQueue: ReviewQueue,
 ): ResumableSession | null {
+  // The plan continues its own sessions, and drops those of earlier days.
+  if (isPlanMode(session.mode)) return null;
   const remainingIds = questions.map(({ id }) => id).filter((id) => !answers[id]);
   // A content update can remove every unanswered question, or every question.
   const isOffered =

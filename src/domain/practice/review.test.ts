@@ -46,11 +46,11 @@ test('accepts an answer that precedes the last review, as after a clock change',
 
 test('the queue includes a question that is due later today', () => {
   const dueTimes = [
-    ['overdue', NOW - DAY_MS],
-    ['tonight', NOW + DAY_MS / 4],
-    ['later', NOW + 3 * DAY_MS],
+    ['overdue', NOW - DAY_MS, 0],
+    ['tonight', NOW + DAY_MS / 4, 0],
+    ['later', NOW + 3 * DAY_MS, 0],
   ];
-  expect(buildReviewQueue(dueTimes, '2027-01-11')).toEqual({
+  expect(buildReviewQueue(dueTimes, '2027-01-11', null)).toEqual({
     dueQuestionIds: ['overdue', 'tonight'],
     nextDueDate: '2027-01-14',
   });

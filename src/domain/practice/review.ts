@@ -76,6 +76,11 @@ export function scheduleReview(
   };
 }
 
+/** Returns the chance of having forgotten an item of `stability` after `elapsedMs`. */
+export function calculateForgettingRisk(stability: number, elapsedMs: number): number {
+  return 1 - scheduler.forgetting_curve(Math.max(0, elapsedMs) / MS_PER_DAY, stability);
+}
+
 export interface ReviewQueue {
   /** Most overdue first. */
   dueQuestionIds: readonly string[];
@@ -83,13 +88,34 @@ export interface ReviewQueue {
   nextDueDate: LocalDate | null;
 }
 
-/** A question is due for the whole day of its due time. `dueTimes` is sorted, earliest first. */
+export type DueTime = readonly [id: string, dueAt: number, lastReviewedAt: number];
+
+/** A share of the time left, not a fixed day, so that the reviews do not all fall due together. */
+const LATEST_REVIEW_SHARE = 0.8;
+
+/**
+ * Moves a review that would miss the exam to a day before it. The stored schedule is not changed,
+ * so it does not depend on the exam date.
+ */
+function bringForward([, dueAt, lastReviewedAt]: DueTime, examStartTime: number): number {
+  const remainingMs = examStartTime - lastReviewedAt;
+  if (dueAt < examStartTime || remainingMs <= MS_PER_DAY) return dueAt;
+  return lastReviewedAt + Math.max(MS_PER_DAY, remainingMs * LATEST_REVIEW_SHARE);
+}
+
+/** A question is due for the whole day of its due time. An `examDate` in the past has no effect. */
 export function buildReviewQueue(
-  dueTimes: readonly [questionId: string, dueAt: number][],
+  dueTimes: readonly DueTime[],
   today: LocalDate,
+  examDate: LocalDate | null,
 ): ReviewQueue {
   const endOfToday = endOfDay(parseLocalDate(today)).getTime();
-  const dueQuestionIds = dueTimes.filter(([, dueAt]) => dueAt <= endOfToday).map(([id]) => id);
-  const nextDueAt = dueTimes[dueQuestionIds.length]?.[1];
+  const examStartTime =
+    examDate !== null && examDate >= today ? parseLocalDate(examDate).getTime() : Infinity;
+  const reviews = dueTimes
+    .map((dueTime) => ({ id: dueTime[0], dueAt: bringForward(dueTime, examStartTime) }))
+    .sort((first, second) => first.dueAt - second.dueAt);
+  const dueQuestionIds = reviews.filter(({ dueAt }) => dueAt <= endOfToday).map(({ id }) => id);
+  const nextDueAt = reviews[dueQuestionIds.length]?.dueAt;
   return { dueQuestionIds, nextDueDate: nextDueAt === undefined ? null : toLocalDate(nextDueAt) };
 }

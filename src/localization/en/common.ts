@@ -30,6 +30,10 @@ export const formats = {
     dayAndMonth: 'd MMM',
     medium: 'd MMM yyyy',
     long: 'd MMMM yyyy',
+    shortWeekday: 'EEE',
+    monthAndDay: 'd MMMM',
+    monthAndYear: 'MMMM yyyy',
+    withWeekday: 'EEE d MMM yyyy',
   },
   time: 'HH:mm',
 };

@@ -5,11 +5,11 @@ export const practice = {
     other: '%{formattedCount} answered today',
   },
   streakLabel: 'Study streak: %{streak}',
-  randomTitle: 'A bit of everything',
-  randomSummary: '%{questions}, %{subjectCount}\u00a0subjects',
   randomAll: 'Random all',
   subjects: 'Subjects',
-  subjectLabel: '%{name}, %{questions}, accuracy %{accuracy}',
+  subjectLabel: '%{name}, %{coverage}, accuracy %{accuracy}',
+  coverage: '%{answeredCount} of %{formattedCount} answered',
+  subjectAccuracy: 'Accuracy %{accuracy}',
   resumeTitle: 'Pick up where you left off',
   resumeSummary: '%{name} · %{answeredCount} of %{questionCount} answered',
   resume: 'Resume',
@@ -29,6 +29,13 @@ export const practice = {
     bookmarks: 'Bookmarks',
     search: 'Search results',
     exam: 'Mock exam',
+    levelCheck: 'Level check',
+    planReview: 'Review',
+    planLearn: 'New cards',
+    planFrequent: 'Often-examined cards',
+    planMissed: 'Often-missed questions',
+    planCheck: 'Level check',
+    planWeak: 'Weak topics',
   },
 };
 
@@ -79,7 +86,13 @@ export const review = {
   dueCount: { zero: 'Nothing due', one: '1 due', other: '%{formattedCount} due' },
   dueTitle: { one: '1 question is due', other: '%{formattedCount} questions are due' },
   explanation:
-    'Questions come back just before you are likely to forget them. The most overdue go first.',
+    'Questions come back just before you are likely to forget them. Those worth the most marks go first.',
+  deferred: {
+    one: '1 more waits for a later day.',
+    other: '%{formattedCount} more wait for later days.',
+  },
+  limitTitle: 'Enough reviews for today',
+  reviewMore: 'Review more anyway',
   bySubject: 'Due by subject',
   emptyTitle: 'Nothing to review yet',
   emptyMessage:

@@ -18,10 +18,27 @@ export const stats = {
   noPoints: 'No answers in the last %{dayCount} days. Try a longer range or another subject.',
   attemptsPerSubject: 'Attempts per subject',
   attemptsLabel: 'Attempts per subject: %{values}',
-  weakTopics: 'Weak topics',
-  weakTopicsHint: 'Your lowest accuracy in the last %{dayCount} days.',
-  noWeakTopics:
-    'None so far. A topic appears here once it has %{attemptCount} answers in %{dayCount} days and at least one miss.',
+  topicGains: 'Topics that add the most marks',
+  topicGain: 'About +%{marks} marks · %{status}',
+  topicAccuracy: '%{accuracy} correct',
+  topicUnanswered: 'not tried yet',
   readTopic: 'Read the cards on %{topic}',
   practiseTopic: 'Practise %{topic}',
+};
+
+export const readiness = {
+  title: 'If the exam were today',
+  estimate: 'Estimate',
+  range: '%{lowMarks}–%{highMarks}',
+  outOf: '/ %{maxMarks}',
+  passMark: 'Pass mark %{passMarks}',
+  paperScore: '%{range} of %{maxMarks}',
+  atRisk: 'At risk',
+  lines: 'The lines mark %{overallPercent}% overall and %{paperPercent}% per paper.',
+  basis:
+    "An estimate from this app's questions; the real exam may be harder or easier. Only first answers to five-choice questions count.",
+  needsAnswers:
+    'An estimate needs more five-choice questions that are new to you, answered without reading their card just before.',
+  missingAnswers: { one: '1 more answer needed', other: '%{formattedCount} more answers needed' },
+  startCheck: { one: 'Answer 1 question', other: 'Answer %{formattedCount} questions' },
 };

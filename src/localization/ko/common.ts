@@ -29,6 +29,10 @@ export const formats = {
     dayAndMonth: 'M/d',
     medium: 'yyyy. M. d.',
     long: 'yyyy년 M월 d일',
+    shortWeekday: 'EEE',
+    monthAndDay: 'M월 d일',
+    monthAndYear: 'yyyy년 M월',
+    withWeekday: 'yyyy년 M월 d일 (EEE)',
   },
   time: 'a h:mm',
 };

@@ -4,6 +4,7 @@ export * from './concepts';
 export * from './exam';
 export * from './learning';
 export * from './notes';
+export * from './plan';
 export * from './practice';
 export * from './settings';
 export * from './stats';

@@ -14,10 +14,27 @@ export const stats = {
   noPoints: '최근 %{dayCount}일 동안 푼 문제가 없어요. 기간을 늘리거나 다른 과목을 골라 보세요.',
   attemptsPerSubject: '과목별 푼 문제',
   attemptsLabel: '과목별 푼 문제: %{values}',
-  weakTopics: '취약 단원',
-  weakTopicsHint: '최근 %{dayCount}일 동안 정답률이 가장 낮은 단원이에요.',
-  noWeakTopics:
-    '아직 없어요. %{dayCount}일 안에 %{attemptCount}문제 이상 풀고 한 번이라도 틀린 단원이 여기에 나와요.',
+  topicGains: '점수를 가장 많이 올릴 단원',
+  topicGain: '약 +%{marks}점 · %{status}',
+  topicAccuracy: '정답률 %{accuracy}',
+  topicUnanswered: '아직 안 풂',
   readTopic: '%{topic} 개념 보기',
   practiseTopic: '%{topic} 문제 풀기',
+};
+
+export const readiness = {
+  title: '오늘 시험을 본다면',
+  estimate: '추정치',
+  range: '%{lowMarks}~%{highMarks}',
+  outOf: '/ %{maxMarks}점',
+  passMark: '합격선 %{passMarks}점',
+  paperScore: '%{maxMarks}점 중 %{range}점',
+  atRisk: '과락 위험',
+  lines: '세로선은 합격선(%{overallPercent}%), 과락 기준(%{paperPercent}%) 표시예요.',
+  basis:
+    '이 앱의 문제로 계산한 추정치라 실제 시험과 다를 수 있어요. 처음 푼 5지선다 문제만 반영해요.',
+  needsAnswers:
+    '예상 점수를 내려면 처음 보는 5지선다 문제를 더 풀어야 해요. 개념을 읽은 직후에 푼 문제는 세지 않아요.',
+  missingAnswers: '%{formattedCount}문제 더 필요해요',
+  startCheck: '실력 점검 %{formattedCount}문제 풀기',
 };

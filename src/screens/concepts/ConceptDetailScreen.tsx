@@ -22,14 +22,14 @@ function ListedConceptPage({
 }
 
 export function ConceptDetailScreen({ route }: ScreenProps<'ConceptDetail'>) {
-  const { conceptId, conceptIds = [], isRecall = false } = route.params;
+  const { conceptId, conceptIds = [], isRecall = false, nextSessionId } = route.params;
   const content = useContent();
   const list = usePreviousRoute();
   const card = content.findCard(conceptId);
   if (!card) return <ConceptUnavailableScreen />;
 
   const siblings = conceptIds.flatMap((id) => content.findCard(id) ?? []);
-  const pageProps = { card, siblings, isRecall };
+  const pageProps = { card, siblings, isRecall, nextSessionId };
   return (
     <ContentLanguageProvider>
       {list?.name === 'ConceptList' || list?.name === 'ConceptsHome' ? (

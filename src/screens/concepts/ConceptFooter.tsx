@@ -68,6 +68,39 @@ export function ReadingFooter({ card, hasPrevious, hasNext, onStep }: ReadingFoo
   );
 }
 
+interface SequenceFooterProps extends Pick<ReadingFooterProps, 'hasPrevious' | 'hasNext'> {
+  onPrevious(): void;
+  onAdvance(): void;
+}
+
+/** For cards whose questions follow together, after the last card. */
+export function SequenceFooter({
+  hasPrevious,
+  hasNext,
+  onPrevious,
+  onAdvance,
+}: SequenceFooterProps) {
+  const styles = useStyles();
+  return (
+    <FooterBar>
+      <IconButton
+        icon="chevron-left"
+        variant="muted"
+        label={t('concepts.previous')}
+        disabled={!hasPrevious}
+        isRepeatable
+        onPress={onPrevious}
+      />
+      <Button
+        trailingIcon="arrow-right"
+        label={t(hasNext ? 'plan.nextCard' : 'plan.startQuestions')}
+        onPress={onAdvance}
+        style={styles.button}
+      />
+    </FooterBar>
+  );
+}
+
 export function RecallFooter({ onGrade }: { onGrade(correct: boolean): void }) {
   const styles = useStyles();
   return (

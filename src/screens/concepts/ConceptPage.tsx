@@ -13,7 +13,7 @@ import {
 } from '../../hooks/useStackNavigation';
 import { t } from '../../localization/translate';
 import { ConceptBody } from './ConceptBody';
-import { ReadingFooter, RecallFooter } from './ConceptFooter';
+import { ReadingFooter, RecallFooter, SequenceFooter } from './ConceptFooter';
 import { ConceptHeader } from './ConceptHeader';
 import { SwipePage, type PageStep } from './SwipePage';
 
@@ -24,9 +24,17 @@ export interface ConceptPageProps {
   isRecall: boolean;
   /** Shows the position among `siblings` in the header. */
   hasCounter?: boolean;
+  /** The session that opens after the last of `siblings`. */
+  nextSessionId?: string;
 }
 
-export function ConceptPage({ card, siblings, isRecall, hasCounter }: ConceptPageProps) {
+export function ConceptPage({
+  card,
+  siblings,
+  isRecall,
+  hasCounter,
+  nextSessionId,
+}: ConceptPageProps) {
   const navigation = useStackNavigation();
   const closeScreen = useCloseScreen();
   const isInSubjectList = usePreviousRoute()?.name === 'ConceptList';
@@ -51,11 +59,22 @@ export function ConceptPage({ card, siblings, isRecall, hasCounter }: ConceptPag
     AccessibilityInfo.announceForAccessibility(edition.getCard(sibling).title);
   }
 
-  function gradeAndAdvance(correct: boolean) {
-    gradeRecall(card.id, correct);
+  function advance() {
     if (paging.hasNext) return showSibling(1);
+    if (nextSessionId) return navigation.replace('Question', { sessionId: nextSessionId });
     showNotice(t('recall.finished'));
     closeScreen();
+  }
+
+  function gradeAndAdvance(correct: boolean) {
+    gradeRecall(card.id, correct);
+    advance();
+  }
+
+  function renderFooter() {
+    if (isRecall) return <RecallFooter onGrade={gradeAndAdvance} />;
+    if (!nextSessionId) return <ReadingFooter card={card} {...paging} onStep={showSibling} />;
+    return <SequenceFooter {...paging} onPrevious={() => showSibling(-1)} onAdvance={advance} />;
   }
 
   return (
@@ -83,11 +102,7 @@ export function ConceptPage({ card, siblings, isRecall, hasCounter }: ConceptPag
             screenWidth={width}
           />
         </SwipePage>
-        {isRecall ? (
-          <RecallFooter onGrade={gradeAndAdvance} />
-        ) : (
-          <ReadingFooter card={card} {...paging} onStep={showSibling} />
-        )}
+        {renderFooter()}
       </Column>
     </Screen>
   );

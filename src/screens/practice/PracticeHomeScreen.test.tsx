@@ -22,7 +22,7 @@ async function leaveAfterOneAnswer() {
 
 test('shows a dash as the accuracy of a subject without attempts', async () => {
   await renderApp();
-  expect(screen.getByLabelText('Dental Materials, 3 questions, accuracy –')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Dental Materials, 0 of 3 answered, accuracy –')).toBeOnTheScreen();
 });
 
 test("shows the accuracy, today's count and the streak after a session", async () => {
@@ -30,7 +30,9 @@ test("shows the accuracy, today's count and the streak after a session", async (
   await startSubjectSession();
   await answerRemainingQuestions([true, true, false]);
   await pressControl('Back to home');
-  expect(screen.getByLabelText('Dental Materials, 3 questions, accuracy 66.7%')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('Dental Materials, 3 of 3 answered, accuracy 66.7%'),
+  ).toBeOnTheScreen();
   expect(screen.getByText('3 answered today')).toBeOnTheScreen();
   expect(screen.getByLabelText('Study streak: 1 day')).toBeOnTheScreen();
 });

@@ -1,45 +1,41 @@
 import { useState } from 'react';
 import { LoadingState } from '../../components/LoadingState';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
-import { useIsWide } from '../../hooks/useDeviceLayout';
+import { useCardStates } from '../../hooks/useCardStates';
+import { combineStatuses, useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useDueCardIds } from '../../hooks/useDueCardIds';
 import { useProgress } from '../../hooks/useProgress';
-import { t } from '../../localization/translate';
-import type { ScreenProps } from '../../navigation/routes';
 import type { SessionRequest } from '../../stores/practice/sessionStore';
+import { buildReadinessQuery } from '../../stores/stats/readinessQuery';
+import { PracticeHomeHeader } from './PracticeHomeHeader';
 import { PracticeMenu } from './PracticeMenu';
 import { SessionLengthDialog } from './SessionLengthDialog';
-import { StreakPill } from './StreakPill';
 
-export function PracticeHomeScreen({ navigation }: ScreenProps<'PracticeHome'>) {
-  const isWide = useIsWide();
-  const query = useProgress();
-  const progress = query.data;
+export function PracticeHomeScreen() {
+  const progress = useProgress();
+  const assessment = useDatabaseQuery(buildReadinessQuery);
+  const cardStates = useCardStates();
+  const dueCardIds = useDueCardIds();
+  const status = combineStatuses(progress, assessment, cardStates, dueCardIds);
   const [pendingRequest, setPendingRequest] = useState<SessionRequest | null>(null);
 
   return (
     <Screen width="grid">
-      <ScreenHeader
-        isRoot
-        title={t('tabs.PracticeTab')}
-        subtitle={
-          progress ? t('practice.answeredToday', { count: progress.todayAttemptCount }) : undefined
-        }
-      >
-        {progress && <StreakPill dayCount={progress.streakDayCount} />}
-        {!isWide && (
-          <IconButton
-            icon="gear"
-            label={t('tabs.SettingsTab')}
-            onPress={() => navigation.navigate('SettingsTab')}
-          />
-        )}
-      </ScreenHeader>
-      {!progress || query.isError ? (
-        <LoadingState query={query} />
+      <PracticeHomeHeader streakDayCount={progress.data?.streakDayCount} />
+      {!progress.data ||
+      !assessment.data ||
+      !cardStates.data ||
+      !dueCardIds.data ||
+      status.isError ? (
+        <LoadingState query={status} />
       ) : (
-        <PracticeMenu progress={progress} onRequestSession={setPendingRequest} />
+        <PracticeMenu
+          progress={progress.data}
+          assessment={assessment.data}
+          cardStates={cardStates.data}
+          dueCardIds={dueCardIds.data}
+          onRequestSession={setPendingRequest}
+        />
       )}
       {pendingRequest && (
         <SessionLengthDialog request={pendingRequest} onClose={() => setPendingRequest(null)} />

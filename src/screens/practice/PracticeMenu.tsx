@@ -2,41 +2,48 @@ import { memo } from 'react';
 import { SubjectGrid, type SubjectTileContent } from '../../components/SubjectGrid';
 import { AppScrollView } from '../../components/ui/AppScrollView';
 import { AppText } from '../../components/ui/AppText';
+import { Grid } from '../../components/ui/Grid';
 import { screenStyles } from '../../components/ui/Screen';
-import { calculateAccuracy, NO_ATTEMPTS } from '../../domain/stats/accuracy';
+import { Column, Row } from '../../components/ui/Stack';
+import { NO_ATTEMPTS } from '../../domain/stats/accuracy';
 import type { Subject } from '../../domain/contentModels';
 import { useEdition } from '../../hooks/useLanguage';
 import { useContent } from '../../hooks/useRuntime';
 import { formatAccuracy } from '../../localization/format';
-import { t } from '../../localization/translate';
-import type { Progress } from '../../stores/practice/progressQuery';
+import { formatInteger, t } from '../../localization/translate';
 import type { SessionRequest } from '../../stores/practice/sessionStore';
-import { RandomAllCard } from './RandomAllCard';
+import { PaceNotice } from '../plan/PaceNotice';
+import { TodayPlan, type PlanSources } from '../plan/TodayPlan';
 import { ResumeCard } from './ResumeCard';
 import { StudyShortcuts } from './StudyShortcuts';
 
-interface PracticeMenuProps {
-  progress: Progress;
+interface PracticeMenuProps extends PlanSources {
   onRequestSession(request: SessionRequest): void;
 }
 
 // Memoized, because its screen renders again whenever it is covered or opens a dialog.
 export const PracticeMenu = memo(function PracticeMenu({
-  progress,
   onRequestSession,
+  ...sources
 }: PracticeMenuProps) {
+  const { progress } = sources;
   const edition = useEdition();
   const content = useContent();
 
   function describeSubject({ id }: Subject): SubjectTileContent {
     const name = edition.getSubjectName(id);
     const totals = progress.subjectTotals[id] ?? NO_ATTEMPTS;
-    const questions = t('common.questionCount', { count: content.listSubjectQuestions(id).length });
+    const count = content.listSubjectQuestions(id).length;
+    const answeredCount = progress.answeredCounts[id] ?? 0;
+    const coverage = t('practice.coverage', { count, answeredCount: formatInteger(answeredCount) });
     const accuracy = formatAccuracy(totals);
     return {
-      label: t('practice.subjectLabel', { name, questions, accuracy }),
-      caption: questions,
-      score: { text: accuracy, fraction: (calculateAccuracy(totals) ?? 0) / 100 },
+      label: t('practice.subjectLabel', { name, coverage, accuracy }),
+      caption: coverage,
+      score: {
+        text: t('practice.subjectAccuracy', { accuracy }),
+        fraction: answeredCount / Math.max(1, count),
+      },
     };
   }
 
@@ -51,13 +58,24 @@ export const PracticeMenu = memo(function PracticeMenu({
   return (
     <AppScrollView contentContainerStyle={screenStyles.content}>
       {progress.resumable && <ResumeCard resumable={progress.resumable} />}
-      <RandomAllCard
-        onPress={() => onRequestSession({ mode: 'random', questions: content.questions })}
-      />
-      <StudyShortcuts progress={progress} />
-      <AppText role="heading" variant="title">
-        {t('practice.subjects')}
-      </AppText>
+      <Grid minCellWidth={340} columnCounts={[2]}>
+        <TodayPlan {...sources} />
+        <Column gap="sm">
+          <StudyShortcuts
+            progress={progress}
+            onRandomAll={() => onRequestSession({ mode: 'random', questions: content.questions })}
+          />
+          <PaceNotice />
+        </Column>
+      </Grid>
+      <Row shouldSpread>
+        <AppText role="heading" variant="title">
+          {t('practice.subjects')}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t('practice.answeredToday', { count: progress.todayAttemptCount })}
+        </AppText>
+      </Row>
       <SubjectGrid describeSubject={describeSubject} onSelect={selectSubject} />
     </AppScrollView>
   );

@@ -18,6 +18,8 @@ interface ResultListProps {
   getCaption?(question: QuestionOutline): string;
   renderAccessory?(question: QuestionOutline): ReactNode;
   closeLabel: string;
+  /** The main button, when something other than a retry comes next. */
+  nextAction?: ReactNode;
   /** Shown above the questions. */
   children: ReactNode;
 }
@@ -29,6 +31,7 @@ export function ResultList({
   getCaption,
   renderAccessory,
   closeLabel,
+  nextAction,
   children,
 }: ResultListProps) {
   const navigation = useStackNavigation();
@@ -36,6 +39,7 @@ export function ResultList({
   const { startSession } = useActions('session');
   const missedQuestions = listMissedQuestions(openSession);
   const hasMisses = missedQuestions.length > 0;
+  const buttonStyle = nextAction ? styles.minorButton : styles.button;
 
   function retryMissed() {
     // A retry after a re-solve is part of that re-solve.
@@ -66,20 +70,21 @@ export function ResultList({
         )}
       />
       <ScreenFooter>
+        {nextAction}
         <Row shouldSpread>
           {hasMisses && (
             <Button
-              variant="action"
+              variant={nextAction ? 'subtle' : 'action'}
               label={t('result.retryMissed')}
               onPress={retryMissed}
-              style={styles.button}
+              style={buttonStyle}
             />
           )}
           <Button
-            variant={hasMisses ? 'subtle' : 'action'}
+            variant={hasMisses || nextAction ? 'subtle' : 'action'}
             label={closeLabel}
             onPress={closeScreen}
-            style={styles.button}
+            style={buttonStyle}
           />
         </Row>
       </ScreenFooter>
@@ -91,5 +96,6 @@ const styles = StyleSheet.create({
   content: { paddingTop: GUTTER },
   // Two buttons share a row only where each gets this width.
   button: { flexGrow: 1, flexBasis: 240 },
+  minorButton: { flexGrow: 1 },
   centered: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { answerRemainingQuestions } from '../../../test/practiceSteps';
 import { pressControl, renderApp } from '../../../test/renderApp';
 import { createServicesWithHistory } from '../../../test/seedHistory';
-import { buildContentFiles, buildQuestion } from '../../../test/testContent';
+import { buildContentFiles, buildQuestion, buildQuestions } from '../../../test/testContent';
 
 const TWO_OVERDUE_MISSES = {
   '2027-01-05': { 'q-dm-0003': false },
@@ -53,4 +53,33 @@ test("the length of a review does not change Practice's", async () => {
   await pressControl('Back');
   await pressControl(/^Dental Materials/);
   expect(screen.getByRole('radio', { name: '10' })).toBeChecked();
+});
+
+describe('with 30 questions due and a limit of 24', () => {
+  beforeEach(async () => {
+    const questions = buildQuestions(30);
+    const misses = Object.fromEntries(questions.map(({ id }) => [id, false]));
+    const history = { '2027-01-05': misses };
+    await renderApp({
+      services: await createServicesWithHistory(history, { content: { questions } }),
+    });
+  });
+
+  test('offers 24, and defers the rest', async () => {
+    await pressControl('Review, 24 due');
+    expect(screen.getByText(/6 more wait for later days/)).toBeOnTheScreen();
+  });
+
+  test('offers the rest only on request once the limit is reached', async () => {
+    await pressControl('Settings');
+    await pressControl('20', 'radio');
+    await pressControl('Back');
+    await pressControl('Review, 8 due');
+    await pressControl('Start 8 questions');
+    await answerRemainingQuestions(Array(8).fill(true));
+    await pressControl('Back to home');
+    await pressControl('Review, Nothing due');
+    await pressControl('Review more anyway');
+    expect(screen.getByText('22 questions are due')).toBeOnTheScreen();
+  });
 });

@@ -5,6 +5,8 @@ import { listMissedQuestions, type OpenSession } from '../../domain/practice/ope
 import { useActions } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
+import { NextStepButton } from '../plan/NextStepButton';
+import { useNextPlanStep } from '../plan/useNextPlanStep';
 import { ResultList } from './ResultList';
 import { ScoreCard } from './ScoreCard';
 import { SessionScreen } from './SessionScreen';
@@ -20,12 +22,14 @@ function describeScore(fraction: number) {
 function SessionResult({ openSession }: { openSession: OpenSession }) {
   const missedQuestions = listMissedQuestions(openSession);
   const hasHomeBelow = useNavigationState(({ routes }) => routes.at(-2)?.name === 'PracticeHome');
+  const nextStep = useNextPlanStep(openSession.session.id);
   const questionCount = openSession.questions.length;
   const correctCount = questionCount - missedQuestions.length;
   return (
     <ResultList
       openSession={openSession}
       questions={missedQuestions}
+      nextAction={nextStep && <NextStepButton step={nextStep} />}
       closeLabel={t(hasHomeBelow ? 'result.backToHome' : 'result.done')}
     >
       <ScoreCard

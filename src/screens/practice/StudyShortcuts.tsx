@@ -3,6 +3,7 @@ import { AppText } from '../../components/ui/AppText';
 import { PressableCard } from '../../components/ui/Card';
 import { Grid } from '../../components/ui/Grid';
 import { Icon } from '../../components/ui/Icon';
+import { LinkCard } from '../../components/ui/LinkCard';
 import { SPACING } from '../../constants/layout';
 import { sumScores } from '../../domain/exam/examScoring';
 import { useAppStore } from '../../hooks/useRuntime';
@@ -11,6 +12,7 @@ import { useColors } from '../../hooks/useTheme';
 import { formatScorePercent } from '../../localization/format';
 import { t } from '../../localization/translate';
 import type { Progress } from '../../stores/practice/progressQuery';
+import { useRemainingReviewCount } from './useRemainingReviewCount';
 
 function describeExamStatus({ hasUnfinishedExam, lastExamResult }: Progress): string {
   if (hasUnfinishedExam) return t('exam.inProgress');
@@ -20,51 +22,68 @@ function describeExamStatus({ hasUnfinishedExam, lastExamResult }: Progress): st
   });
 }
 
-export function StudyShortcuts({ progress }: { progress: Progress }) {
+interface StudyShortcutsProps {
+  progress: Progress;
+  onRandomAll(): void;
+}
+
+interface Shortcut {
+  icon: string;
+  title: string;
+  status?: string;
+  onPress(): void;
+}
+
+export function StudyShortcuts({ progress, onRandomAll }: StudyShortcutsProps) {
   const colors = useColors();
   const navigation = useStackNavigation();
   const bookmarkCount = useAppStore('bookmark', (state) => state.questionIds.length);
-  const dueCount = progress.reviewQueue.dueQuestionIds.length;
-  const shortcuts = [
+  const dueCount = useRemainingReviewCount(progress);
+  const shortcuts: Shortcut[] = [
+    { icon: 'shuffle', title: t('practice.randomAll'), onPress: onRandomAll },
     {
-      routeName: 'Review',
-      icon: 'clock-rotate-left',
-      title: t('practice.modes.review'),
-      status: t('review.dueCount', { count: dueCount }),
-    },
-    {
-      routeName: 'ExamHome',
       icon: 'stopwatch',
       title: t('practice.modes.exam'),
       status: describeExamStatus(progress),
+      onPress: () => navigation.push('ExamHome'),
     },
     {
-      routeName: 'Bookmarks',
       icon: 'bookmark',
       title: t('practice.modes.bookmarks'),
       status: t('bookmarks.savedCount', { count: bookmarkCount }),
+      onPress: () => navigation.push('Bookmarks'),
     },
-  ] as const;
+  ];
 
   return (
-    <Grid minCellWidth={88} columnCounts={[3]} gap="sm">
-      {shortcuts.map(({ routeName, icon, title, status }) => (
-        <PressableCard
-          key={routeName}
-          label={`${title}, ${status}`}
-          onPress={() => navigation.push(routeName)}
-          style={styles.tile}
-        >
-          <Icon name={icon} color={colors.accent} size={18} />
-          <AppText variant="smallBold" isCentered style={styles.title}>
-            {title}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" isCentered>
-            {status}
-          </AppText>
-        </PressableCard>
-      ))}
-    </Grid>
+    <>
+      <Grid minCellWidth={80} columnCounts={[2, shortcuts.length]} gap="sm">
+        {shortcuts.map(({ icon, title, status, onPress }) => (
+          <PressableCard
+            key={icon}
+            label={status ? `${title}, ${status}` : title}
+            onPress={onPress}
+            style={styles.tile}
+          >
+            <Icon name={icon} color={colors.accent} size={18} />
+            <AppText variant="captionBold" isCentered style={styles.title}>
+              {title}
+            </AppText>
+            {status && (
+              <AppText variant="caption" color="textSecondary" isCentered>
+                {status}
+              </AppText>
+            )}
+          </PressableCard>
+        ))}
+      </Grid>
+      <LinkCard
+        icon="clock-rotate-left"
+        title={t('practice.modes.review')}
+        detail={t('review.dueCount', { count: dueCount })}
+        onPress={() => navigation.push('Review')}
+      />
+    </>
   );
 }
 

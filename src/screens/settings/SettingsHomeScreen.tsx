@@ -5,6 +5,7 @@ import { Screen, screenStyles } from '../../components/ui/Screen';
 import { useIsWide } from '../../hooks/useDeviceLayout';
 import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
+import { DailyGoalField, ExamDateField } from '../plan/GoalFields';
 import { AboutCard } from './AboutCard';
 import { ErrorLogRow } from './ErrorLogRow';
 import { ExportRow } from './ExportRow';
@@ -20,6 +21,9 @@ export function SettingsHomeScreen({ navigation }: ScreenProps<'SettingsHome'>) 
     <Screen>
       <ScreenHeader isRoot={isWide} title={t('tabs.SettingsTab')} />
       <AppScrollView contentContainerStyle={screenStyles.content}>
+        <SettingsHeading title={t('goal.heading')} />
+        <ExamDateField />
+        <DailyGoalField note={t('goal.appliesLater')} />
         <SettingsHeading title={t('settings.languageHeading')} />
         <LanguagePicker />
         <SettingsHeading title={t('settings.dataHeading')} />

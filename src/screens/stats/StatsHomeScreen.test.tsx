@@ -100,7 +100,13 @@ test('a weak topic leads to its cards', async () => {
   expect(screen.getByText('Setting expansion')).toBeOnTheScreen();
 });
 
-test('attempts older than 30 days do not make a weak topic', async () => {
-  await openStats({ '2026-12-12': THREE_OF_FIVE });
-  expect(screen.queryByText('Gypsum products')).toBeNull();
+test('with too few answers, readiness says how many each paper needs', async () => {
+  await openStats({ '2027-01-11': { 'q-dm-0001': true } });
+  expect(screen.getByLabelText(/law.*, 10 more answers needed$/i)).toBeOnTheScreen();
+});
+
+test('the level check asks only questions that are new', async () => {
+  await openStats({ '2027-01-11': THREE_OF_FOUR });
+  await pressControl('Answer 1 question');
+  expect(screen.getByText('Stem 5?')).toBeOnTheScreen();
 });

@@ -8,23 +8,28 @@ import { Grid } from '../../components/ui/Grid';
 import { Screen, screenStyles } from '../../components/ui/Screen';
 import { StatTiles } from '../../components/ui/StatTiles';
 import { NO_ATTEMPTS, sumTotals } from '../../domain/stats/accuracy';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import type { Assessment } from '../../domain/stats/readiness';
+import { combineStatuses, useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useContent } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
 import { formatAccuracy } from '../../localization/format';
 import { formatInteger, t } from '../../localization/translate';
+import { buildReadinessQuery } from '../../stores/stats/readinessQuery';
 import { buildStatsQuery, type Stats } from '../../stores/stats/statsQuery';
 import { AttemptsCard } from './AttemptsCard';
 import { DailyAccuracyCard } from './DailyAccuracyCard';
+import { ReadinessCard } from './ReadinessCard';
 import { SubjectTotalsRow } from './SubjectTotalsRow';
-import { WeakTopicsCard } from './WeakTopicsCard';
+import { TopicGainsCard } from './TopicGainsCard';
 
 const TWO_COLUMN_GRID = { minCellWidth: 360, columnCounts: [2] };
 
 const StatsContent = memo(function StatsContent({
-  stats: { subjectTotals, dailyTotals, weakTopics },
+  stats: { subjectTotals, dailyTotals },
+  assessment,
 }: {
   stats: Stats;
+  assessment: Assessment;
 }) {
   const { subjects } = useContent();
   const totals = sumTotals(Object.values(subjectTotals));
@@ -41,12 +46,15 @@ const StatsContent = memo(function StatsContent({
   ];
   return (
     <AppScrollView contentContainerStyle={screenStyles.content}>
+      <Grid {...TWO_COLUMN_GRID}>
+        <ReadinessCard assessment={assessment} />
+        {assessment.readiness.topicGains.length > 0 && <TopicGainsCard assessment={assessment} />}
+      </Grid>
       <StatTiles variant="solid" stats={tiles} />
       <Grid {...TWO_COLUMN_GRID}>
         <DailyAccuracyCard dailyTotals={dailyTotals} />
         <AttemptsCard subjectTotals={subjectTotals} />
       </Grid>
-      <WeakTopicsCard topics={weakTopics} />
       <AppText role="heading" variant="title">
         {t('practice.subjects')}
       </AppText>
@@ -64,12 +72,17 @@ const StatsContent = memo(function StatsContent({
 });
 
 export function StatsHomeScreen() {
-  const query = useDatabaseQuery(buildStatsQuery, useToday());
-  const stats = query.data;
+  const stats = useDatabaseQuery(buildStatsQuery, useToday());
+  const assessment = useDatabaseQuery(buildReadinessQuery);
+  const status = combineStatuses(stats, assessment);
   return (
     <Screen width="grid">
       <ScreenHeader isRoot title={t('tabs.StatsTab')} />
-      {!stats || query.isError ? <LoadingState query={query} /> : <StatsContent stats={stats} />}
+      {!stats.data || !assessment.data || status.isError ? (
+        <LoadingState query={status} />
+      ) : (
+        <StatsContent stats={stats.data} assessment={assessment.data} />
+      )}
     </Screen>
   );
 }

@@ -14,13 +14,17 @@ export function buildCardStatesQuery({ runQuery }: StoreContext) {
 }
 
 /** Yields the IDs of the available cards that are due for recall `today`, most overdue first. */
-export function buildDueCardsQuery({ content, runQuery }: StoreContext, today: LocalDate) {
+export function buildDueCardsQuery(
+  { content, runQuery }: StoreContext,
+  today: LocalDate,
+  examDate: LocalDate | null,
+) {
   return queryOptions({
-    queryKey: buildQueryKey('cards', 'due', today),
+    queryKey: buildQueryKey('cards', 'due', today, examDate),
     async queryFn() {
       const dueTimes = await runQuery((sql) => listDueTimes(sql, today, 'recallSchedules'));
       const availableTimes = dueTimes.filter(([conceptId]) => content.findCard(conceptId));
-      return buildReviewQueue(availableTimes, today).dueQuestionIds;
+      return buildReviewQueue(availableTimes, today, examDate).dueQuestionIds;
     },
     placeholderData: keepPreviousData,
   });

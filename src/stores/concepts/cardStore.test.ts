@@ -66,8 +66,8 @@ test('a missed card is due the next day, unless the content no longer has it', a
   const runtime = await prepareRuntime();
   runtime.gradeRecall(CARD_ID, false);
   runtime.gradeRecall('c-dm-9999', false);
-  expect(await readQuery(runtime, buildDueCardsQuery, '2027-01-11')).toEqual([]);
-  expect(await readQuery(runtime, buildDueCardsQuery, '2027-01-12')).toEqual([CARD_ID]);
+  expect(await readQuery(runtime, buildDueCardsQuery, '2027-01-11', null)).toEqual([]);
+  expect(await readQuery(runtime, buildDueCardsQuery, '2027-01-12', null)).toEqual([CARD_ID]);
 });
 
 test('un-saving, clearing and un-marking keep their rows, with the time of the change', async () => {

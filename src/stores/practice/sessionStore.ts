@@ -39,6 +39,10 @@ interface SessionState {
   openSessions: Partial<Record<string, OpenSession>>;
   /** Returns the session ID. */
   startSession(request: SessionRequest, relatedWrite?: RelatedWrite): string;
+  /** Stores one session per request, in one transaction. Returns the requests with their IDs. */
+  startSessions<Request extends SessionRequest>(
+    requests: readonly Request[],
+  ): (Request & { sessionId: string })[];
   /** Keeps a session that is already open: memory is never older than the database. */
   loadSession(sessionId: string): Promise<void>;
   /** Answers the current question, unless it already has an answer. */
@@ -68,6 +72,24 @@ export function createSessionStore({
   return createStore<SessionState>()((set, get) => {
     function putSession(openSession: OpenSession) {
       set({ openSessions: { ...get().openSessions, [openSession.session.id]: openSession } });
+    }
+
+    function openNewSession({ mode, questions, subjectId, folderId }: SessionRequest) {
+      const session: Session = {
+        id: services.createId(),
+        mode,
+        subjectId: subjectId ?? null,
+        folderId: folderId ?? null,
+        questionIds: questions.map((question) => question.id),
+        startedAt: services.getTime(),
+        finishedAt: null,
+        correctCount: 0,
+        activeMs: 0,
+        currentQuestionId: null,
+      };
+      const openSession = createOpenSession(session, questions, {});
+      putSession(openSession);
+      return openSession;
     }
 
     function findUnfinishedSession(sessionId: string) {
@@ -109,21 +131,9 @@ export function createSessionStore({
     return {
       openSessions: {},
 
-      startSession({ mode, questions, subjectId, folderId }, relatedWrite) {
-        const session: Session = {
-          id: services.createId(),
-          mode,
-          subjectId: subjectId ?? null,
-          folderId: folderId ?? null,
-          questionIds: questions.map((question) => question.id),
-          startedAt: services.getTime(),
-          finishedAt: null,
-          correctCount: 0,
-          activeMs: 0,
-          currentQuestionId: null,
-        };
-        const openSession = createOpenSession(session, questions, {});
-        putSession(openSession);
+      startSession(request, relatedWrite) {
+        const openSession = openNewSession(request);
+        const { session } = openSession;
         void saveChanges(
           async (sql) => {
             await insertSession(sql, session);
@@ -132,6 +142,17 @@ export function createSessionStore({
           ['study'],
         );
         return session.id;
+      },
+
+      startSessions(requests) {
+        const started = requests.map((request) => ({ request, ...openNewSession(request) }));
+        void saveChanges(
+          async (sql) => {
+            for (const { session } of started) await insertSession(sql, session);
+          },
+          ['study'],
+        );
+        return started.map(({ request, session }) => ({ ...request, sessionId: session.id }));
       },
 
       async loadSession(sessionId) {

@@ -30,6 +30,12 @@ async function prepareRuntime() {
 const WRITE_OPERATIONS = {
   'starting a session': ({ session, content }) =>
     session.startSession({ mode: 'random', questions: content.questions }),
+  'starting a plan': ({ stores, content }) =>
+    stores.plan
+      .getState()
+      .startPlan(
+        ['planReview', 'planWeak'].map((mode) => ({ mode, questions: content.questions })),
+      ),
   'a correct answer': ({ session, sessionId }) => session.answerQuestion(sessionId, 1),
   'a wrong answer': ({ session, sessionId }) => session.answerQuestion(sessionId, 0),
   'pausing a session': ({ pauseTimer }) => pauseTimer(),

@@ -3,6 +3,10 @@ import { createTestServices } from '../../../test/testServices';
 import { readPreferences } from './preferenceStore';
 
 const DEFAULTS = {
+  language: 'device',
+  onboarding: null,
+  examDate: null,
+  dailyGoal: 60,
   isPalmRejectionEnabled: false,
   sessionLength: 10,
   reviewLength: 10,

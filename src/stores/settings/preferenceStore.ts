@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { LANGUAGE_SETTINGS } from '../../domain/language';
+import { DAILY_GOALS } from '../../domain/plan/pace';
 import { SESSION_LENGTHS } from '../../domain/studyModels';
 import { FOLDER_FILTERS } from '../../domain/wrong-notes/wrongNotes';
 import type { KeyValueStorage } from '../../services/services';
@@ -9,6 +10,10 @@ import type { WriteStore } from '../writeStore';
 /** Each field is stored as JSON under its own name. A missing or invalid one takes its default. */
 export const preferencesSchema = z.object({
   language: z.enum(LANGUAGE_SETTINGS).catch('device'),
+  /** Null until start-up has told a new installation from an upgrade. */
+  onboarding: z.enum(['pending', 'done']).nullable().catch(null),
+  examDate: z.iso.date().nullable().catch(null),
+  dailyGoal: z.literal(DAILY_GOALS).catch(60),
   isPalmRejectionEnabled: z.boolean().catch(false),
   sessionLength: z.literal(SESSION_LENGTHS).catch(10),
   reviewLength: z.literal(SESSION_LENGTHS).catch(10),

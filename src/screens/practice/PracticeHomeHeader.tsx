@@ -1,0 +1,36 @@
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { IconButton } from '../../components/ui/IconButton';
+import { useIsWide } from '../../hooks/useDeviceLayout';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useStudyGoal } from '../../hooks/useStudyGoal';
+import { formatDate } from '../../localization/format';
+import { t } from '../../localization/translate';
+import { summarizePace } from '../plan/describePace';
+import { usePace } from '../plan/usePace';
+import { StreakPill } from './StreakPill';
+
+export function PracticeHomeHeader({ streakDayCount }: { streakDayCount: number | undefined }) {
+  const navigation = useStackNavigation();
+  const isWide = useIsWide();
+  const { examDate, daysToExam } = useStudyGoal();
+  const pace = usePace();
+  const isDated = examDate !== null && daysToExam !== null;
+  const date = isDated && formatDate(examDate, 'monthAndDay');
+  const status = pace && summarizePace(pace);
+  return (
+    <ScreenHeader
+      isRoot
+      title={isDated ? t('plan.countdown', { count: daysToExam }) : t('tabs.PracticeTab')}
+      subtitle={[date, status].filter(Boolean).join(' · ')}
+    >
+      {streakDayCount !== undefined && <StreakPill dayCount={streakDayCount} />}
+      {!isWide && (
+        <IconButton
+          icon="gear"
+          label={t('tabs.SettingsTab')}
+          onPress={() => navigation.navigate('SettingsTab')}
+        />
+      )}
+    </ScreenHeader>
+  );
+}
