@@ -60,6 +60,7 @@ export async function createTestServices({
     random: () => 0,
     createId: () => `id-${(idCount += 1)}`,
     playAnswerHaptic: jest.fn(),
+    keepScreenAwake: () => () => {},
     ...overrides,
   };
 }

@@ -98,6 +98,7 @@ function addSession(context: SampleContext, plan: SessionPlan, timing: SessionTi
       subjectId: question.subjectId,
       chosen,
       correct: chosen === question.answer,
+      isGuessed: false,
       answeredAt: mode === 'exam' ? endedAt : startedAt + elapsedMs,
       localDate,
     };

@@ -51,6 +51,7 @@ export function addStudyHistory(context: SampleContext): void {
   context.tables.attempts = attempts.map((attempt) => ({
     ...attempt,
     correct: Number(attempt.correct),
+    isGuessed: Number(attempt.isGuessed),
   }));
   addWrongFolders(context, attempts);
   addReviewCards(context, attempts);

@@ -7,6 +7,7 @@ export const TOUCH_TARGET = 44;
 export const WIDE_WINDOW_MIN_WIDTH = 900;
 export const SHORT_WINDOW_MAX_HEIGHT = 480;
 export const SIDEBAR_WIDTH = 220;
+export const RAIL_WIDTH = 72;
 export const LIST_PANE_WIDTH = 340;
 export const READING_MAX_WIDTH = 720;
 export const GRID_MAX_WIDTH = 1200;

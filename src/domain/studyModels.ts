@@ -54,6 +54,8 @@ export interface Session {
 export interface Answer {
   chosen: number;
   correct: boolean;
+  /** A correct answer that the user marked as a guess. The review schedule counts it as a miss. */
+  isGuessed: boolean;
 }
 
 /** The answers of one session, by question ID. */

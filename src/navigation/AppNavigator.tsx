@@ -2,11 +2,10 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { NavigationContainer, type NavigationState, type Route } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SIDEBAR_WIDTH } from '../constants/layout';
 import { useIsTablet, useIsWide } from '../hooks/useDeviceLayout';
 import { useLanguage } from '../hooks/useLanguage';
 import { useColors } from '../hooks/useTheme';
-import { getTopRouteLayout } from './routeLayouts';
+import { getSidebarWidth, getTopRouteLayout } from './routeLayouts';
 import type { TabParamList } from './routes';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
@@ -27,7 +26,7 @@ const TabNavigator = memo(function TabNavigator() {
 
   function renderTabBar(props: BottomTabBarProps) {
     const tabRoute = props.state.routes[props.state.index];
-    if (hasSidebar(tabRoute)) return <Sidebar {...props} />;
+    if (hasSidebar(tabRoute)) return <Sidebar {...props} layout={getTopRouteLayout(tabRoute)} />;
     return getTopRouteLayout(tabRoute).isImmersive ? null : <TabBar {...props} />;
   }
 
@@ -39,7 +38,9 @@ const TabNavigator = memo(function TabNavigator() {
         // The sidebar is an overlay in this margin. Changing `tabBarPosition` instead would reorder
         // the views, which detaches the screens and resets their scroll offsets and gestures.
         sceneStyle: {
-          marginLeft: hasSidebar(route) ? SIDEBAR_WIDTH + insets.left : 0,
+          marginLeft: hasSidebar(route)
+            ? getSidebarWidth(getTopRouteLayout(route)) + insets.left
+            : 0,
           backgroundColor: colors.background,
         },
       })}

@@ -5,20 +5,21 @@ import { Icon } from '../components/ui/Icon';
 import { Mascot } from '../components/ui/Mascot';
 import { SpringPressable } from '../components/ui/SpringPressable';
 import { Row } from '../components/ui/Stack';
-import { RADIUS, SIDEBAR_WIDTH, SPACING } from '../constants/layout';
+import { RADIUS, SPACING } from '../constants/layout';
 import { createThemedStyles, useColors } from '../hooks/useTheme';
 import { t } from '../localization/translate';
+import { getSidebarWidth, type RouteLayout } from './routeLayouts';
 import { listTabItems } from './tabs';
 
 // The sidebar's width is fixed, and the longest word of a label must fit.
 const MAX_FONT_SCALE = 1.5;
 
-export function Sidebar(props: BottomTabBarProps) {
+export function Sidebar({ layout, ...props }: BottomTabBarProps & { layout: RouteLayout }) {
   const styles = useStyles();
   const colors = useColors();
   const { top, bottom, left } = props.insets;
   const frame = {
-    width: SIDEBAR_WIDTH + left,
+    width: getSidebarWidth(layout) + left,
     paddingTop: top,
     paddingBottom: bottom,
     paddingLeft: left,
@@ -26,11 +27,13 @@ export function Sidebar(props: BottomTabBarProps) {
   return (
     <View testID="sidebar" style={[styles.sidebar, frame]}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Row style={styles.brand}>
+        <Row style={layout.hasRail ? styles.railBrand : styles.brand}>
           <Mascot size={44} />
-          <AppText variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {t('app.name')}
-          </AppText>
+          {!layout.hasRail && (
+            <AppText variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {t('app.name')}
+            </AppText>
+          )}
         </Row>
         <View role="tablist" aria-label={t('tabs.label')} style={styles.items}>
           {listTabItems(props).map(({ name, icon, color, isSelected, pressableProps }) => (
@@ -46,9 +49,11 @@ export function Sidebar(props: BottomTabBarProps) {
               <View style={styles.icon}>
                 <Icon name={icon} color={colors[color]} />
               </View>
-              <AppText variant="bodyBold" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                {pressableProps.label}
-              </AppText>
+              {!layout.hasRail && (
+                <AppText variant="bodyBold" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                  {pressableProps.label}
+                </AppText>
+              )}
             </SpringPressable>
           ))}
         </View>
@@ -61,6 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
   sidebar: { position: 'absolute', top: 0, bottom: 0, left: 0, backgroundColor: colors.surface },
   content: { flexGrow: 1, padding: SPACING.md, gap: SPACING.md },
   brand: { padding: SPACING.sm },
+  railBrand: { justifyContent: 'center', paddingVertical: SPACING.sm },
   items: { flexGrow: 1, gap: SPACING.xs },
   item: {
     flexDirection: 'row',

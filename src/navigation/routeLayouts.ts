@@ -1,10 +1,13 @@
 import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
+import { RAIL_WIDTH, SIDEBAR_WIDTH } from '../constants/layout';
 import type { TranslationKey } from '../localization/translate';
 import type { StackParamList } from './routes';
 
 export interface RouteLayout {
   /** Hides the tab bar. The sidebar of a wide window stays. */
   isImmersive?: boolean;
+  /** Narrows the sidebar to its icons, for a screen that has two panes of its own. */
+  hasRail?: boolean;
   /** Hides the sidebar as well. */
   isFullScreen?: boolean;
   /** For a screen whose own horizontal gestures start at the left edge. */
@@ -19,9 +22,9 @@ export interface RouteLayout {
 }
 
 const ROUTE_LAYOUTS: Partial<Record<keyof StackParamList, RouteLayout>> = {
-  Question: { isImmersive: true },
+  Question: { isImmersive: true, hasRail: true },
   SessionResult: { isImmersive: true },
-  Exam: { isImmersive: true },
+  Exam: { isImmersive: true, hasRail: true },
   ExamResult: { isImmersive: true },
 
   ConceptsHome: {
@@ -46,6 +49,10 @@ export function getRouteLayout(routeName: string | undefined): RouteLayout {
 /** Returns the layout of the route at the top of `tabRoute`'s stack. */
 export function getTopRouteLayout(tabRoute: Route<string> | undefined): RouteLayout {
   return getRouteLayout(tabRoute && getFocusedRouteNameFromRoute(tabRoute));
+}
+
+export function getSidebarWidth({ hasRail }: RouteLayout): number {
+  return hasRail ? RAIL_WIDTH : SIDEBAR_WIDTH;
 }
 
 export type Pane = 'full' | 'list' | 'detail';

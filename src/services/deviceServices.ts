@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import noop from 'lodash/noop';
 import { Dimensions, Share } from 'react-native';
@@ -29,6 +30,11 @@ export function createDeviceServices(): Services {
     getMonotonicTime: () => performance.now(),
     random: Math.random,
     createId: randomUUID,
+    keepScreenAwake() {
+      // Android rejects both calls without a current activity, when no screen is displayed.
+      activateKeepAwakeAsync().catch(noop);
+      return () => void deactivateKeepAwake().catch(noop);
+    },
     playAnswerHaptic(isCorrect) {
       const { Success, Error } = NotificationFeedbackType;
       // The answer is also shown on screen, so a device without a vibrator needs no error.

@@ -79,4 +79,6 @@ export interface Services {
   random: RandomSource;
   createId(): string;
   playAnswerHaptic(isCorrect: boolean): void;
+  /** Stops the screen from locking. Returns the function that allows it again. */
+  keepScreenAwake(): () => void;
 }

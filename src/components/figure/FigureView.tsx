@@ -28,18 +28,32 @@ interface FigureViewProps {
   maxScale?: number;
 }
 
-/** A figure with its caption and legend, or the placeholder. A tap opens the zoom viewer. */
-export function FigureView({
-  figureId,
-  alt,
-  isAnswerHidden = false,
-  maxScale = DEFAULT_MAX_SCALE,
-}: FigureViewProps) {
+function useFigure({ figureId, isAnswerHidden }: FigureViewProps) {
   const fullFigure = useEdition().findFigure(figureId);
-  const figure = useMemo(
+  return useMemo(
     () => (fullFigure && isAnswerHidden ? removeUnmarkedLabels(fullFigure) : fullFigure),
     [fullFigure, isAnswerHidden],
   );
+}
+
+/** The zoom viewer of a `FigureView` with the same props. */
+export function FigureViewOverlay({ onClose, ...props }: FigureViewProps & { onClose(): void }) {
+  const figure = useFigure(props);
+  if (!figure) return null;
+  return (
+    <FigureViewer figure={figure} alt={props.alt ?? figure.alt} onClose={onClose}>
+      {props.isAnswerHidden ? null : <FigureKey figure={figure} />}
+    </FigureViewer>
+  );
+}
+
+/**
+ * A figure with its caption and legend, or the placeholder. A tap opens the zoom viewer. A parent
+ * that remounts the figure on rotation passes `onOpen` and renders `FigureViewOverlay` itself.
+ */
+export function FigureView({ onOpen, ...props }: FigureViewProps & { onOpen?(): void }) {
+  const { alt, isAnswerHidden, maxScale = DEFAULT_MAX_SCALE } = props;
+  const figure = useFigure(props);
   const scale = useIsShort() ? SHORT_WINDOW_MAX_SCALE : maxScale;
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   // The frame has its final size at once, and the screen does not wait for the drawing.
@@ -47,12 +61,11 @@ export function FigureView({
   if (!figure) return <FigurePlaceholder alt={alt} />;
 
   const description = alt ?? figure.alt;
-  const figureKey = isAnswerHidden ? null : <FigureKey figure={figure} />;
   return (
     <Column gap="sm">
       <SpringPressable
         label={t('figure.open', { description })}
-        onPress={() => setIsViewerOpen(true)}
+        onPress={onOpen ?? (() => setIsViewerOpen(true))}
         style={styles.frame}
       >
         {/* Yoga applies `aspectRatio` before `maxWidth`, so they cannot be on the same view. */}
@@ -65,12 +78,8 @@ export function FigureView({
           <Icon name="expand" color={LIGHT_COLORS.accent} size={14} />
         </View>
       </SpringPressable>
-      {figureKey}
-      {isViewerOpen && (
-        <FigureViewer figure={figure} alt={description} onClose={() => setIsViewerOpen(false)}>
-          {figureKey}
-        </FigureViewer>
-      )}
+      {!isAnswerHidden && <FigureKey figure={figure} />}
+      {isViewerOpen && <FigureViewOverlay {...props} onClose={() => setIsViewerOpen(false)} />}
     </Column>
   );
 }

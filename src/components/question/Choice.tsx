@@ -10,7 +10,7 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { SpringPressable } from '../ui/SpringPressable';
 
-export type ChoiceState = 'idle' | 'selected' | 'correct' | 'wrong';
+export type ChoiceState = 'idle' | 'selected' | 'struck' | 'correct' | 'wrong';
 
 interface ChoiceColors {
   fill: ColorName;
@@ -36,6 +36,13 @@ const STATE_COLORS: Record<ChoiceState, ChoiceColors> = {
     markerFill: 'action',
     markerText: 'onAction',
     icon: 'circle-dot',
+  },
+  struck: {
+    fill: 'primaryContainer',
+    border: 'primaryContainer',
+    text: 'textSecondary',
+    markerFill: 'primaryContainer',
+    markerText: 'onPrimaryContainer',
   },
   correct: {
     fill: 'correctContainer',
@@ -72,7 +79,7 @@ interface ChoiceProps {
 function TrueFalseMark({ isTrue, color }: { isTrue: boolean; color: string }) {
   const stroke = { stroke: color, strokeWidth: 11, strokeLinecap: 'round', fill: 'none' } as const;
   return (
-    <Svg width={72} height={72} aria-hidden>
+    <Svg width={56} height={56} viewBox="0 0 72 72" aria-hidden>
       {isTrue ? (
         <Circle cx={36} cy={36} r={28} {...stroke} />
       ) : (
@@ -101,7 +108,7 @@ export const Choice = memo(function Choice({
   const isGraded = state === 'correct' || state === 'wrong';
   const label = compact([
     t('question.choiceLabel', { marker, text }),
-    isGraded && t(`question.choiceStates.${state}`),
+    (isGraded || state === 'struck') && t(`question.choiceStates.${state}`),
     visibleNote,
   ]).join(', ');
   const controlProps = isExpandable
@@ -133,7 +140,11 @@ export const Choice = memo(function Choice({
         </View>
       )}
       <View style={shape === 'row' && styles.rowText}>
-        <AppText variant={shape === 'tile' ? 'bodyBold' : 'body'} color={stateColors.text}>
+        <AppText
+          variant={shape === 'tile' ? 'bodyBold' : 'body'}
+          color={stateColors.text}
+          style={state === 'struck' && styles.struckText}
+        >
           {text}
         </AppText>
         {visibleNote ? (
@@ -167,6 +178,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     borderWidth: 2,
   },
+  struckText: { textDecorationLine: 'line-through' },
   rowText: { flex: 1, gap: SPACING.xs, marginLeft: SPACING.xs },
   // A fixed width keeps the text from rewrapping when the icon appears.
   rowIcon: { width: 16, alignItems: 'center' },
@@ -180,8 +192,8 @@ const styles = StyleSheet.create({
   tile: {
     flex: 1,
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.xl,
+    gap: SPACING.xs,
+    paddingVertical: SPACING.lg,
     borderRadius: RADIUS.card,
     borderWidth: 3,
   },

@@ -14,9 +14,15 @@ interface StemCardProps {
   isAnswerShown: boolean;
   /** Shown opposite the subject. */
   accessory?: ReactNode;
+  onOpenImage(): void;
 }
 
-export function StemCard({ question: outline, isAnswerShown, accessory }: StemCardProps) {
+export function StemCard({
+  question: outline,
+  isAnswerShown,
+  accessory,
+  onOpenImage,
+}: StemCardProps) {
   const question = useEdition().getQuestion(outline);
   return (
     <Card style={styles.card}>
@@ -27,7 +33,7 @@ export function StemCard({ question: outline, isAnswerShown, accessory }: StemCa
       <AppText role="heading" variant="stem" testID="question-stem">
         {question.stem}
       </AppText>
-      <QuestionImage question={question} isAnswerShown={isAnswerShown} />
+      <QuestionImage question={question} isAnswerShown={isAnswerShown} onOpen={onOpenImage} />
     </Card>
   );
 }

@@ -1,5 +1,8 @@
-import type { Answers, Attempt } from '../../domain/studyModels';
+import type { ReviewOutcome } from '../../domain/practice/review';
+import type { Answer, Answers, Attempt } from '../../domain/studyModels';
 import type { SqlConnection } from '../../services/services';
+
+export type AttemptGuess = Pick<Attempt, 'sessionId' | 'questionId' | 'isGuessed'>;
 
 /** Returns false, and inserts nothing, when the session already has an attempt at the question. */
 export async function insertAttempt(sql: SqlConnection, attempt: Attempt): Promise<boolean> {
@@ -21,11 +24,38 @@ export async function insertAttempt(sql: SqlConnection, attempt: Attempt): Promi
 }
 
 export async function getSessionAnswers(sql: SqlConnection, sessionId: string): Promise<Answers> {
-  const rows = await sql.getAllAsync<{ questionId: string; chosen: number; correct: number }>(
-    'SELECT questionId, chosen, correct FROM attempts WHERE sessionId = ?',
+  const rows = await sql.getAllAsync<{ questionId: string } & Record<keyof Answer, number>>(
+    'SELECT questionId, chosen, correct, isGuessed FROM attempts WHERE sessionId = ?',
     [sessionId],
   );
   return Object.fromEntries(
-    rows.map(({ questionId, chosen, correct }) => [questionId, { chosen, correct: correct === 1 }]),
+    rows.map(({ questionId, chosen, correct, isGuessed }) => [
+      questionId,
+      { chosen, correct: correct === 1, isGuessed: isGuessed === 1 },
+    ]),
   );
+}
+
+export async function updateAttemptGuess(
+  sql: SqlConnection,
+  { sessionId, questionId, isGuessed }: AttemptGuess,
+): Promise<void> {
+  await sql.runAsync('UPDATE attempts SET isGuessed = ? WHERE sessionId = ? AND questionId = ?', [
+    Number(isGuessed),
+    sessionId,
+    questionId,
+  ]);
+}
+
+/** Returns the attempts at a question, oldest first, with a guess counted as a miss. */
+export async function listReviewOutcomes(
+  sql: SqlConnection,
+  questionId: string,
+): Promise<ReviewOutcome[]> {
+  const rows = await sql.getAllAsync<Omit<ReviewOutcome, 'correct'> & { isKnown: number }>(
+    `SELECT correct AND NOT isGuessed AS isKnown, answeredAt, localDate FROM attempts
+     WHERE questionId = ? ORDER BY answeredAt, rowid`,
+    [questionId],
+  );
+  return rows.map(({ isKnown, ...timing }) => ({ ...timing, correct: isKnown === 1 }));
 }

@@ -65,9 +65,13 @@ export function sumScores(scores: readonly Score[]): Score {
   };
 }
 
-/** Compares integers, so that a score on the boundary is not lost to rounding. */
-function reachesPercent({ correctCount, questionCount }: Score, percent: number): boolean {
-  return correctCount * 100 >= questionCount * percent;
+/** Returns the lowest `correctCount` that reaches `percent`. */
+export function calculatePassMark({ questionCount }: Score, percent: number): number {
+  return Math.ceil((questionCount * percent) / 100);
+}
+
+function reachesPercent(score: Score, percent: number): boolean {
+  return score.correctCount >= calculatePassMark(score, percent);
 }
 
 function decideVerdict(scope: ExamScope, papers: readonly PaperGrade[]): ExamVerdict {

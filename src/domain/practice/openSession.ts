@@ -46,7 +46,14 @@ export function createAttempt(
   { question: { id, subjectId, answer }, ...choice }: TimedChoice,
   fields: Pick<Attempt, 'id' | 'sessionId'>,
 ): Attempt {
-  return { ...fields, ...choice, questionId: id, subjectId, correct: choice.chosen === answer };
+  return {
+    ...fields,
+    ...choice,
+    questionId: id,
+    subjectId,
+    correct: choice.chosen === answer,
+    isGuessed: false,
+  };
 }
 
 /** Adds `attempts` to the session, and finishes it at `finishedAt` unless that is null. */
@@ -56,7 +63,8 @@ export function applyAttempts(
   finishedAt: number | null,
 ): OpenSession {
   const answers = { ...openSession.answers };
-  for (const { questionId, chosen, correct } of attempts) answers[questionId] = { chosen, correct };
+  for (const { questionId, chosen, correct, isGuessed } of attempts)
+    answers[questionId] = { chosen, correct, isGuessed };
   const correctCount =
     openSession.session.correctCount + attempts.filter(({ correct }) => correct).length;
   return { ...openSession, answers, session: { ...openSession.session, correctCount, finishedAt } };

@@ -10,6 +10,7 @@ import { countDrafts, getDraft } from '../../domain/exam/examDrafts';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { createThemedStyles, useColors } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
+import { formatDraftLabel } from './formatDraftLabel';
 import type { ExamProps } from './useOpenExam';
 
 const CELL_HEIGHT = 48;
@@ -36,12 +37,9 @@ const OverviewCell = memo(function OverviewCell({
 }: OverviewCellProps) {
   const styles = useStyles();
   const colors = useColors();
-  let label = t(isAnswered ? 'exam.answeredCell' : 'exam.blankCell', { number: index + 1 });
-  if (isFlagged) label = t('exam.flaggedCell', { label });
-  if (isCurrent) label = t('exam.currentCell', { label });
   return (
     <SpringPressable
-      label={label}
+      label={formatDraftLabel({ index, isAnswered, isFlagged, isCurrent })}
       onPress={() => onSelect(index)}
       style={[styles.cell, isAnswered && styles.answeredCell]}
     >

@@ -3,16 +3,16 @@ import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
-import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { Row } from '../../components/ui/Stack';
+import { Column, Row } from '../../components/ui/Stack';
 import type { QuestionOutline } from '../../domain/contentModels';
+import { getDraft } from '../../domain/exam/examDrafts';
 import {
-  gradeExam,
-  isPassingVerdict,
-  OVERALL_PASS_PERCENT,
-  PAPER_PASS_PERCENT,
-} from '../../domain/exam/examScoring';
-import { listMissedQuestions } from '../../domain/practice/openSession';
+  filterResultQuestions,
+  getOutcome,
+  scoreQuestions,
+  type ResultFilter,
+} from '../../domain/exam/examReview';
+import { gradeExam, isPassingVerdict } from '../../domain/exam/examScoring';
 import { useContent } from '../../hooks/useRuntime';
 import { useColors } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
@@ -21,10 +21,12 @@ import { ResultList } from '../practice/ResultList';
 import { ScoreCard } from '../practice/ScoreCard';
 import { SessionScreen } from '../practice/SessionScreen';
 import { PaperScoreCard } from './PaperScoreCard';
+import { ResultFilterCard } from './ResultFilterCard';
+import { UnseenScoreCard } from './UnseenScoreCard';
 import { useOpenExam, type ExamProps } from './useOpenExam';
+import { VerdictCard } from './VerdictCard';
 
-const QUESTION_FILTERS = ['all', 'missed'] as const;
-const PASS_PERCENTS = { paperPercent: PAPER_PASS_PERCENT, overallPercent: OVERALL_PASS_PERCENT };
+const INITIAL_FILTER: ResultFilter = { outcome: 'all', subjectId: 'all', isFlaggedOnly: false };
 const OUTCOME_ICONS = {
   correct: { name: 'circle-check', color: 'onCorrectContainer' },
   wrong: { name: 'circle-xmark', color: 'onWrongContainer' },
@@ -32,25 +34,31 @@ const OUTCOME_ICONS = {
 } as const;
 
 function ExamResult({ openSession, exam }: ExamProps) {
+  const { session, answers } = openSession;
   const grade = gradeExam(exam, useContent().subjects);
+  const isPassing = isPassingVerdict(grade.verdict);
   const colors = useColors();
-  const [filter, setFilter] = useState<(typeof QUESTION_FILTERS)[number]>('all');
-  const questions = filter === 'all' ? openSession.questions : listMissedQuestions(openSession);
+  const [filter, setFilter] = useState(INITIAL_FILTER);
+  const applyFilter = (resultFilter: ResultFilter) =>
+    filterResultQuestions(openSession.questions, answers, exam.drafts, resultFilter);
+  const questions = applyFilter(filter);
 
-  function getOutcome({ id }: QuestionOutline) {
-    const answer = openSession.answers[id];
-    if (!answer) return 'blank';
-    return answer.correct ? 'correct' : 'wrong';
+  function describeOutcome({ id }: QuestionOutline) {
+    const number = session.questionIds.indexOf(id) + 1;
+    const label = t(`exam.outcomes.${getOutcome(answers, id)}`, { number });
+    return getDraft(exam.drafts, id).isFlagged ? `${label} · ${t('exam.flagged')}` : label;
   }
 
-  function describeOutcome(question: QuestionOutline) {
-    const number = openSession.session.questionIds.indexOf(question.id) + 1;
-    return t(`exam.outcomes.${getOutcome(question)}`, { number });
-  }
-
-  function renderOutcomeIcon(question: QuestionOutline) {
-    const { name, color } = OUTCOME_ICONS[getOutcome(question)];
-    return <Icon name={name} color={colors[color]} size={20} />;
+  function renderOutcomeIcon({ id }: QuestionOutline) {
+    const { name, color } = OUTCOME_ICONS[getOutcome(answers, id)];
+    return (
+      <Column gap="xs">
+        <Icon name={name} color={colors[color]} size={20} />
+        {getDraft(exam.drafts, id).isFlagged && (
+          <Icon name="flag" color={colors.onNoticeContainer} size={18} />
+        )}
+      </Column>
+    );
   }
 
   return (
@@ -61,38 +69,41 @@ function ExamResult({ openSession, exam }: ExamProps) {
       renderAccessory={renderOutcomeIcon}
       closeLabel={t('exam.backToExams')}
     >
+      <VerdictCard grade={grade} />
       <ScoreCard
-        headline={t(`exam.verdicts.${grade.verdict}.title`)}
-        mood={isPassingVerdict(grade.verdict) ? 'cheering' : 'thinking'}
+        mood={isPassing ? 'cheering' : 'thinking'}
+        isFailing={!isPassing}
         correctCount={grade.correctCount}
         questionCount={grade.questionCount}
-        activeMs={Math.min(openSession.session.activeMs, exam.timeLimitMs)}
+        activeMs={Math.min(session.activeMs, exam.timeLimitMs)}
       >
         <Row>
           <Badge tone="notice" icon="circle-info" label={t('exam.estimate')} />
         </Row>
-        <AppText variant="small" color="textSecondary" isCentered>
-          {t(`exam.verdicts.${grade.verdict}.message`, PASS_PERCENTS)}
-        </AppText>
-        {openSession.session.activeMs >= exam.timeLimitMs && (
+        {session.activeMs >= exam.timeLimitMs && (
           <AppText variant="smallBold" isCentered>
             {t('exam.timedOut')}
           </AppText>
         )}
       </ScoreCard>
+      {exam.unseenQuestionIds && (
+        <UnseenScoreCard score={scoreQuestions(exam.unseenQuestionIds, answers)} />
+      )}
       {grade.papers.map((paper) => (
         <PaperScoreCard key={paper.paper} grade={paper} />
       ))}
-      <SegmentedControl
-        label={t('exam.filterLabel')}
-        values={QUESTION_FILTERS}
-        selectedValue={filter}
-        getLabel={(value) => t(`exam.filters.${value}`)}
-        onSelect={setFilter}
+      <ResultFilterCard
+        filter={filter}
+        subjectIds={grade.papers.flatMap((paper) =>
+          paper.subjectScores.map((score) => score.subjectId),
+        )}
+        matchCount={questions.length}
+        flaggedCount={applyFilter({ ...filter, isFlaggedOnly: true }).length}
+        onChange={setFilter}
       />
       {questions.length === 0 && (
         <Card>
-          <AppText isCentered>{t('exam.nothingMissed')}</AppText>
+          <AppText isCentered>{t('exam.noMatch')}</AppText>
         </Card>
       )}
     </ResultList>

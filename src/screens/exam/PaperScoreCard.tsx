@@ -7,10 +7,12 @@ import { Column, Row } from '../../components/ui/Stack';
 import { SUBJECT_STYLES } from '../../constants/subjectStyles';
 import { PAPER_PASS_PERCENT, type PaperGrade } from '../../domain/exam/examScoring';
 import { useEdition } from '../../hooks/useLanguage';
+import { useColors } from '../../hooks/useTheme';
 import { formatScorePercent } from '../../localization/format';
 import { t } from '../../localization/translate';
 
 export function PaperScoreCard({ grade }: { grade: PaperGrade }) {
+  const colors = useColors();
   const edition = useEdition();
   const { paper, correctCount, questionCount, meetsMinimum } = grade;
   return (
@@ -40,7 +42,10 @@ export function PaperScoreCard({ grade }: { grade: PaperGrade }) {
               <AppText variant="small">{edition.getSubjectName(score.subjectId)}</AppText>
               <AppText variant="smallBold">{`${score.correctCount}/${score.questionCount}`}</AppText>
             </Row>
-            <ProgressBar fraction={score.correctCount / score.questionCount} />
+            <ProgressBar
+              fraction={score.correctCount / score.questionCount}
+              color={meetsMinimum ? colors.correctBorder : colors.wrongBorder}
+            />
           </Column>
         </Row>
       ))}

@@ -1,97 +1,124 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import Animated, { FadeIn, useReducedMotion } from 'react-native-reanimated';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { ContentLanguageProvider } from '../../components/ContentLanguage';
-import { ChoiceList } from '../../components/question/ChoiceList';
+import { ChoiceList, type StrikeControls } from '../../components/question/ChoiceList';
 import { Explanation } from '../../components/question/Explanation';
+import { QuestionImageOverlay } from '../../components/question/QuestionImage';
 import { StemCard } from '../../components/question/StemCard';
-import { AppScrollView, type AppScrollViewHandle } from '../../components/ui/AppScrollView';
+import { AppScrollView } from '../../components/ui/AppScrollView';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { screenStyles } from '../../components/ui/Screen';
+import { ScreenFooter, screenStyles } from '../../components/ui/Screen';
 import { Column } from '../../components/ui/Stack';
-import { GUTTER, SPACING, TOUCH_TARGET } from '../../constants/layout';
+import { GUTTER, RADIUS, SPACING } from '../../constants/layout';
 import type { QuestionOutline } from '../../domain/contentModels';
+import { useIsShort } from '../../hooks/useDeviceLayout';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
-
-// Up to this much content below the viewport is only padding and the edge of the last choice.
-const MAX_HIDDEN_HEIGHT = GUTTER + TOUCH_TARGET / 2;
+import { useQuestionScroll } from './useQuestionScroll';
 
 interface QuestionBodyProps {
   question: QuestionOutline;
   chosen: number | null;
   /** Undefined locks the choices and shows the explanation. */
   onChoose?(index: number): void;
+  strikes?: StrikeControls;
   stemAccessory?: ReactNode;
+  /** Gives the stem and its diagram a pane of their own, which stays beside the explanation. */
+  hasStemPane?: boolean;
+  /** The controls below the choices. */
+  children?: ReactNode;
 }
 
 /** Give it the question's ID as `key`, so that each question starts scrolled to the top. */
-export function QuestionBody({ question, chosen, onChoose, stemAccessory }: QuestionBodyProps) {
-  const isMotionReduced = useReducedMotion();
-  const scrollView = useRef<AppScrollViewHandle>(null);
-  const metrics = useRef({ offset: 0, viewportHeight: 0, contentHeight: 0 });
-  const hasScrolledToExplanation = useRef(false);
-  const [hasHiddenContent, setHasHiddenContent] = useState(false);
+export function QuestionBody({
+  question,
+  chosen,
+  onChoose,
+  strikes,
+  stemAccessory,
+  hasStemPane,
+  children,
+}: QuestionBodyProps) {
+  const styles = useStyles();
+  const { scrollView, scrollProps, hasHiddenContent, scrollToEnd, scrollToExplanation } =
+    useQuestionScroll();
+  // Rotation moves the stem to another parent, so the zoom viewer is rendered outside it.
+  const [isImageOpen, setIsImageOpen] = useState(false);
+  const isShort = useIsShort();
+  // O and X stay within thumb reach, and in position when the explanation appears.
+  const areChoicesDocked = question.type === 'ox' && !hasStemPane && !isShort;
 
-  function updateMetrics(changes: Partial<typeof metrics.current>) {
-    const { offset, viewportHeight, contentHeight } = Object.assign(metrics.current, changes);
-    setHasHiddenContent(
-      viewportHeight > 0 && contentHeight - offset - viewportHeight > MAX_HIDDEN_HEIGHT,
-    );
-  }
-
-  function scrollToLastChoice() {
-    const { contentHeight, viewportHeight } = metrics.current;
-    scrollView.current?.scrollToOffset(contentHeight - viewportHeight, !isMotionReduced);
-  }
-
-  function scrollToExplanation({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    // A later layout comes from rotation, which must keep the scroll position.
-    if (hasScrolledToExplanation.current) return;
-    hasScrolledToExplanation.current = true;
-    const offsetOfBottomEdge = layout.y + layout.height + GUTTER - metrics.current.viewportHeight;
-    const offset = Math.max(0, Math.min(layout.y, offsetOfBottomEdge));
-    scrollView.current?.scrollToOffset(offset, !isMotionReduced);
-  }
-
+  const stemProps = { question, isAnswerShown: !onChoose };
+  const stem = (
+    <StemCard {...stemProps} accessory={stemAccessory} onOpenImage={() => setIsImageOpen(true)} />
+  );
+  const choices = <ChoiceList {...{ question, chosen, onChoose, strikes }} />;
   return (
-    <Column shouldFill>
-      <AppScrollView
-        ref={scrollView}
-        testID="question-scroll"
-        contentContainerStyle={screenStyles.content}
-        onLayout={({ nativeEvent }) => updateMetrics({ viewportHeight: nativeEvent.layout.height })}
-        onContentSizeChange={(_width, contentHeight) => updateMetrics({ contentHeight })}
-        onScroll={({ nativeEvent }) => updateMetrics({ offset: nativeEvent.contentOffset.y })}
-      >
-        <ContentLanguageProvider>
-          <StemCard question={question} isAnswerShown={!onChoose} accessory={stemAccessory} />
-          <ChoiceList question={question} chosen={chosen} onChoose={onChoose} />
-          {!onChoose && (
-            <View onLayout={scrollToExplanation}>
-              <Animated.View entering={FadeIn}>
-                <Card>
-                  <Explanation question={question} chosen={chosen} />
-                </Card>
-              </Animated.View>
-            </View>
+    <View style={styles.panes}>
+      <ContentLanguageProvider>
+        {hasStemPane && (
+          <View testID="stem-pane" style={styles.stemPane}>
+            <AppScrollView tabIndex={0}>{stem}</AppScrollView>
+          </View>
+        )}
+        <Column shouldFill>
+          <Column shouldFill>
+            <AppScrollView
+              {...scrollProps}
+              ref={scrollView}
+              tabIndex={areChoicesDocked ? 0 : undefined}
+              testID="question-scroll"
+              contentContainerStyle={screenStyles.content}
+            >
+              {!hasStemPane && stem}
+              {!areChoicesDocked && choices}
+              {!onChoose && (
+                <View onLayout={scrollToExplanation}>
+                  <Animated.View entering={FadeIn}>
+                    <Card>
+                      <Explanation question={question} chosen={chosen} />
+                    </Card>
+                  </Animated.View>
+                </View>
+              )}
+            </AppScrollView>
+            {onChoose && hasHiddenContent && !areChoicesDocked && (
+              <Button
+                isCompact
+                variant="action"
+                trailingIcon="arrow-down"
+                label={t('question.choicesBelow')}
+                onPress={scrollToEnd}
+                style={styles.cue}
+              />
+            )}
+          </Column>
+          {children && (
+            <ScreenFooter>
+              {areChoicesDocked && choices}
+              {children}
+            </ScreenFooter>
           )}
-        </ContentLanguageProvider>
-      </AppScrollView>
-      {onChoose && hasHiddenContent && (
-        <Button
-          isCompact
-          variant="action"
-          trailingIcon="arrow-down"
-          label={t('question.choicesBelow')}
-          onPress={scrollToLastChoice}
-          style={styles.cue}
-        />
-      )}
-    </Column>
+        </Column>
+        {isImageOpen && (
+          <QuestionImageOverlay {...stemProps} onClose={() => setIsImageOpen(false)} />
+        )}
+      </ContentLanguageProvider>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  stemPane: {
+    flex: 1,
+    marginLeft: GUTTER,
+    marginBottom: SPACING.md,
+    borderRadius: RADIUS.questionCard,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+  },
   cue: { position: 'absolute', bottom: SPACING.sm, right: GUTTER + SPACING.sm, maxWidth: '80%' },
-});
+}));

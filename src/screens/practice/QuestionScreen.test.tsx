@@ -1,7 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { answerQuestion, startSubjectSession } from '../../../test/practiceSteps';
-import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
+import {
+  advanceTime,
+  killAndRestartApp,
+  pressControl,
+  renderApp,
+  resizeWindow,
+  TABLET_LANDSCAPE_WINDOW,
+} from '../../../test/renderApp';
 import { buildQuestion } from '../../../test/testContent';
 
 async function openQuestion(fields = {}) {
@@ -107,4 +114,31 @@ test('Send to note is disabled before the answer, which its block would show', a
   await renderApp({ deviceClass: 'tablet' });
   await startSubjectSession();
   expect(screen.getByRole('button', { name: 'Send to note' })).toBeDisabled();
+});
+
+describe('I guessed', () => {
+  test('is not offered for a wrong answer', async () => {
+    await renderApp();
+    await startSubjectSession();
+    await answerQuestion(false);
+    expect(screen.queryByText('I guessed')).toBeNull();
+  });
+
+  test('stays checked when the session is resumed', async () => {
+    const services = await renderApp();
+    await startSubjectSession();
+    await answerQuestion(true);
+    await pressControl('I guessed', 'checkbox');
+    await killAndRestartApp(services);
+    await pressControl('Resume');
+    expect(screen.getByRole('checkbox', { name: 'I guessed' })).toBeChecked();
+  });
+});
+
+test('the zoom viewer stays open when rotation moves the stem to its own pane', async () => {
+  await openQuestion({ imageAsset: 'dm-curve', imageAlt: 'A curve' });
+  await pressControl(/A curve/);
+  await resizeWindow(TABLET_LANDSCAPE_WINDOW);
+  expect(screen.getByTestId('stem-pane', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Figure')).toBeOnTheScreen();
 });

@@ -3,12 +3,14 @@ import { BookmarkButton } from '../../components/question/BookmarkButton';
 import { SendToNoteButton } from '../../components/notes/SendToNoteButton';
 import { AppText } from '../../components/ui/AppText';
 import { Button, BUTTON_HEIGHT } from '../../components/ui/Button';
-import { ScreenFooter } from '../../components/ui/Screen';
+import { Column, Row } from '../../components/ui/Stack';
 import type { OpenSession } from '../../domain/practice/openSession';
+import { useIsWide } from '../../hooks/useDeviceLayout';
 import { useActions } from '../../hooks/useRuntime';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
+import { GuessToggle } from './GuessToggle';
 import { QuestionBody } from './QuestionBody';
 import { SessionHeader } from './SessionHeader';
 import { SessionScreen } from './SessionScreen';
@@ -18,7 +20,8 @@ import { useSessionTimer } from './useSessionTimer';
 function CurrentQuestion({ openSession }: { openSession: OpenSession }) {
   const { session, questions, questionIndex, answers } = openSession;
   const navigation = useStackNavigation();
-  const { answerQuestion, showQuestion, runTimer } = useActions('session');
+  const isWide = useIsWide();
+  const { answerQuestion, toggleGuessed, showQuestion, runTimer } = useActions('session');
   useSessionTimer(session.id, runTimer);
 
   const question = questions[questionIndex];
@@ -47,16 +50,26 @@ function CurrentQuestion({ openSession }: { openSession: OpenSession }) {
         question={question}
         chosen={answer?.chosen ?? null}
         onChoose={answer ? undefined : (chosen) => answerQuestion(session.id, chosen)}
-      />
-      {/* The prompt holds the button's space, so the choices do not move on an answer. */}
-      <ScreenFooter>
+        hasStemPane={isWide}
+      >
+        {/* The prompt holds the button's space, so the choices do not move on an answer. */}
         {answer ? (
-          <Button
-            variant="action"
-            trailingIcon="arrow-right"
-            label={t(isLastQuestion ? 'question.seeResults' : 'question.next')}
-            onPress={showNextStep}
-          />
+          <Row>
+            {answer.correct && (
+              <GuessToggle
+                isGuessed={answer.isGuessed}
+                onToggle={() => toggleGuessed(session.id, question.id)}
+              />
+            )}
+            <Column shouldFill>
+              <Button
+                variant="action"
+                trailingIcon="arrow-right"
+                label={t(isLastQuestion ? 'question.seeResults' : 'question.next')}
+                onPress={showNextStep}
+              />
+            </Column>
+          </Row>
         ) : (
           <View style={styles.prompt}>
             <AppText variant="heading" color="onQuestion" isCentered>
@@ -64,7 +77,7 @@ function CurrentQuestion({ openSession }: { openSession: OpenSession }) {
             </AppText>
           </View>
         )}
-      </ScreenFooter>
+      </QuestionBody>
     </>
   );
 }
@@ -72,7 +85,7 @@ function CurrentQuestion({ openSession }: { openSession: OpenSession }) {
 export function QuestionScreen({ route }: ScreenProps<'Question'>) {
   const { openSession, query } = useOpenSession(route.params.sessionId);
   return (
-    <SessionScreen query={query}>
+    <SessionScreen query={query} hasPanes>
       {openSession && <CurrentQuestion openSession={openSession} />}
     </SessionScreen>
   );

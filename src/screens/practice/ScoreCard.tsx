@@ -11,7 +11,9 @@ import { formatInteger, t } from '../../localization/translate';
 import { ScoreRing } from './ScoreRing';
 
 interface ScoreCardProps {
-  headline: string;
+  headline?: string;
+  /** Gives the ring the colour of a failed exam. */
+  isFailing?: boolean;
   mood: MascotMood;
   correctCount: number;
   questionCount: number;
@@ -22,6 +24,7 @@ interface ScoreCardProps {
 
 export function ScoreCard({
   headline,
+  isFailing,
   mood,
   correctCount,
   questionCount,
@@ -39,12 +42,18 @@ export function ScoreCard({
   return (
     <Card style={styles.card}>
       <Row gap="md">
-        <ScoreRing correctCount={correctCount} questionCount={questionCount} />
+        <ScoreRing
+          correctCount={correctCount}
+          questionCount={questionCount}
+          isFailing={isFailing}
+        />
         <Mascot size={92} mood={mood} />
       </Row>
-      <AppText role="heading" variant="display" isCentered>
-        {headline}
-      </AppText>
+      {headline && (
+        <AppText role="heading" variant="display" isCentered>
+          {headline}
+        </AppText>
+      )}
       {children}
       <StatTiles variant="tinted" stats={stats} />
     </Card>

@@ -22,9 +22,10 @@ const FILL_DURATION_MS = 800;
 interface ScoreRingProps {
   correctCount: number;
   questionCount: number;
+  isFailing?: boolean;
 }
 
-export function ScoreRing({ correctCount, questionCount }: ScoreRingProps) {
+export function ScoreRing({ correctCount, questionCount, isFailing }: ScoreRingProps) {
   const colors = useColors();
   const filledFraction = useSharedValue(0);
   const animatedProps = useAnimatedProps(() => ({
@@ -46,7 +47,7 @@ export function ScoreRing({ correctCount, questionCount }: ScoreRingProps) {
         {correctCount > 0 && (
           <AnimatedCircle
             {...RING}
-            stroke={colors.correctBorder}
+            stroke={isFailing ? colors.wrongBorder : colors.correctBorder}
             strokeLinecap="round"
             strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
             animatedProps={animatedProps}

@@ -44,7 +44,10 @@ interface ExamState {
   /** Returns the session ID. */
   startExam(scope: ExamScope): string;
   updateDraft(sessionId: string, questionId: string, changes: DraftChanges): void;
-  /** Runs the exam's timer, and submits it at the deadline. Returns a function that pauses it. */
+  /**
+   * Runs the exam's timer with the screen kept awake, and submits the exam at the deadline. Returns
+   * a function that pauses it.
+   */
   runExamTimer(sessionId: string): () => void;
   /** Does nothing for an exam that is already submitted. */
   submitExam(sessionId: string): void;
@@ -137,6 +140,7 @@ export function createExamStore(
         const openSession = findSession(sessionId);
         if (!exam || !openSession) return noop;
         const pauseTimer = runTimer(sessionId);
+        const allowScreenLock = services.keepScreenAwake();
         const saveIntervalId = setInterval(() => saveActiveTime(sessionId), SAVE_INTERVAL_MS);
         let deadlineTimeoutId: ReturnType<typeof setTimeout>;
         // A timeout can fire early, so the remaining time is measured again.
@@ -153,6 +157,7 @@ export function createExamStore(
         return () => {
           clearInterval(saveIntervalId);
           clearTimeout(deadlineTimeoutId);
+          allowScreenLock();
           pauseTimer();
         };
       },

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { getSessionAnswers } from '../../database/practice/attemptRepository';
 import { recordAnswer } from '../../database/practice/recordAnswer';
+import { recordGuess } from '../../database/practice/recordGuess';
 import {
   dismissSession,
   findSession,
@@ -47,6 +48,8 @@ interface SessionState {
   loadSession(sessionId: string): Promise<void>;
   /** Answers the current question, unless it already has an answer. */
   answerQuestion(sessionId: string, chosen: number): void;
+  /** Marks or unmarks a correct answer as a guess. It does nothing for any other answer. */
+  toggleGuessed(sessionId: string, questionId: string): void;
   /** Records all `choices` and finishes the session, unless it is already finished. */
   submitChoices(
     sessionId: string,
@@ -176,6 +179,19 @@ export function createSessionStore({
           markLatestAnswered(sql, sessionId),
         );
         services.playAnswerHaptic(chosen === question.answer);
+      },
+
+      toggleGuessed(sessionId, questionId) {
+        const openSession = get().openSessions[sessionId];
+        const answer = openSession?.answers[questionId];
+        if (!openSession || !answer?.correct) return;
+        const isGuessed = !answer.isGuessed;
+        const answers = { ...openSession.answers, [questionId]: { ...answer, isGuessed } };
+        putSession({ ...openSession, answers });
+        void saveChanges(
+          (sql) => recordGuess(sql, { sessionId, questionId, isGuessed }),
+          ['study'],
+        );
       },
 
       submitChoices(sessionId, choices, relatedWrite) {

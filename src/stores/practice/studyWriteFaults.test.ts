@@ -6,7 +6,7 @@ import { expectAtomicWrite } from '../../../test/writeFaults';
 async function prepareRuntime() {
   const runtime = await startRuntime(await createTestServices());
   const { stores, content, services } = runtime;
-  await completeSession(runtime, { 'q-dm-0001': false });
+  const finishedId = await completeSession(runtime, { 'q-dm-0001': false, 'q-dm-0003': true });
   jest.setSystemTime(new Date('2027-01-12T12:00'));
   const [item] = services.databaseFile.queryRows('SELECT * FROM wrongItems');
   const [session, exam, wrongNote, bookmark] = ['session', 'exam', 'wrongNote', 'bookmark'].map(
@@ -24,7 +24,18 @@ async function prepareRuntime() {
   const pauseTimer = session.runTimer(sessionId);
   jest.advanceTimersByTime(1000);
   await flushPromises();
-  return { ...runtime, session, exam, wrongNote, bookmark, pauseTimer, item, sessionId, examId };
+  return {
+    ...runtime,
+    session,
+    exam,
+    wrongNote,
+    bookmark,
+    pauseTimer,
+    item,
+    sessionId,
+    finishedId,
+    examId,
+  };
 }
 
 const WRITE_OPERATIONS = {
@@ -38,6 +49,7 @@ const WRITE_OPERATIONS = {
       ),
   'a correct answer': ({ session, sessionId }) => session.answerQuestion(sessionId, 1),
   'a wrong answer': ({ session, sessionId }) => session.answerQuestion(sessionId, 0),
+  'marking a guess': ({ session, finishedId }) => session.toggleGuessed(finishedId, 'q-dm-0003'),
   'pausing a session': ({ pauseTimer }) => pauseTimer(),
   'moving to another question': ({ session, sessionId }) => session.showQuestion(sessionId, 1),
   'dismissing Resume': ({ session, sessionId }) => session.dismissSession(sessionId),
