@@ -24,6 +24,8 @@ export const SESSION_MODES = [
   'bookmarks',
   'search',
   'exam',
+  'custom',
+  'allFolders',
   'levelCheck',
   ...PLAN_MODES,
 ] as const;
@@ -80,6 +82,8 @@ export interface WrongFolder {
 export interface WrongFolderSummary extends WrongFolder {
   itemCount: number;
   unresolvedCount: number;
+  /** The subjects of its items, the one with the most items first. */
+  subjectIds: readonly SubjectId[];
 }
 
 export type WrongItemStatus = 'unresolved' | 'resolved';

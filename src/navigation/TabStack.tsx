@@ -15,6 +15,8 @@ import { NotesHomeScreen } from '../screens/notes/NotesHomeScreen';
 import { PracticeHomeScreen } from '../screens/practice/PracticeHomeScreen';
 import { QuestionScreen } from '../screens/practice/QuestionScreen';
 import { ReviewScreen } from '../screens/practice/ReviewScreen';
+import { SessionBuilderScreen } from '../screens/practice/builder/SessionBuilderScreen';
+import { SkimScreen } from '../screens/practice/builder/SkimScreen';
 import { SessionResultScreen } from '../screens/practice/SessionResultScreen';
 import { StatsHomeScreen } from '../screens/stats/StatsHomeScreen';
 import { ErrorMarksScreen } from '../screens/settings/ErrorMarksScreen';
@@ -22,6 +24,7 @@ import { LicencesScreen } from '../screens/settings/LicencesScreen';
 import { LicenceTextScreen } from '../screens/settings/LicenceTextScreen';
 import { SettingsHomeScreen } from '../screens/settings/SettingsHomeScreen';
 import { FolderDetailScreen } from '../screens/wrong-notes/FolderDetailScreen';
+import { MostMissedScreen } from '../screens/wrong-notes/MostMissedScreen';
 import { WrongNotesHomeScreen } from '../screens/wrong-notes/WrongNotesHomeScreen';
 import type { TabName } from './routes';
 import { SplitStack } from './SplitStack';
@@ -36,6 +39,8 @@ export function TabStack({ route }: { route: { name: TabName } }) {
         <SplitStack.Screen name="SessionResult" component={SessionResultScreen} />
         <SplitStack.Screen name="Review" component={ReviewScreen} />
         <SplitStack.Screen name="Bookmarks" component={BookmarksScreen} />
+        <SplitStack.Screen name="SessionBuilder" component={SessionBuilderScreen} />
+        <SplitStack.Screen name="Skim" component={SkimScreen} />
         <SplitStack.Screen name="ExamHome" component={ExamHomeScreen} />
         <SplitStack.Screen name="Exam" component={ExamScreen} />
         <SplitStack.Screen name="ExamResult" component={ExamResultScreen} />
@@ -48,6 +53,7 @@ export function TabStack({ route }: { route: { name: TabName } }) {
         <SplitStack.Screen name="TableViewer" component={TableViewerScreen} />
 
         <SplitStack.Screen name="WrongNotesHome" component={WrongNotesHomeScreen} />
+        <SplitStack.Screen name="MostMissed" component={MostMissedScreen} />
         <SplitStack.Screen name="FolderDetail" component={FolderDetailScreen} />
 
         <SplitStack.Screen name="StatsHome" component={StatsHomeScreen} />

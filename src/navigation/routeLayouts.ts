@@ -23,6 +23,8 @@ export interface RouteLayout {
 
 const ROUTE_LAYOUTS: Partial<Record<keyof StackParamList, RouteLayout>> = {
   Question: { isImmersive: true, hasRail: true },
+  SessionBuilder: { isImmersive: true },
+  Skim: { isImmersive: true },
   SessionResult: { isImmersive: true },
   Exam: { isImmersive: true, hasRail: true },
   ExamResult: { isImmersive: true },

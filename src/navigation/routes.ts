@@ -22,6 +22,8 @@ export type StackParamList = {
   SessionResult: { sessionId: string };
   Review: undefined;
   Bookmarks: undefined;
+  SessionBuilder: undefined;
+  Skim: { questionIds: readonly string[] };
   ExamHome: undefined;
   Exam: { sessionId: string };
   ExamResult: { sessionId: string };
@@ -42,6 +44,7 @@ export type StackParamList = {
   TableViewer: { conceptId: string; tableIndex: number; language: Language };
 
   WrongNotesHome: undefined;
+  MostMissed: undefined;
   FolderDetail: { folderId: string; date: LocalDate };
 
   StatsHome: undefined;

@@ -1,6 +1,8 @@
+import type { MissFlags } from '../../domain/practice/questionSelection';
 import type { ReviewOutcome } from '../../domain/practice/review';
 import type { Answer, Answers, Attempt } from '../../domain/studyModels';
 import type { SqlConnection } from '../../services/services';
+import { selectJson } from '../selectJson';
 
 export type AttemptGuess = Pick<Attempt, 'sessionId' | 'questionId' | 'isGuessed'>;
 
@@ -58,4 +60,12 @@ export async function listReviewOutcomes(
     [questionId],
   );
   return rows.map(({ isKnown, ...timing }) => ({ ...timing, correct: isKnown === 1 }));
+}
+
+export function getMissFlags(sql: SqlConnection): Promise<MissFlags> {
+  return selectJson(
+    sql,
+    `SELECT json_group_object(questionId, json(iif(correctCount < attemptCount, 'true', 'false'))) AS json
+     FROM questionTotals`,
+  );
 }

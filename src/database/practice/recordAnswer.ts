@@ -1,18 +1,22 @@
 import { scheduleReview } from '../../domain/practice/review';
-import type { Attempt } from '../../domain/studyModels';
+import type { Attempt, Session } from '../../domain/studyModels';
 import type { SqlConnection } from '../../services/services';
 import { insertAttempt } from './attemptRepository';
 import { findReviewCard, upsertReviewCard } from './reviewRepository';
-import { fileWrongAnswer, updateWrongItemStatus } from '../wrong-notes/wrongNoteRepository';
+import {
+  fileWrongAnswer,
+  resolveInAllFolders,
+  updateWrongItemStatus,
+} from '../wrong-notes/wrongNoteRepository';
 
 /**
  * Stores `attempt` with its effects on the review schedule and the wrong-answer folders.
- * `folderId` is the folder being re-solved, if any. Idempotent; the caller opens the transaction.
+ * The session's `folderId` is the folder being re-solved, if any. Idempotent; the caller opens the transaction.
  */
 export async function recordAnswer(
   sql: SqlConnection,
   attempt: Attempt,
-  folderId: string | null,
+  { mode, folderId }: Pick<Session, 'mode' | 'folderId'>,
   createId: () => string,
 ): Promise<void> {
   const isInserted = await insertAttempt(sql, attempt);
@@ -26,5 +30,6 @@ export async function recordAnswer(
     const status = correct ? 'resolved' : 'unresolved';
     await updateWrongItemStatus(sql, { folderId, questionId }, status, answeredAt);
   }
+  if (mode === 'allFolders' && correct) await resolveInAllFolders(sql, questionId, answeredAt);
   if (!correct) await fileWrongAnswer(sql, attempt, createId);
 }

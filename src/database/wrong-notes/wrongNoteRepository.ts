@@ -4,8 +4,9 @@ import type {
   WrongItem,
   WrongItemStatus,
 } from '../../domain/studyModels';
-import type { FolderFilter } from '../../domain/wrong-notes/wrongNotes';
+import type { FolderFilter, MissCount } from '../../domain/wrong-notes/wrongNotes';
 import type { SqlConnection } from '../../services/services';
+import { selectJson } from '../selectJson';
 
 /** Files `attempt` in the folder of its local date, which is created if it does not exist. */
 export async function fileWrongAnswer(
@@ -39,6 +40,19 @@ export async function updateWrongItemStatus(
   );
 }
 
+/** Resolves the question in every folder in which it is unresolved. */
+export async function resolveInAllFolders(
+  sql: SqlConnection,
+  questionId: string,
+  changedAt: number,
+): Promise<void> {
+  const items = await sql.getAllAsync<Pick<WrongItem, 'folderId' | 'questionId'>>(
+    `SELECT folderId, questionId FROM wrongItems WHERE questionId = ? AND status = 'unresolved'`,
+    [questionId],
+  );
+  for (const item of items) await updateWrongItemStatus(sql, item, 'resolved', changedAt);
+}
+
 /** Also deletes the folder when `item` was its last item. */
 export async function deleteWrongItem(sql: SqlConnection, item: WrongItem): Promise<void> {
   await sql.runAsync('DELETE FROM wrongItems WHERE id = ?', [item.id]);
@@ -55,6 +69,11 @@ export async function deleteWrongFolder(sql: SqlConnection, folderId: string): P
 
 const UNRESOLVED_ITEMS = `wrongItems WHERE status = 'unresolved' AND folderId = folder.id`;
 
+const SUBJECT_IDS_JSON = `SELECT json_group_array(subjectId ORDER BY itemCount DESC, subjectId) FROM (
+  SELECT subjectId, count(*) AS itemCount FROM wrongItems CROSS JOIN questionTotals USING (questionId)
+  WHERE folderId = folder.id GROUP BY subjectId
+)`;
+
 const FILTER_CONDITIONS: Record<FolderFilter, string> = {
   all: 'TRUE',
   unresolved: `EXISTS (SELECT 1 FROM ${UNRESOLVED_ITEMS})`,
@@ -62,18 +81,22 @@ const FILTER_CONDITIONS: Record<FolderFilter, string> = {
 };
 
 /** Returns the newest `limit` folders that match `filter`, newest first. */
-export function listWrongFolders(
+export async function listWrongFolders(
   sql: SqlConnection,
   filter: FolderFilter,
   limit: number,
 ): Promise<WrongFolderSummary[]> {
-  return sql.getAllAsync(
+  const rows = await sql.getAllAsync<
+    Omit<WrongFolderSummary, 'subjectIds'> & { subjectIds: string }
+  >(
     `SELECT id, date, createdAt,
             (SELECT count(*) FROM wrongItems WHERE folderId = folder.id) AS itemCount,
-            (SELECT count(*) FROM ${UNRESOLVED_ITEMS}) AS unresolvedCount
+            (SELECT count(*) FROM ${UNRESOLVED_ITEMS}) AS unresolvedCount,
+            (${SUBJECT_IDS_JSON}) AS subjectIds
      FROM wrongFolders AS folder WHERE ${FILTER_CONDITIONS[filter]} ORDER BY date DESC LIMIT ?`,
     [limit],
   );
+  return rows.map((row) => ({ ...row, subjectIds: JSON.parse(row.subjectIds) }));
 }
 
 /** Returns the number of unresolved items in all folders, or null when there is no folder. */
@@ -89,4 +112,26 @@ export async function countUnresolvedItems(sql: SqlConnection): Promise<number |
 /** Returns the items in the order in which they were first filed. */
 export function listWrongItems(sql: SqlConnection, folderId: string): Promise<WrongItem[]> {
   return sql.getAllAsync('SELECT * FROM wrongItems WHERE folderId = ? ORDER BY rowid', [folderId]);
+}
+
+/** Returns each question that is unresolved in some folder, once. */
+export function listUnresolvedQuestionIds(sql: SqlConnection): Promise<string[]> {
+  // Starting from `questionTotals` bounds the cost by the number of questions, not of items.
+  return selectJson(
+    sql,
+    `SELECT json_group_array(questionId) AS json FROM questionTotals AS totals WHERE EXISTS (
+       SELECT 1 FROM wrongItems WHERE questionId = totals.questionId AND status = 'unresolved'
+     )`,
+  );
+}
+
+/** Returns up to `limit` questions that are in a folder and were missed repeatedly, most missed first. */
+export function listMostMissed(sql: SqlConnection, limit: number): Promise<MissCount[]> {
+  return sql.getAllAsync(
+    `SELECT questionId, attemptCount, attemptCount - correctCount AS missCount
+     FROM questionTotals AS totals
+     WHERE missCount > 1 AND EXISTS (SELECT 1 FROM wrongItems WHERE questionId = totals.questionId)
+     ORDER BY missCount DESC, attemptCount, questionId LIMIT ?`,
+    [limit],
+  );
 }

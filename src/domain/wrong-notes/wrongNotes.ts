@@ -3,6 +3,12 @@ import type { WrongItem } from '../studyModels';
 export const FOLDER_FILTERS = ['all', 'unresolved', 'resolved'] as const;
 export type FolderFilter = (typeof FOLDER_FILTERS)[number];
 
+export interface MissCount {
+  questionId: string;
+  missCount: number;
+  attemptCount: number;
+}
+
 export function isUnresolved(item: WrongItem): boolean {
   return item.status === 'unresolved';
 }

@@ -1,4 +1,5 @@
 export * from './backup';
+export * from './builder';
 export * from './common';
 export * from './concepts';
 export * from './exam';

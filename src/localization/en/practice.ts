@@ -29,6 +29,8 @@ export const practice = {
     bookmarks: 'Bookmarks',
     search: 'Search results',
     exam: 'Mock exam',
+    custom: 'Custom session',
+    allFolders: 'Wrong Notes re-solve',
     levelCheck: 'Level check',
     planReview: 'Review',
     planLearn: 'New cards',

@@ -24,6 +24,20 @@ export const wrongNotes = {
   toggleLabel: 'Resolved: %{stem}',
   wrongCount: { one: 'Missed once', other: 'Missed %{formattedCount} times' },
   resolveFolder: 'Re-solve folder',
+  resolveAll: 'Re-solve all unresolved',
+  subjects: {
+    zero: '%{names}',
+    one: '%{names} and 1 more',
+    other: '%{names} and %{formattedCount} more',
+  },
+  mostMissed: {
+    title: 'Most missed',
+    subtitle: 'Questions you missed more than once',
+    caption: 'Missed %{missCount} of %{attemptCount} times',
+    resolve: { one: 'Re-solve this question', other: 'Re-solve these %{formattedCount}' },
+    emptyTitle: 'No repeat misses',
+    emptyMessage: 'A question appears here once you have missed it twice.',
+  },
   deleteFolder: 'Delete folder',
   deleteFolderTitle: 'Delete this folder?',
   deleteFolderMessage:

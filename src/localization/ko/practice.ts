@@ -28,6 +28,8 @@ export const practice = {
     bookmarks: '북마크',
     search: '검색한 문제',
     exam: '모의고사',
+    custom: '골라 풀기',
+    allFolders: '오답 모아 풀기',
     levelCheck: '실력 점검',
     planReview: '복습',
     planLearn: '새 개념',

@@ -43,9 +43,10 @@ export function ResultList({
 
   function retryMissed() {
     // A retry after a re-solve is part of that re-solve.
-    const { folderId } = openSession.session;
+    const { mode, folderId } = openSession.session;
+    const retryMode = mode === 'allFolders' ? mode : 'retry';
     navigation.replace('Question', {
-      sessionId: startSession({ mode: 'retry', folderId, questions: missedQuestions }),
+      sessionId: startSession({ mode: retryMode, folderId, questions: missedQuestions }),
     });
   }
 

@@ -12,6 +12,22 @@ interface SessionLengthPickerProps {
   onStart(questionCount: number): void;
 }
 
+export function SessionLengthControl({
+  preferenceName,
+}: Pick<SessionLengthPickerProps, 'preferenceName'>) {
+  const length = useAppStore('preference', (state) => state.preferences[preferenceName]);
+  const { setPreference } = useActions('preference');
+  return (
+    <SegmentedControl
+      label={t('practice.lengthPrompt')}
+      values={SESSION_LENGTHS}
+      selectedValue={length}
+      getLabel={(value) => (value === 'all' ? t('practice.lengthAll') : String(value))}
+      onSelect={(value) => setPreference(preferenceName, value)}
+    />
+  );
+}
+
 /** The remembered session length, with the button that starts the session. */
 export function SessionLengthPicker({
   preferenceName,
@@ -19,17 +35,10 @@ export function SessionLengthPicker({
   onStart,
 }: SessionLengthPickerProps) {
   const length = useAppStore('preference', (state) => state.preferences[preferenceName]);
-  const { setPreference } = useActions('preference');
   const questionCount = getSampleSize(poolSize, length);
   return (
     <>
-      <SegmentedControl
-        label={t('practice.lengthPrompt')}
-        values={SESSION_LENGTHS}
-        selectedValue={length}
-        getLabel={(value) => (value === 'all' ? t('practice.lengthAll') : String(value))}
-        onSelect={(value) => setPreference(preferenceName, value)}
-      />
+      <SessionLengthControl preferenceName={preferenceName} />
       <Button
         label={t('practice.start', { count: questionCount })}
         onPress={() => onStart(questionCount)}

@@ -42,6 +42,11 @@ export function StudyShortcuts({ progress, onRandomAll }: StudyShortcutsProps) {
   const shortcuts: Shortcut[] = [
     { icon: 'shuffle', title: t('practice.randomAll'), onPress: onRandomAll },
     {
+      icon: 'sliders',
+      title: t('practice.modes.custom'),
+      onPress: () => navigation.push('SessionBuilder'),
+    },
+    {
       icon: 'stopwatch',
       title: t('practice.modes.exam'),
       status: describeExamStatus(progress),

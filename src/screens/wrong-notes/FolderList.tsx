@@ -7,6 +7,7 @@ import { useDetailParams, useStackNavigation } from '../../hooks/useStackNavigat
 import { t } from '../../localization/translate';
 import type { FolderListing } from '../../stores/wrong-notes/wrongNoteQueries';
 import { FolderRow } from './FolderRow';
+import { MostMissedLink } from './MostMissedLink';
 
 interface FolderListProps {
   listing: FolderListing;
@@ -36,6 +37,7 @@ export function FolderList({ listing: { filter, folders }, onEndReached }: Folde
       testID="folder-list"
       data={folders}
       contentContainerStyle={screenStyles.content}
+      ListHeaderComponent={MostMissedLink}
       onEndReached={onEndReached}
       renderItem={({ item }) => (
         <FolderRow {...item} isSelected={isWide && item.id === openFolderId} onOpen={openFolder} />

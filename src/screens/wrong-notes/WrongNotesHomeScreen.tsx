@@ -11,6 +11,7 @@ import { buildFolderListingQuery } from '../../stores/wrong-notes/wrongNoteQueri
 import { useActions, useAppStore } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
 import { FolderList } from './FolderList';
+import { ResolveFooter } from './ResolveFooter';
 
 const FOLDERS_PER_PAGE = 30;
 
@@ -48,6 +49,10 @@ export function WrongNotesHomeScreen() {
           />
         </View>
         <FolderList key={listing.filter} listing={listing} onEndReached={loadNextPage} />
+        <ResolveFooter
+          label={t('wrongNotes.resolveAll')}
+          questionIds={listing.unresolvedQuestionIds}
+        />
       </>
     );
   }

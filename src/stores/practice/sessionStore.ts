@@ -106,7 +106,7 @@ export function createSessionStore({
       isFinal: boolean,
       relatedWrite?: RelatedWrite,
     ) {
-      const { id: sessionId, folderId } = openSession.session;
+      const sessionId = openSession.session.id;
       const attempts = choices.map((choice) =>
         createAttempt(choice, { id: services.createId(), sessionId }),
       );
@@ -117,7 +117,7 @@ export function createSessionStore({
       void saveChanges(
         async (sql) => {
           for (const attempt of attempts)
-            await recordAnswer(sql, attempt, folderId, services.createId);
+            await recordAnswer(sql, attempt, updated.session, services.createId);
           await updateSessionProgress(sql, updated.session);
           await relatedWrite?.(sql, updated);
         },

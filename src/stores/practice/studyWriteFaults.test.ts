@@ -17,6 +17,7 @@ async function prepareRuntime() {
     folderId: item.folderId,
     questions: content.questions,
   });
+  const allFoldersId = session.startSession({ mode: 'allFolders', questions: content.questions });
   const examId = exam.startExam('full');
   exam.updateDraft(examId, 'q-dm-0001', { chosen: 1 });
   exam.updateDraft(examId, 'q-dm-0002', { chosen: 0 });
@@ -34,6 +35,7 @@ async function prepareRuntime() {
     item,
     sessionId,
     finishedId,
+    allFoldersId,
     examId,
   };
 }
@@ -49,6 +51,8 @@ const WRITE_OPERATIONS = {
       ),
   'a correct answer': ({ session, sessionId }) => session.answerQuestion(sessionId, 1),
   'a wrong answer': ({ session, sessionId }) => session.answerQuestion(sessionId, 0),
+  'resolving in all folders': ({ session, allFoldersId }) =>
+    session.answerQuestion(allFoldersId, 1),
   'marking a guess': ({ session, finishedId }) => session.toggleGuessed(finishedId, 'q-dm-0003'),
   'pausing a session': ({ pauseTimer }) => pauseTimer(),
   'moving to another question': ({ session, sessionId }) => session.showQuestion(sessionId, 1),

@@ -1,6 +1,8 @@
 import { keepPreviousData, queryOptions } from '@tanstack/react-query';
 import {
   countUnresolvedItems,
+  listMostMissed,
+  listUnresolvedQuestionIds,
   listWrongFolders,
   listWrongItems,
 } from '../../database/wrong-notes/wrongNoteRepository';
@@ -11,12 +13,16 @@ import type { StoreContext } from '../storeContext';
 
 export const FOLDER_LISTING_QUERY_KEY = buildQueryKey('wrongNotes', 'folders');
 
+const MOST_MISSED_LIMIT = 50;
+
 export interface FolderListing {
   filter: FolderFilter;
   /** Newest first. */
   folders: WrongFolderSummary[];
   /** In all folders, whatever the filter. Null when there is no folder at all. */
   unresolvedCount: number | null;
+  /** In all folders, each question once. */
+  unresolvedQuestionIds: readonly string[];
 }
 
 export function buildFolderListingQuery(
@@ -31,6 +37,7 @@ export function buildFolderListingQuery(
         filter,
         folders: await listWrongFolders(sql, filter, limit),
         unresolvedCount: await countUnresolvedItems(sql),
+        unresolvedQuestionIds: await listUnresolvedQuestionIds(sql),
       })),
     placeholderData: keepPreviousData,
   });
@@ -41,5 +48,12 @@ export function buildFolderItemsQuery({ runQuery }: StoreContext, folderId: stri
   return queryOptions({
     queryKey: buildQueryKey('wrongNotes', 'items', folderId),
     queryFn: () => runQuery((sql) => listWrongItems(sql, folderId)),
+  });
+}
+
+export function buildMostMissedQuery({ runQuery }: StoreContext) {
+  return queryOptions({
+    queryKey: buildQueryKey('wrongNotes', 'mostMissed'),
+    queryFn: () => runQuery((sql) => listMostMissed(sql, MOST_MISSED_LIMIT)),
   });
 }

@@ -1,0 +1,22 @@
+export const builder = {
+  poolTitle: 'Which questions?',
+  pools: {
+    all: 'All',
+    unseen: 'Unseen',
+    missed: 'Ever missed',
+    due: 'Due',
+    bookmarked: 'Bookmarked',
+  },
+  formatTitle: 'Format',
+  formats: { all: 'Both', mcq: 'Five-choice', ox: 'O/X' },
+  scopeTitle: 'Subjects and topics',
+  everySubject: 'All subjects',
+  clearScope: { one: 'Clear 1 topic', other: 'Clear %{formattedCount} topics' },
+  showTopics: 'Topics of %{name}',
+  start: 'Start %{questionCount} of %{matchCount}',
+  noMatch: 'No question matches. Widen your selection.',
+  skim: 'Skim',
+  allChoices: 'All choices',
+  skimTitle: 'Skim with answers',
+  skimSubtitle: '%{questions} · nothing is recorded',
+};

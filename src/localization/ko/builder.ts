@@ -1,0 +1,22 @@
+export const builder = {
+  poolTitle: '어떤 문제를 풀까요?',
+  pools: {
+    all: '전체',
+    unseen: '안 푼 문제',
+    missed: '틀린 적 있음',
+    due: '복습할 때',
+    bookmarked: '북마크',
+  },
+  formatTitle: '형식',
+  formats: { all: '모두', mcq: '5지선다', ox: 'O/X' },
+  scopeTitle: '범위',
+  everySubject: '전 과목',
+  clearScope: '%{formattedCount}단원 선택 해제',
+  showTopics: '%{name} 단원',
+  start: '%{matchCount}문제 중 %{questionCount}문제 시작',
+  noMatch: '조건에 맞는 문제가 없어요. 범위를 넓혀 보세요.',
+  skim: '훑어보기',
+  allChoices: '전체 보기 확인',
+  skimTitle: '정답 보며 훑어보기',
+  skimSubtitle: '%{questions} · 기록에 남지 않아요',
+};
