@@ -19,7 +19,7 @@ for (const [deviceName, device] of Object.entries({ phone: PHONE, tablet: TABLET
       await pressControl(page, 'Mock exam, In progress');
       await pressControl(page, 'Resume exam');
       await answerQuestions(page, [true, true, true, true]);
-      await pressControl(page, 'Overview');
+      if (deviceName === 'phone') await pressControl(page, 'Overview');
       await pressControl(page, 'Submit exam');
       await pressControl(page, 'Submit');
       await expect(page.getByRole('img', { name: '8 of 20 correct' })).toBeVisible();

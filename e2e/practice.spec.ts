@@ -160,3 +160,31 @@ test.describe('small phone', () => {
     });
   });
 });
+
+test.describe('the layout of a question', () => {
+  test('a phone has O and X in its lowest third, and they stay there on an answer', async ({
+    page,
+  }) => {
+    await page.setViewportSize(PHONE.viewport);
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await resumeSessionOf(page, QUESTIONS.filter(({ type }) => type === 'ox').slice(0, 2));
+    const getTop = async () => (await page.getByRole('radio').first().boundingBox()).y;
+    const top = await getTop();
+    expect(top).toBeGreaterThan((PHONE.viewport.height * 2) / 3);
+    await answerQuestion(page, true);
+    await expect.poll(getTop).toBe(top);
+  });
+
+  test('a wide window has the diagram beside the explanation, and an icon rail', async ({
+    page,
+  }) => {
+    await page.setViewportSize(TABLET_LANDSCAPE.viewport);
+    await resumeSessionOf(page, QUESTIONS.filter(({ imageAsset }) => imageAsset).slice(0, 2));
+    const question = await answerQuestion(page, false);
+    await expect(getText(page, question.explanation)).toBeInViewport();
+    await expect(page.getByRole('button', { name: question.imageAlt })).toBeInViewport({
+      ratio: 1,
+    });
+    expect((await page.getByTestId('sidebar').boundingBox()).width).toBe(72);
+  });
+});

@@ -55,6 +55,10 @@ test('scenario 7: crossing 900 dp keeps the selection, explanation and scroll po
   await expect(page.getByTestId('sidebar')).toBeVisible();
   await expect(page.getByRole('radio', { name: /your answer, wrong$/ })).toBeChecked();
   await expect(getText(page, question.explanation)).toBeVisible();
+  await expect(page.getByTestId('stem-pane')).toContainText(question.stem);
+
+  await page.setViewportSize({ width: 820, height: 360 });
+  await expect(page.getByTestId('stem-pane')).toHaveCount(0);
   await expect(scrollView).toHaveJSProperty('scrollTop', 40);
 });
 

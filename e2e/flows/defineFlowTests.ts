@@ -3,6 +3,7 @@ import { expect, test } from '../support/fixtures';
 import { createLearningFlows } from './learningFlows';
 import { NOTE_FLOWS } from './noteFlows';
 import { createPlanFlows } from './planFlows';
+import { createPracticeFlows } from './practiceFlows';
 import { REFERENCE_FLOWS } from './referenceFlows';
 import { STUDY_FLOWS } from './studyFlows';
 
@@ -36,14 +37,16 @@ export function defineFlowTests(device, inspectState) {
       ...REFERENCE_FLOWS,
       ...createLearningFlows('en'),
       ...createPlanFlows('en'),
+      ...createPracticeFlows('en'),
       ...(isTablet && NOTE_FLOWS),
     },
     inspectState,
   );
   test.describe('in Korean', () => {
     test.use({ locale: 'ko-KR' });
-    defineTests({ ...createLearningFlows('ko'), ...createPlanFlows('ko') }, (page, stateName) =>
-      inspectState(page, `${stateName}-ko`),
+    defineTests(
+      { ...createLearningFlows('ko'), ...createPlanFlows('ko'), ...createPracticeFlows('ko') },
+      (page, stateName) => inspectState(page, `${stateName}-ko`),
     );
   });
 }

@@ -28,14 +28,16 @@ function getStem(page) {
   return excludeCovered(page.getByTestId('question-stem'));
 }
 
-export async function getCurrentQuestion(page) {
+export async function getCurrentQuestion(page, language = 'en') {
   const stem = await getStem(page).textContent();
-  return QUESTIONS.find((question) => question.stem === stem);
+  return CONTENT.questions
+    .map(CONTENT.editions[language].getQuestion)
+    .find((question) => question.stem === stem);
 }
 
 /** Selects the key or a distractor of the question on screen, and returns the question. */
-export async function answerQuestion(page, isCorrect) {
-  const question = await getCurrentQuestion(page);
+export async function answerQuestion(page, isCorrect, language = 'en') {
+  const question = await getCurrentQuestion(page, language);
   const wrongIndex = question.answer === 0 ? 1 : 0;
   await page
     .getByRole('radio')
