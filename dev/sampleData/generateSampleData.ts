@@ -1,6 +1,7 @@
 import type { ContentIndex } from '../../src/content/contentIndex';
 import { USER_TABLES } from '../../src/database/userTables';
 import { createSeededRandom } from '../seededRandom';
+import { addCardStates } from './sampleCardStates';
 import { addNotes } from './sampleNotes';
 import type { SampleContext, SampleSize, SampleTables } from './sampleContext';
 import { addStudyHistory } from './sampleStudyHistory';
@@ -37,5 +38,6 @@ export function generateSampleData(
   };
   addStudyHistory(context);
   addNotes(context);
+  addCardStates(context);
   return context.tables;
 }

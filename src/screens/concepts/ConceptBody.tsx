@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { FigureView } from '../../components/figure/FigureView';
 import { KeyTermText } from '../../components/KeyTermText';
-import { RecallContext } from '../../components/recall/RecallContext';
+import { RecallContext, useIsRecalling } from '../../components/recall/RecallContext';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -78,6 +78,52 @@ function RevisionBanner({ card }: { card: ConceptCard }) {
   );
 }
 
+interface ConceptTailProps {
+  card: ConceptCard;
+  screenWidth: number;
+  onRevealAll(): void;
+}
+
+/** Everything after the four stages. */
+function ConceptTail({ card, screenWidth, onRevealAll }: ConceptTailProps) {
+  const navigation = useStackNavigation();
+  const language = useLanguage();
+  const isRecalling = useIsRecalling();
+  return (
+    <>
+      {card.tables.map((table, tableIndex) =>
+        isRecalling ? (
+          <RecallTable key={tableIndex} table={table} />
+        ) : (
+          <TableCard
+            key={tableIndex}
+            table={table}
+            width={screenWidth - 2 * GUTTER}
+            onOpen={() =>
+              navigation.navigate('TableViewer', { conceptId: card.id, tableIndex, language })
+            }
+          />
+        ),
+      )}
+      {card.legalBasis && !card.needsCheck && (
+        <ConceptSection icon="scale-balanced" title={t('concepts.sections.legalBasis')}>
+          <AppText>{card.legalBasis}</AppText>
+        </ConceptSection>
+      )}
+      {isRecalling ? (
+        <Button
+          variant="secondary"
+          icon="eye"
+          label={t('recall.revealAll')}
+          onPress={onRevealAll}
+        />
+      ) : (
+        <CardRecordSection conceptId={card.id} />
+      )}
+    </>
+  );
+}
+
 interface ConceptBodyProps {
   card: ConceptCard;
   isRecall: boolean;
@@ -86,9 +132,10 @@ interface ConceptBodyProps {
 
 export function ConceptBody({ card, isRecall, screenWidth }: ConceptBodyProps) {
   const [isAllRevealed, setIsAllRevealed] = useState(false);
+  if (isAllRevealed && !isRecall) setIsAllRevealed(false);
   const isRecalling = isRecall && !isAllRevealed;
-  const navigation = useStackNavigation();
-  const language = useLanguage();
+  // The tail starts below the first screenful, so opening the card does not wait for it.
+  const isTailShown = useDeferredValue(true, false);
   return (
     <RecallContext value={isRecalling}>
       <TitleCard card={card} />
@@ -114,34 +161,12 @@ export function ConceptBody({ card, isRecall, screenWidth }: ConceptBodyProps) {
       <ConceptSection tone="notice" icon="lightbulb" title={t('concepts.sections.simplyPut')}>
         <AppText>{card.simplyPut}</AppText>
       </ConceptSection>
-      {card.tables.map((table, tableIndex) =>
-        isRecalling ? (
-          <RecallTable key={tableIndex} table={table} />
-        ) : (
-          <TableCard
-            key={tableIndex}
-            table={table}
-            width={screenWidth - 2 * GUTTER}
-            onOpen={() =>
-              navigation.navigate('TableViewer', { conceptId: card.id, tableIndex, language })
-            }
-          />
-        ),
-      )}
-      {card.legalBasis && !card.needsCheck && (
-        <ConceptSection icon="scale-balanced" title={t('concepts.sections.legalBasis')}>
-          <AppText>{card.legalBasis}</AppText>
-        </ConceptSection>
-      )}
-      {isRecalling ? (
-        <Button
-          variant="secondary"
-          icon="eye"
-          label={t('recall.revealAll')}
-          onPress={() => setIsAllRevealed(true)}
+      {isTailShown && (
+        <ConceptTail
+          card={card}
+          screenWidth={screenWidth}
+          onRevealAll={() => setIsAllRevealed(true)}
         />
-      ) : (
-        <CardRecordSection conceptId={card.id} />
       )}
     </RecallContext>
   );

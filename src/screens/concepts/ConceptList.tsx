@@ -27,7 +27,8 @@ export function ConceptList({ cards, query, hasSubjectBadges }: ConceptListProps
   const openCardId = useDetailParams('ConceptDetail')?.conceptId;
   const selectedId = useIsWide() ? openCardId : undefined;
   const scrollProps = useScrollToSelection<CardOutline>(
-    { id: openCardId, index: cards.findIndex((card) => card.id === openCardId) },
+    openCardId,
+    (id) => cards.findIndex((card) => card.id === id),
     // New search results stay at the top, where the best ones are.
     { shouldScrollOnMount: false },
   );

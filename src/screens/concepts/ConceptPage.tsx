@@ -95,12 +95,7 @@ export function ConceptPage({
           {...paging}
           onSwipe={showSibling}
         >
-          <ConceptBody
-            key={String(isRecall)}
-            card={edition.getCard(card)}
-            isRecall={isRecall}
-            screenWidth={width}
-          />
+          <ConceptBody card={edition.getCard(card)} isRecall={isRecall} screenWidth={width} />
         </SwipePage>
         {renderFooter()}
       </Column>

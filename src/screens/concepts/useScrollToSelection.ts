@@ -8,35 +8,38 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 100 };
 const LAYOUT_DELAY_MS = 100;
 
 /**
- * Returns AppList props that bring the selected row into view when the selection changes, and when
- * a rotation uncovers the list. `index` is -1 for none. A change of `index` alone, as when a topic
- * above the row expands, does not scroll.
+ * Returns AppList props that bring the row of `selectedId` into view when the selection changes, and
+ * when Back or a rotation uncovers the list. `findRowIndex` returns -1 for an ID without a row. A
+ * row that only moves, as when a topic above it expands, is not followed.
  */
 export function useScrollToSelection<Item>(
-  selection: { id: string | undefined; index: number },
+  selectedId: string | undefined,
+  findRowIndex: (id: string) => number,
   { shouldScrollOnMount }: { shouldScrollOnMount: boolean },
 ) {
   const isWide = useIsWide();
   const ref = useRef<AppListHandle>(null);
   const viewableRows = useRef<ViewToken<Item>[]>([]);
-  const selectedId = selection.id;
-  const getSelectedIndex = useEffectEvent(() => selection.index);
+  const findCurrentRowIndex = useEffectEvent(findRowIndex);
   const [initialId] = useState(selectedId);
   const [failureCount, setFailureCount] = useState(0);
-  // The row that has yet to come into view. It outlasts the selection, which Back ends at once.
-  const pendingIndex = useRef<number | null>(null);
+  // It outlasts the selection: Back also brings the tab bar back, which can cover the row.
+  const lastSelectedId = useRef<string>(undefined);
+  // The row of the latest scroll, which a failure retries.
+  const targetId = useRef<string>(undefined);
   const hasSelectionChanged = useRef(false);
 
   useEffect(() => {
-    const selectedIndex = getSelectedIndex();
     hasSelectionChanged.current ||= selectedId !== initialId;
-    if (selectedIndex >= 0 && (shouldScrollOnMount || hasSelectionChanged.current)) {
-      pendingIndex.current = selectedIndex;
+    if (selectedId !== undefined && (shouldScrollOnMount || hasSelectionChanged.current)) {
+      lastSelectedId.current = selectedId;
     }
     const timeoutId = setTimeout(() => {
-      const index = pendingIndex.current;
-      pendingIndex.current = null;
-      if (index === null || viewableRows.current.some((row) => row.index === index)) return;
+      if (lastSelectedId.current === undefined) return;
+      const index = findCurrentRowIndex(lastSelectedId.current);
+      targetId.current = lastSelectedId.current;
+      if (selectedId === undefined) lastSelectedId.current = undefined;
+      if (index < 0 || viewableRows.current.some((row) => row.index === index)) return;
       ref.current?.scrollToIndex({ index, viewPosition: 0.5, animated: isWide });
     }, LAYOUT_DELAY_MS);
     return () => clearTimeout(timeoutId);
@@ -50,7 +53,7 @@ export function useScrollToSelection<Item>(
   function scrollTowardsRow(failure: { index: number; averageItemLength: number }) {
     const offset = failure.index * failure.averageItemLength;
     ref.current?.scrollToOffset({ offset, animated: false });
-    pendingIndex.current = failure.index;
+    lastSelectedId.current = targetId.current;
     setFailureCount((count) => count + 1);
   }
 

@@ -63,7 +63,8 @@ export function TopicList({ cards, category, states, header }: TopicListProps) {
   );
   const rows = buildTopicRows(sections, isTopicExpanded);
   const scrollProps = useScrollToSelection<TopicRow>(
-    { id: openCardId, index: rows.findIndex((row) => row.key === openCardId) },
+    openCardId,
+    (id) => rows.findIndex((row) => row.key === id),
     { shouldScrollOnMount: true },
   );
 
