@@ -14,10 +14,10 @@ async function expectNoViolations(page, stateName) {
   expect.soft(descriptions, stateName).toEqual([]);
 }
 
-test.describe('axe finds no violation on a light phone', () => {
-  defineFlowTests({ ...PHONE, colorScheme: 'light' }, expectNoViolations);
+test.describe('axe finds no violation on a light phone in Korean', () => {
+  defineFlowTests({ ...PHONE, colorScheme: 'light' }, 'ko', expectNoViolations);
 });
 
-test.describe('axe finds no violation on a dark tablet', () => {
-  defineFlowTests({ ...TABLET_LANDSCAPE, colorScheme: 'dark' }, expectNoViolations);
+test.describe('axe finds no violation on a dark tablet in English', () => {
+  defineFlowTests({ ...TABLET_LANDSCAPE, colorScheme: 'dark' }, 'en', expectNoViolations);
 });

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '../src/domain/language';
 import {
   PHONE,
   PHONE_LANDSCAPE,
@@ -18,11 +19,13 @@ const DEVICES = {
 
 for (const [deviceName, device] of Object.entries(DEVICES)) {
   for (const colorScheme of ['light', 'dark']) {
-    const directoryName = `${deviceName}-${colorScheme}`;
-    test.describe(directoryName, () => {
-      defineFlowTests({ ...device, colorScheme }, (page, stateName) =>
-        page.screenshot({ path: `screenshots/${directoryName}/${stateName}.png` }),
-      );
-    });
+    for (const language of LANGUAGES) {
+      const directoryName = `${deviceName}-${colorScheme}-${language}`;
+      test.describe(directoryName, () => {
+        defineFlowTests({ ...device, colorScheme }, language, (page, stateName) =>
+          page.screenshot({ path: `screenshots/${directoryName}/${stateName}.png` }),
+        );
+      });
+    }
   }
 }

@@ -1,5 +1,12 @@
 import maxBy from 'lodash/maxBy';
-import { getText, openApp, openSettings, openTab, pressControl } from '../support/app';
+import {
+  dismissDialog,
+  getText,
+  openApp,
+  openSettings,
+  openTab,
+  pressControl,
+} from '../support/app';
 import {
   CARDS,
   getConceptRow,
@@ -9,19 +16,20 @@ import {
   openTableViewer,
   searchConcepts,
 } from '../support/concepts';
+import { matchPrefix, t } from '../support/language';
 import { chooseBackup, exportBackup } from '../support/settings';
 import { scrollToText } from './studyFlows';
 
 export const REFERENCE_FLOWS = {
   async concepts(page, visitState) {
     await openApp(page);
-    await openTab(page, 'Concepts');
+    await openTab(page, t('tabs.ConceptsTab'));
     await visitState('concepts');
     await searchConcepts(page, 'shrinkage');
     await visitState('concepts-search');
     await searchConcepts(page, 'zzzz');
     await visitState('concepts-no-match');
-    await pressControl(page, 'Clear search');
+    await pressControl(page, t('search.clear'));
     await openSubjectConcepts(page, 'dental-materials');
     await visitState('concept-list');
     await getConceptRow(page, listSubjectCards('dental-materials')[1]).click();
@@ -41,7 +49,7 @@ export const REFERENCE_FLOWS = {
     const card = maxBy(CARDS, ({ tables }) => tables[0]?.rows.join().length);
     await openApp(page);
     await openConcept(page, card);
-    await scrollToText(page, 'Simply put');
+    await scrollToText(page, t('concepts.sections.simplyPut'));
     await visitState('concept-table');
     await openTableViewer(page);
     await visitState('table-viewer');
@@ -52,19 +60,19 @@ export const REFERENCE_FLOWS = {
     await openSettings(page);
     await visitState('settings');
     await chooseBackup(page, await exportBackup(page));
-    await getText(page, 'Restore this backup?').waitFor();
+    await getText(page, t('backup.restore.confirmTitle')).waitFor();
     await visitState('settings-restore-dialog');
-    await pressControl(page, 'Cancel');
+    await pressControl(page, t('common.cancel'));
     await chooseBackup(page, Buffer.from('{}'));
-    await getText(page, 'This is not a Cuspid backup').waitFor();
+    await getText(page, t('backup.restore.failures.unknownFormat.title')).waitFor();
     await visitState('settings-restore-refused');
-    await pressControl(page, /^(Cancel|Close)$/);
-    await pressControl(page, /^Reset all data/);
+    await dismissDialog(page);
+    await pressControl(page, matchPrefix(t('reset.action')));
     await visitState('settings-reset-dialog');
-    await pressControl(page, 'Cancel');
-    await pressControl(page, /^Licences/);
+    await pressControl(page, t('common.cancel'));
+    await pressControl(page, matchPrefix(t('licences.title')));
     await visitState('licences');
-    await pressControl(page, /^Statutes/);
+    await pressControl(page, matchPrefix(t('licences.statutes.name')));
     await visitState('licence-text');
   },
 };

@@ -3,7 +3,14 @@ import remove from 'lodash/remove';
 import { excludeCovered, getText, openApp, openTab, pressControl, queryRows } from '../support/app';
 import { fillDisk } from '../support/database';
 import { expect } from '../support/fixtures';
-import { answerQuestion, answerQuestions, QUESTIONS, resumeSessionOf } from '../support/practice';
+import { getEdition, matchPrefix, matchTemplate, t } from '../support/language';
+import {
+  advanceQuestion,
+  answerQuestion,
+  answerQuestions,
+  QUESTIONS,
+  resumeSessionOf,
+} from '../support/practice';
 
 const FLOW_QUESTIONS = [
   QUESTIONS.find(({ subjectId, type }) => subjectId === 'dental-materials' && type === 'mcq'),
@@ -23,21 +30,21 @@ export const STUDY_FLOWS = {
   async 'first launch'(page, visitState) {
     await openApp(page);
     await visitState('practice-empty');
-    await pressControl(page, /^Orthodontic/);
+    await pressControl(page, matchPrefix(getEdition().getSubjectName('orthodontic-appliances')));
     await visitState('practice-length-dialog');
-    await pressControl(page, 'Cancel');
+    await pressControl(page, t('common.cancel'));
     for (const [label, name] of [
-      [/^Review/, 'review'],
-      [/^Mock exam/, 'exam-home'],
-      [/^Bookmarks/, 'bookmarks'],
+      [matchPrefix(t('practice.modes.review')), 'review'],
+      [matchPrefix(t('practice.modes.exam')), 'exam-home'],
+      [matchPrefix(t('practice.modes.bookmarks')), 'bookmarks'],
     ]) {
       await pressControl(page, label);
       await visitState(`${name}-empty`);
-      await pressControl(page, 'Back');
+      await pressControl(page, t('common.back'));
     }
-    await openTab(page, 'Wrong Notes');
+    await openTab(page, t('tabs.WrongNotesTab'));
     await visitState('wrong-notes-empty');
-    await openTab(page, 'Stats');
+    await openTab(page, t('tabs.StatsTab'));
     await visitState('stats-empty');
   },
 
@@ -52,81 +59,89 @@ export const STUDY_FLOWS = {
       await visitState(`question-${name}`);
       await answerQuestion(page, isCorrect);
       await visitState(`question-${name}-answered`);
-      await pressControl(page, /^(Next|See results)$/);
+      await advanceQuestion(page);
     }
     await visitState('result');
-    await page.getByRole('button', { name: FLOW_QUESTIONS[0].stem }).click();
-    await scrollToText(page, 'Missed questions');
+    await page
+      .getByRole('button', { name: getEdition().getQuestion(FLOW_QUESTIONS[0]).stem })
+      .click();
+    await scrollToText(page, t('result.missedQuestions'));
     await visitState('result-expanded');
-    await pressControl(page, 'Retry missed');
+    await pressControl(page, t('result.retryMissed'));
     await answerQuestions(page, [true, true]);
     await visitState('result-perfect');
-    await pressControl(page, 'Back to home');
-    await pressControl(page, /^Review/);
+    await pressControl(page, t('result.backToHome'));
+    await pressControl(page, matchPrefix(t('practice.modes.review')));
     await visitState('review-done');
-    await pressControl(page, 'Back');
-    await openTab(page, 'Wrong Notes');
-    await pressControl(page, 'Resolved', 'radio');
+    await pressControl(page, t('common.back'));
+    await openTab(page, t('tabs.WrongNotesTab'));
+    await pressControl(page, t('wrongNotes.filters.resolved'), 'radio');
     await visitState('wrong-notes-no-match');
   },
 
   async history(page, visitState) {
     await openApp(page, '?sample=week');
     await visitState('practice');
-    await pressControl(page, /^Review/);
+    await pressControl(page, matchPrefix(t('practice.modes.review')));
     await visitState('review');
-    await pressControl(page, 'Back');
-    await pressControl(page, /^Bookmarks/);
+    await pressControl(page, t('common.back'));
+    await pressControl(page, matchPrefix(t('practice.modes.bookmarks')));
     await visitState('bookmarks');
-    await page.getByRole('button', { name: 'Remove bookmark' }).first().click();
+    await page
+      .getByRole('button', { name: t('question.removeBookmark') })
+      .first()
+      .click();
     await visitState('bookmarks-undo');
-    await pressControl(page, 'Undo');
+    await pressControl(page, t('common.undo'));
     await queryRows(
       page,
       `UPDATE wrongItems SET questionId = 'removed' WHERE rowid = (SELECT min(rowid) + 2 FROM wrongItems WHERE folderId = (SELECT id FROM wrongFolders ORDER BY date DESC))`,
     );
-    await openTab(page, 'Wrong Notes');
+    await openTab(page, t('tabs.WrongNotesTab'));
     await visitState('wrong-notes');
-    await pressControl(page, /^Today/);
+    await pressControl(page, matchPrefix(t('common.today')));
     await visitState('wrong-folder');
     await page
-      .getByRole('button', { name: /Missed/ })
+      .getByRole('button', { name: t('wrongNotes.wrongCount', { count: 1 }) })
       .first()
       .click();
     await visitState('wrong-folder-expanded');
-    await pressControl(page, 'Delete folder');
+    await pressControl(page, t('wrongNotes.deleteFolder'));
     await visitState('wrong-folder-delete-dialog');
-    await pressControl(page, 'Cancel');
-    await openTab(page, 'Stats');
+    await pressControl(page, t('common.cancel'));
+    await openTab(page, t('tabs.StatsTab'));
     await visitState('stats');
-    await pressControl(page, /^Chart subject/);
+    await pressControl(page, matchTemplate('stats.chartSubject'));
     await visitState('stats-subject-dialog');
-    await pressControl(page, 'Dental Materials', 'radio');
-    await scrollToText(page, 'Topics that add the most marks');
+    await pressControl(page, getEdition().getSubjectName('dental-materials'), 'radio');
+    await scrollToText(page, t('stats.topicGains'));
     await visitState('stats-weak-topics');
   },
 
   async 'a year of history'(page, visitState) {
     await openApp(page, '?sample=year');
-    await openTab(page, 'Stats');
-    await pressControl(page, '90 days', 'radio');
+    await openTab(page, t('tabs.StatsTab'));
+    await pressControl(page, t('common.dayCount', { count: 90 }), 'radio');
     await visitState('stats-year');
   },
 
   async 'mock exam'(page, visitState) {
     await openApp(page, '?sample=week');
-    await pressControl(page, /^Mock exam/);
+    await pressControl(page, matchPrefix(t('practice.modes.exam')));
     await visitState('exam-home');
-    await pressControl(page, 'Start exam');
+    await pressControl(page, t('exam.start'));
     await answerQuestions(page, [true, true, false]);
     await visitState('exam-full');
-    await pressControl(page, 'Leave session');
+    await pressControl(page, t('question.leave'));
     await visitState('exam-home-paused');
-    await pressControl(page, /^Full exam, .*, Pass$/);
-    await visitState('exam-result');
-    await excludeCovered(page.getByRole('radio', { name: 'Missed', exact: true })).evaluate(
-      (element) => element.scrollIntoView({ block: 'center' }),
+    await pressControl(
+      page,
+      new RegExp(`^${t('exam.scopes.full')}, .*, ${t('exam.verdicts.passed.title')}$`),
     );
+    await visitState('exam-result');
+    await excludeCovered(
+      page.getByRole('radio', { name: t('exam.filters.missed'), exact: true }),
+    ).evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await visitState('exam-result-questions');
   },
 
@@ -138,7 +153,7 @@ export const STUDY_FLOWS = {
 
     await openApp(page);
     await queryRows(page, 'ALTER TABLE wrongItems RENAME TO unreadable');
-    await openTab(page, 'Wrong Notes');
+    await openTab(page, t('tabs.WrongNotesTab'));
     await visitState('error-load');
 
     await queryRows(page, 'ALTER TABLE unreadable RENAME TO wrongItems');
@@ -147,8 +162,8 @@ export const STUDY_FLOWS = {
       page,
       `INSERT INTO wrongItems VALUES ('item', 'folder', 'q', 'resolved', 1, 0, 0)`,
     );
-    await pressControl(page, 'Retry');
-    await getText(page, 'Something went wrong').waitFor();
+    await pressControl(page, t('common.retry'));
+    await getText(page, t('errors.renderTitle')).waitFor();
     await visitState('error-render');
     // React logs the render error that this flow provokes.
     const loggedErrors = remove(pageProblems, (problem) => problem.includes('Invalid time value'));
@@ -156,12 +171,12 @@ export const STUDY_FLOWS = {
 
     await queryRows(page, 'DROP TABLE bookmarks');
     await page.reload();
-    await getText(page, "Couldn't open your study records").waitFor();
+    await getText(page, t('startup.database.title')).waitFor();
     await visitState('error-database');
 
     await queryRows(page, 'PRAGMA user_version = 99');
     await page.reload();
-    await getText(page, 'Your records need a newer Cuspid').waitFor();
+    await getText(page, t('startup.newerSchema.title')).waitFor();
     await visitState('error-newer-schema');
   },
 };

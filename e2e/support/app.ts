@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { t } from './language';
 
 const RANDOM_SEED = '20270111';
 
@@ -11,10 +12,12 @@ export async function loadApp(page, query = '') {
   await expect(page.getByRole('tab').first()).toBeVisible({ timeout: 60_000 });
 }
 
-/** Loads the app in English, and waits for Practice home. */
+/** Loads the app and waits for Practice home. */
 export async function openApp(page, query = '') {
   await loadApp(page, query);
-  await expect(page.getByRole('button', { name: 'Random all' })).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByRole('button', { name: t('practice.randomAll') })).toBeVisible({
+    timeout: 60_000,
+  });
 }
 
 /** Restricts `locator` to the screens on display. Covered screens stay in the DOM. */
@@ -31,13 +34,22 @@ export function pressControl(page, name, role = 'button') {
   return page.getByRole(role, { name, exact: true }).click();
 }
 
+export function dismissDialog(page) {
+  return pressControl(page, new RegExp(`^(${t('common.cancel')}|${t('common.close')})$`));
+}
+
+/** Whether the window shows the sidebar, and a list beside its detail. */
+export function isWide(page) {
+  return page.viewportSize().width >= 900;
+}
+
 export function openTab(page, name) {
   return pressControl(page, name, 'tab');
 }
 
 /** Opens Settings from Practice home: the gear button of a narrow window, or the sidebar's item. */
 export function openSettings(page) {
-  return excludeCovered(page.getByLabel('Settings', { exact: true })).click();
+  return excludeCovered(page.getByLabel(t('tabs.SettingsTab'), { exact: true })).click();
 }
 
 export function queryRows(page, sql, parameters = []) {

@@ -1,4 +1,6 @@
 import { test as base, expect } from '@playwright/test';
+import { resolveLanguage } from '../../src/domain/language';
+import { setInterfaceLanguage } from '../../src/localization/translate';
 
 function defineDevice(width, height) {
   return { viewport: { width, height }, hasTouch: true };
@@ -17,8 +19,16 @@ function disableScrollAnchoring() {
   document.adoptedStyleSheets = [styleSheet];
 }
 
-/** Fails a test on an uncaught error, a console error or a request to another host. */
 export const test = base.extend({
+  /** Makes `t` follow the device language, as it does in the app. */
+  interfaceLanguage: [
+    async ({ locale }, runTest) => {
+      setInterfaceLanguage(resolveLanguage('device', new Intl.Locale(locale).language));
+      await runTest();
+    },
+    { auto: true },
+  ],
+  /** Fails a test on an uncaught error, a console error or a request to another host. */
   pageProblems: [
     async ({ context, baseURL }, runTest) => {
       const problems = [];

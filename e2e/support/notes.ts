@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 import { excludeCovered, getText, openTab, pressControl, queryRows } from './app';
+import { matchPrefix, matchTemplate, t } from './language';
 
 export function getCanvas(page) {
-  return page.getByRole('img', { name: /^Page with/ });
+  return page.getByRole('img', { name: matchTemplate('notes.pageLabel') });
 }
 
 /** Resolves once the editor has loaded its page and finished sliding in. */
@@ -12,21 +13,21 @@ async function waitForEditor(page) {
 
 /** Fills in and submits the open "New note" dialog. */
 export async function submitNewNote(page, { title = 'Gypsum', paper, background } = {}) {
-  await page.getByRole('textbox', { name: 'Title' }).fill(title);
+  await page.getByRole('textbox', { name: t('notes.title') }).fill(title);
   if (paper) await pressControl(page, paper, 'radio');
   if (background) await pressControl(page, background, 'radio');
-  await pressControl(page, 'Create note');
+  await pressControl(page, t('notes.create'));
   await waitForEditor(page);
 }
 
 export async function createNote(page, settings) {
-  await openTab(page, 'Notes');
-  await pressControl(page, 'New note');
+  await openTab(page, t('tabs.NotesTab'));
+  await pressControl(page, t('notes.newNote'));
   await submitNewNote(page, settings);
 }
 
 export function getNoteCard(page, title = 'Gypsum') {
-  return page.getByRole('button', { name: new RegExp(`^${title}, edited`) });
+  return page.getByRole('button', { name: matchPrefix(`${title}, `) });
 }
 
 export async function openNote(page, title) {
@@ -35,22 +36,22 @@ export async function openNote(page, title) {
 }
 
 export async function reopenNote(page, title) {
-  await pressControl(page, 'Back');
+  await pressControl(page, t('common.back'));
   await expect(page.getByTestId('note-canvas')).toHaveCount(0);
   await openNote(page, title);
 }
 
 /** Presses one control of the page settings and closes them. */
 export async function changePageSetting(page, name, role = 'radio') {
-  await pressControl(page, 'Page settings');
+  await pressControl(page, t('notes.settings'));
   await pressControl(page, name, role);
-  await pressControl(page, 'Done');
+  await pressControl(page, t('notes.done'));
   await waitForEditor(page);
 }
 
 /** Inserts the first search result. `kind` is "Concepts" or "Questions". */
 export async function insertBlock(page, kind, text) {
-  await pressControl(page, 'Insert a concept or question');
+  await pressControl(page, t('notes.insert.title'));
   await pressControl(page, kind, 'radio');
   await page.getByRole('searchbox').fill(text);
   await page.getByRole('dialog').getByRole('button', { name: text }).first().click();
@@ -66,7 +67,7 @@ export function getInkPaths(page) {
 }
 
 export function waitUntilSaved(page) {
-  return expect(getText(page, /^Saved/)).toBeVisible();
+  return expect(getText(page, matchPrefix(t('notes.saved')))).toBeVisible();
 }
 
 /** Returns the stored strokes in order, each with its `points` parsed. */

@@ -1,14 +1,20 @@
 import { expect } from '@playwright/test';
 import { excludeCovered, openApp, pressControl, queryRows } from './app';
 import { CONTENT } from './content';
+import { getEdition, matchPrefix, matchTemplate, t } from './language';
 
+/** In English. */
 export const QUESTIONS = CONTENT.questions.map(CONTENT.editions.en.getQuestion);
 
 /** `source` is a subject's name or "Random all"; `length` is a label of the length dialog. */
-export async function startSession(page, source = 'Dental Materials', length = '10') {
-  await pressControl(page, new RegExp(`^${source}`));
+export async function startSession(
+  page,
+  source = getEdition().getSubjectName('dental-materials'),
+  length = '10',
+) {
+  await pressControl(page, matchPrefix(source));
   await pressControl(page, length, 'radio');
-  await pressControl(page, /^Start/);
+  await pressControl(page, matchTemplate('practice.start'));
 }
 
 /** Opens a session of exactly `questions`, in their order. */
@@ -21,23 +27,21 @@ export async function resumeSessionOf(page, questions) {
     [JSON.stringify(questions.map(({ id }) => id))],
   );
   await openApp(page);
-  await pressControl(page, 'Resume');
+  await pressControl(page, t('practice.resume'));
 }
 
 function getStem(page) {
   return excludeCovered(page.getByTestId('question-stem'));
 }
 
-export async function getCurrentQuestion(page, language = 'en') {
+export async function getCurrentQuestion(page) {
   const stem = await getStem(page).textContent();
-  return CONTENT.questions
-    .map(CONTENT.editions[language].getQuestion)
-    .find((question) => question.stem === stem);
+  return CONTENT.questions.map(getEdition().getQuestion).find((question) => question.stem === stem);
 }
 
 /** Selects the key or a distractor of the question on screen, and returns the question. */
-export async function answerQuestion(page, isCorrect, language = 'en') {
-  const question = await getCurrentQuestion(page, language);
+export async function answerQuestion(page, isCorrect) {
+  const question = await getCurrentQuestion(page);
   const wrongIndex = question.answer === 0 ? 1 : 0;
   await page
     .getByRole('radio')
@@ -46,12 +50,16 @@ export async function answerQuestion(page, isCorrect, language = 'en') {
   return question;
 }
 
+export function advanceQuestion(page) {
+  return pressControl(page, new RegExp(`^(${t('question.next')}|${t('question.seeResults')})$`));
+}
+
 /** Answers one question per element of `results`, advancing after each, and returns the questions. */
 export async function answerQuestions(page, results) {
   const questions = [];
   for (const isCorrect of results) {
     const question = await answerQuestion(page, isCorrect);
-    await pressControl(page, /^(Next|See results)$/);
+    await advanceQuestion(page);
     await expect(getStem(page).filter({ hasText: question.stem })).toHaveCount(0);
     questions.push(question);
   }
