@@ -1,4 +1,4 @@
-import { TRANSLATIONS } from './translate';
+import { setInterfaceLanguage, t, TRANSLATIONS } from './translate';
 
 /** Returns [key, text] for every string, with the plural forms of a key joined. */
 function listStrings(tree, prefix = '') {
@@ -19,6 +19,14 @@ function listPlaceholders(language) {
 
 test('both languages have the same keys with the same placeholders', () => {
   expect(listPlaceholders('ko')).toEqual(listPlaceholders('en'));
+});
+
+test.each(['ko', 'en'])('every string in %s has a form for the counts 0, 1 and 2', (language) => {
+  setInterfaceLanguage(language);
+  for (const [key, placeholders] of Object.entries(listPlaceholders(language))) {
+    const values = Object.fromEntries(placeholders.map((text) => [text.slice(2, -1), 'value']));
+    for (const count of [0, 1, 2]) expect(t(key, { ...values, count })).not.toContain('[missing');
+  }
 });
 
 test('no Korean particle that depends on the final consonant follows a placeholder', () => {

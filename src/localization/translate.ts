@@ -26,6 +26,8 @@ export const TRANSLATIONS = { en: { ...en }, ko: { ...ko } satisfies Translation
 // Keys are type-checked, but a value named after an i18n-js option, such as `scope`, redirects the
 // lookup. Throwing makes any test that renders the string fail.
 const i18n = new I18n(TRANSLATIONS, { locale: 'en', missingBehavior: 'error' });
+// The default rule asks for the form `one` when the count is 1.
+i18n.pluralization.register('ko', (_, count) => (count === 0 ? ['zero', 'other'] : ['other']));
 
 /** Affects later calls of `t`. The root remounts the screens, so that they call it again. */
 export function setInterfaceLanguage(language: Language): void {
