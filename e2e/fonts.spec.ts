@@ -2,7 +2,7 @@
 import { expect, test } from '@playwright/test';
 import { openSync } from 'fontkit';
 import { readdirSync, readFileSync } from 'node:fs';
-import { selectTypeface } from '../src/domain/fontSelection';
+import { selectTypeface, splitAtBorrowedPunctuation } from '../src/domain/fontSelection';
 import { measureTextWidth } from '../src/domain/textMeasurement';
 import { TRANSLATIONS } from '../src/localization/translate';
 
@@ -29,11 +29,18 @@ function canDraw(font, character) {
   return glyph.id !== 0 && glyph.path.commands.length > 0;
 }
 
+function listFonts(typeface, character) {
+  const isBorrowed = typeface === 'jua' && splitAtBorrowedPunctuation(character).length > 1;
+  return FONTS[isBorrowed ? 'pretendard' : typeface];
+}
+
 for (const role of ['heading', 'body']) {
   for (const language of ['ko', 'en']) {
     test(`the ${role} font in ${language} draws every character of the content and the interface`, () => {
       const isDrawn = (character) =>
-        FONTS[selectTypeface(role, language, character)].every((font) => canDraw(font, character));
+        listFonts(selectTypeface(role, language, character), character).every((font) =>
+          canDraw(font, character),
+        );
       expect(CHARACTERS.filter((character) => !isDrawn(character))).toEqual([]);
     });
   }

@@ -5,8 +5,10 @@ import type { BodyTypeface } from './textMeasurement';
 export type Typeface = 'jua' | BodyTypeface;
 
 const WHITESPACE = ' \u00a0\n';
+/** Jua lacks these. A heading draws them in Pretendard, so that its words can stay in Jua. */
+const BORROWED_PUNCTUATION = '·–…‘’「」';
 const CHARACTER_SETS = {
-  jua: new Set(metrics.juaCharacters + WHITESPACE),
+  jua: new Set(metrics.juaCharacters + WHITESPACE + BORROWED_PUNCTUATION),
   jakarta: new Set(metrics.jakarta.medium.characters + WHITESPACE),
 };
 
@@ -23,6 +25,13 @@ export function selectTypeface(
   const typeface = role === 'heading' ? 'jua' : 'jakarta';
   for (const character of text) if (!CHARACTER_SETS[typeface].has(character)) return 'pretendard';
   return typeface;
+}
+
+const BORROWED_PUNCTUATION_PATTERN = new RegExp(`([${BORROWED_PUNCTUATION}])`);
+
+/** The punctuation that Jua lacks is at the odd indices of the result. */
+export function splitAtBorrowedPunctuation(text: string): string[] {
+  return text.split(BORROWED_PUNCTUATION_PATTERN);
 }
 
 const WORD_JOINER = '\u2060';

@@ -21,11 +21,16 @@ test.each([
   ['ko', 'CAD', {}, 'Pretendard-Medium'],
   ['en', '주조링', {}, 'Pretendard-Medium'],
   ['ko', '오답노트', { variant: 'title' }, 'Jua_400Regular'],
-  ['ko', '근심·원심', { variant: 'title' }, 'Pretendard-Bold'],
+  ['ko', '근심·원심', { variant: 'title' }, 'Jua_400Regular'],
   ['ko', '똠방각하', { variant: 'title' }, 'Pretendard-Bold'],
   ['en', 'My note', { variant: 'title', isUserText: true }, 'Pretendard-Bold'],
 ])('in %s, "%s" with %j is drawn in %s', (language, text, props, fontFamily) => {
   expect(renderText(language, text, props)).toHaveStyle({ fontFamily });
+});
+
+test('a heading in Jua draws its middle dot in Pretendard', () => {
+  expect(renderText('ko', '근심·원심', { variant: 'title' })).toHaveTextContent('근심·원심');
+  expect(screen.getByText('·')).toHaveStyle({ fontFamily: 'Pretendard-Bold' });
 });
 
 test('iOS is told to break Korean between words', () => {

@@ -2,7 +2,11 @@ import { Children, isValidElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { FONT_FAMILIES, TEXT_STYLES, type TextVariant } from '../../constants/typography';
-import { joinKoreanWords, selectTypeface } from '../../domain/fontSelection';
+import {
+  joinKoreanWords,
+  selectTypeface,
+  splitAtBorrowedPunctuation,
+} from '../../domain/fontSelection';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useColors } from '../../hooks/useTheme';
 
@@ -28,6 +32,22 @@ function keepWordsWhole(children: ReactNode): ReactNode {
   );
 }
 
+function borrowPunctuation(children: ReactNode): ReactNode {
+  return Children.map(children, (child) =>
+    typeof child === 'string'
+      ? splitAtBorrowedPunctuation(child).map((part, index) =>
+          index % 2 === 0 ? (
+            part
+          ) : (
+            <Text key={index} style={styles.punctuation}>
+              {part}
+            </Text>
+          ),
+        )
+      : child,
+  );
+}
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -43,6 +63,7 @@ export function AppText({
   const typeface = isUserText
     ? 'pretendard'
     : selectTypeface(role, language, extractText(children));
+  const content = keepWordsWhole(children);
   const fontFamily = FONT_FAMILIES[typeface][weight];
   return (
     <Text
@@ -55,7 +76,7 @@ export function AppText({
         style,
       ]}
     >
-      {keepWordsWhole(children)}
+      {typeface === 'jua' ? borrowPunctuation(content) : content}
     </Text>
   );
 }
@@ -63,5 +84,6 @@ export function AppText({
 const styles = StyleSheet.create({
   // Text wraps inside its parent, and a word that is wider than the parent breaks.
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  punctuation: { fontFamily: FONT_FAMILIES.pretendard.bold },
   centered: { textAlign: 'center' },
 });
