@@ -7,9 +7,9 @@ import {
   openSettings,
   openTab,
   pressControl,
-  queryRows,
 } from '../support/app';
 import { CONTENT } from '../support/content';
+import { waitForRowCount } from '../support/database';
 import { getEdition, matchPrefix, t } from '../support/language';
 
 /** Returns a card that has key terms, a table, and one figure with several labels. */
@@ -91,7 +91,7 @@ export const LEARNING_FLOWS = {
     await page.getByRole('button', { name: t('recall.revealAll') }).scrollIntoViewIfNeeded();
     await visitState('recall-table');
     await pressControl(page, t('recall.gotIt'));
-    await expect.poll(() => queryRows(page, 'SELECT id FROM recalls')).toHaveLength(1);
+    await waitForRowCount(page, 'recalls', 1);
     await openCard(page, card);
     await returnToList(page);
     await expectRowStatus(page, card, 'known');

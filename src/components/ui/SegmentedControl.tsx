@@ -58,7 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceMuted,
   },

@@ -50,13 +50,13 @@ export const tabs = {
 export const errors = {
   save: {
     storage: '저장하지 못했어요. 저장 공간을 비워 주세요.',
-    unexpected: '예상하지 못한 오류로 저장하지 못했어요. 저장 공간 문제는 아니에요.',
+    unexpected: '예상하지 못한 오류로 저장하지 못했어요. 저장 공간 때문은 아니에요.',
   },
   discardChange: '저장하지 못한 변경 버리기',
   share: '공유 창이 열리지 않았어요. 다시 시도해 주세요.',
   loadTitle: '불러오지 못했어요',
   loadMessage: '기록은 이 기기에 그대로 있어요. 다시 시도해 주세요.',
-  renderTitle: '문제가 생겼어요',
+  renderTitle: '오류가 생겼어요',
   renderMessage: '학습 기록은 안전해요. 처음 화면에서 이어서 공부하세요.',
   renderAction: '처음으로',
 };

@@ -49,7 +49,7 @@ export const exam = {
   },
   confirmSubmit: '제출',
   timedOut: '시간이 끝나서 그때까지 고른 답으로 제출했어요.',
-  estimate: '공식 결과가 아닌 예상치예요',
+  estimate: '공식 결과가 아닌 추정치예요',
   verdicts: {
     passed: {
       title: '합격',
@@ -66,7 +66,7 @@ export const exam = {
         '한 과목이라도 %{paperPercent}% 미만이면 총점과 상관없이 불합격이에요. 총점도 %{overallPercent}% 이상이어야 해요.',
     },
     meetsPaperMinimum: {
-      title: '과락을 넘겼어요',
+      title: '과락은 면했어요',
       message:
         '이 과목은 과락 기준인 %{paperPercent}% 이상이에요. 합격하려면 세 과목 총점도 %{overallPercent}% 이상이어야 해요.',
     },

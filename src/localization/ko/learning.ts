@@ -51,14 +51,14 @@ export const topics = {
       title: '모두 읽었어요',
       message: '전체에서 가리고 복습하거나 단원 문제를 풀어 보세요.',
     },
-    saved: { title: '저장한 개념이 없어요', message: '개념에서 책갈피를 누르면 여기에 모여요.' },
+    saved: { title: '저장한 개념이 없어요', message: '개념에서 북마크를 누르면 여기에 모여요.' },
     default: { title: '해당하는 개념이 없어요', message: '다른 필터를 골라 보세요.' },
   },
 };
 
 export const atlas = {
   title: '치아 도감',
-  summary: '영구치 14종을 다섯 방향에서, 같은 축척으로',
+  summary: '다섯 방향에서 본 영구치 14종',
   arches: { maxillary: '상악', mandibular: '하악' },
   view: '보는 방향',
   views: {

@@ -6,7 +6,7 @@ export const settings = {
   resetFilesRemain: '기록은 지웠지만 일부 파일이 남았어요. 한 번 더 초기화해 주세요.',
   errorLog: {
     title: '오류 기록 공유',
-    description: '문제를 알릴 때 함께 보낼 수 있는 최근 오류 내역',
+    description: '문의할 때 최근 오류 내역을 함께 보내요',
     empty: '기록된 오류가 없어요',
   },
   aboutHeading: '앱 정보',

@@ -16,8 +16,8 @@ export const stats = {
   attemptsLabel: '과목별 푼 문제: %{values}',
   topicGains: '점수를 가장 많이 올릴 단원',
   topicGain: '약 +%{marks}점 · %{status}',
-  topicAccuracy: '정답률 %{accuracy}',
-  topicUnanswered: '아직 안 풂',
+  topicAccuracy: '정답률\u00a0%{accuracy}',
+  topicUnanswered: '아직\u00a0안\u00a0풂',
   readTopic: '%{topic} 개념 보기',
   practiseTopic: '%{topic} 문제 풀기',
 };

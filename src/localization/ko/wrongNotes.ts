@@ -18,7 +18,7 @@ export const wrongNotes = {
   unresolvedCount: '미해결 %{formattedCount}',
   allResolved: '모두 해결',
   toggleLabel: '해결 표시: %{stem}',
-  wrongCount: '%{formattedCount}번 틀림',
+  wrongCount: '%{formattedCount}회 틀림',
   resolveFolder: '오답 다시 풀기',
   resolveAll: '미해결 모두 다시 풀기',
   subjects: { zero: '%{names}', other: '%{names} 외 %{formattedCount}과목' },

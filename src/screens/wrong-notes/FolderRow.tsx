@@ -56,11 +56,11 @@ export const FolderRow = memo(function FolderRow({
       style={styles.row}
     >
       <View style={styles.dateTile}>
-        <AppText variant="title" color="onPrimaryContainer">
-          {formatDate(date, 'day')}
-        </AppText>
         <AppText variant="caption" color="onPrimaryContainer">
           {formatDate(date, 'month')}
+        </AppText>
+        <AppText variant="title" color="onPrimaryContainer">
+          {formatDate(date, 'day')}
         </AppText>
       </View>
       <Column shouldFill gap="xs">
