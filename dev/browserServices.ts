@@ -2,6 +2,7 @@ import { captureRef } from 'react-native-view-shot';
 import type { DatabaseFile, Services, SqlConnection } from '../src/services/services';
 import { browserBackupFiles } from './browserBackupFiles';
 import { preserveStatementErrors } from './browserDatabaseFile';
+import { browserPdfFiles } from './browserPdfFiles';
 import { browserThumbnailStorage } from './browserThumbnailStorage';
 import { readMinimalContentFile } from './minimalContent';
 import { addSampleData } from './sampleData/loadSampleData';
@@ -42,6 +43,7 @@ export function applyBrowserStandIns(deviceServices: Services): Services {
     captureView: (viewRef) =>
       captureRef(viewRef, { format: 'jpg', quality: 0.8, result: 'data-uri' }),
     backupFiles: browserBackupFiles,
+    pdfFiles: browserPdfFiles,
     shareText: (text) => navigator.clipboard.writeText(text),
     playAnswerHaptic() {},
   };

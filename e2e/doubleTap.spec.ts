@@ -1,7 +1,7 @@
 import { getText, openApp, openTab, pressControl, queryRows } from './support/app';
 import { CARDS, getCardTitle, openConcept, openTableViewer } from './support/concepts';
 import { expect, PHONE, TABLET_LANDSCAPE, test } from './support/fixtures';
-import { buildDashes, createNote, getInkPaths, seedNote } from './support/notes';
+import { buildDashes, createNote, expectDrawnStrokeCount, seedNote } from './support/notes';
 import { answerQuestion, QUESTIONS, resumeSessionOf } from './support/practice';
 
 // Longer than a transition, after which any effect of the second tap is on screen.
@@ -103,6 +103,6 @@ test.describe('on a tablet, a double tap', () => {
     await pressControl(page, 'Page settings');
     await doubleTap(page, 'Done');
     await expect(page.getByRole('dialog')).toHaveCount(0);
-    await expect(getInkPaths(page)).toHaveCount(0);
+    await expectDrawnStrokeCount(page, 0);
   });
 });

@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues';
+import { PATH_UNITS_PER_PAGE_UNIT } from '../src/domain/notes/strokePaths';
 import { getText, openApp, openTab, pressControl } from './support/app';
 import { expect, TABLET_LANDSCAPE, TABLET_PORTRAIT, test } from './support/fixtures';
 import { createPointers, interpolatePoints } from './support/notePointers';
@@ -6,6 +7,7 @@ import {
   changePageSetting,
   createNote,
   getCanvas,
+  expectDrawnStrokeCount,
   getInkPaths,
   openNote,
   readStrokeEnds,
@@ -25,7 +27,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 async function expectStrokeEnds(page, expectedEnds) {
-  await expect(getInkPaths(page)).toHaveCount(expectedEnds.length);
+  await expectDrawnStrokeCount(page, expectedEnds.length);
   await waitUntilSaved(page);
   expect(await readStrokeEnds(page)).toEqual(expectedEnds);
 }
@@ -37,6 +39,8 @@ async function measurePageWidth(page) {
 test('stores the pressure of a pen and draws a wider line for a higher one', async ({ page }) => {
   const { pen } = await createPointers(page);
   await pen.draw(LINE, 0.1);
+  // Another colour gives the stroke a path of its own.
+  await pressControl(page, 'Blue ink', 'radio');
   await pen.draw(interpolatePoints([100, 300], [500, 300]), 0.9);
   await waitUntilSaved(page);
   expect((await readStrokes(page)).map(({ points }) => points.at(-1))).toEqual([0.1, 0.9]);
@@ -85,7 +89,7 @@ test('scenario 7: crossing 900 dp while drawing keeps the ink in position', asyn
   await pen.press(LINE[0]);
   await pen.move(LINE);
   await page.setViewportSize(TABLET_PORTRAIT.viewport);
-  await expect(getInkPaths(page)).toHaveCount(2);
+  await expectDrawnStrokeCount(page, 2);
   await pen.move([[300, 600]]);
   await pen.release([300, 600]);
   await expectStrokeEnds(page, [[100, 100, 500, 100], LINE_ENDS]);
@@ -133,6 +137,17 @@ test.describe('with palm rejection', () => {
     await expectStrokeEnds(page, [LINE_ENDS, [100, 300, 500, 300]]);
   });
 
+  test('a rolling palm does not zoom, and two fingers beside it do', async ({ page }) => {
+    const { fingers } = await createPointers(page);
+    const fittedWidth = await measurePageWidth(page);
+    await fingers.press({ 1: PALM, 2: [650, 700] });
+    await fingers.move({ 1: [580, 700], 2: [670, 700] });
+    await fingers.press({ 3: [200, 400], 4: [400, 400] });
+    await fingers.move({ 3: [100, 400], 4: [500, 400] });
+    await fingers.releaseAll();
+    await expect.poll(() => measurePageWidth(page)).toBeCloseTo(2 * fittedWidth, 0);
+  });
+
   test('still ignores a finger after a restart', async ({ page }) => {
     await expect(getText(page, 'Saved · Stylus only')).toBeVisible();
     await openApp(page);
@@ -165,9 +180,25 @@ test('a stroke stays in position on a zoomed page when the pen is lifted', async
   await pen.press(LINE[0]);
   await pen.move(LINE.slice(1));
   const activePath = page.getByTestId('active-stroke').locator('path');
-  await expect.poll(() => activePath.evaluate((path) => path.getBBox().width)).toBeGreaterThan(400);
+  await expect
+    .poll(() => activePath.evaluate((path) => path.getBBox().width))
+    .toBeGreaterThan(400 * PATH_UNITS_PER_PAGE_UNIT);
   const activeBox = await activePath.boundingBox();
   await pen.release(LINE.at(-1));
   const finishedBox = await getInkPaths(page).boundingBox();
   expect(finishedBox).toEqual(mapValues(activeBox, (value) => expect.closeTo(value, 0)));
+});
+
+test('a dot and a line that overlap in one path leave no hole', async ({ page }) => {
+  const { pen } = await createPointers(page);
+  await pen.draw(LINE);
+  await pen.draw([[300, 200]]);
+  await pen.draw(interpolatePoints([400, 300], [400, 100]));
+  await expectDrawnStrokeCount(page, 3);
+  const isFilled = (x) =>
+    getInkPaths(page).evaluate((path, point) => path.isPointInFill(point), {
+      x: x * PATH_UNITS_PER_PAGE_UNIT,
+      y: 200 * PATH_UNITS_PER_PAGE_UNIT,
+    });
+  expect([await isFilled(300), await isFilled(400)]).toEqual([true, true]);
 });

@@ -30,6 +30,20 @@ function createMemoryThumbnailStorage() {
   };
 }
 
+/** `outputs` receives each file that reaches the share sheet or the print dialog. */
+function createMemoryPdfFiles() {
+  const outputs = [];
+  return {
+    outputs,
+    readFont: async (fontFamily) => btoa(fontFamily),
+    createPdf: async (fileName, html) => ({
+      share: async () => void outputs.push({ destination: 'share', fileName, html }),
+      print: async () => void outputs.push({ destination: 'print', fileName, html }),
+    }),
+    deletePdf: jest.fn(async () => {}),
+  };
+}
+
 /**
  * Returns fake services and sets Jest's clock to START_TIME. `content` takes the options of
  * `buildContentFiles`. By default `random` returns 0, which keeps questions in their order.
@@ -51,6 +65,7 @@ export async function createTestServices({
     thumbnailStorage: createMemoryThumbnailStorage(),
     captureView: async () => 'file:///cache/capture.png',
     backupFiles: createMemoryBackupFiles(),
+    pdfFiles: createMemoryPdfFiles(),
     readContentFile: buildContentFiles(content),
     getDeviceLanguageCode: () => 'en',
     getDeviceClass: () => deviceClass,

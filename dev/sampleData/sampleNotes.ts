@@ -1,5 +1,6 @@
 import type { CardOutline } from '../../src/domain/contentModels';
 import type { NoteSettings, Stroke } from '../../src/domain/notes/noteModels';
+import { createBlockSources } from '../../src/stores/notes/blockSources';
 import { pickElement, type SampleContext } from './sampleContext';
 import { traceCurve, traceLine, traceTextLine } from './sampleHandwriting';
 
@@ -20,6 +21,8 @@ const PAGE_STYLES: Omit<NoteSettings, 'title'>[] = [
 ];
 const DAY_MS = 86_400_000;
 const LINE_HEIGHT = 48;
+const GRAPH_TOP = 900;
+const LATEST_NOTE_PAGE_COUNT = 3;
 
 function drawGraph(top: number, exponent: number): PageStroke[] {
   const curve = traceCurve(40, (fraction) => [
@@ -33,31 +36,59 @@ function drawGraph(top: number, exponent: number): PageStroke[] {
   ];
 }
 
-/** Fills the page below its block with handwriting around a graph. */
-function drawPage({ random }: SampleContext): PageStroke[] {
-  const strokes = drawGraph(640, 0.3 + 2 * random());
-  for (let baseline = 11 * LINE_HEIGHT; baseline < 1130; baseline += LINE_HEIGHT) {
-    const startX = baseline > 620 && baseline < 920 ? 430 : 64;
+/** Fills the page from `top` down with handwriting around a graph. */
+function drawPage({ random }: SampleContext, top: number): PageStroke[] {
+  const strokes = drawGraph(GRAPH_TOP, 0.3 + 2 * random());
+  for (let baseline = top + LINE_HEIGHT; baseline < 1130; baseline += LINE_HEIGHT) {
+    const startX = baseline > GRAPH_TOP - 20 ? 430 : 64;
     const pen = pickElement([BLACK_PEN, BLACK_PEN, BLUE_PEN], random);
     const words = traceTextLine(startX, 660 + 130 * random(), baseline, random);
     strokes.push(...words.map((points) => ({ ...pen, points })));
   }
-  return [...strokes, { ...HIGHLIGHTER, points: traceLine(60, 520, 380, 518) }];
+  const markY = top + LINE_HEIGHT - 8;
+  return [...strokes, { ...HIGHLIGHTER, points: traceLine(60, markY, 380, markY - 2) }];
 }
 
-function addBlock(context: SampleContext, noteId: string, card: CardOutline, noteIndex: number) {
+/** Returns the bottom edge of the block, or 0 if it would leave no room for handwriting. */
+function addBlock(context: SampleContext, pageId: string, card: CardOutline, noteIndex: number) {
   const [question] = noteIndex % 3 === 1 ? context.content.listCardQuestions(card.id) : [];
-  context.tables.insertedBlocks.push({
-    id: context.createId(),
-    pageId: noteId,
+  const reference = {
     kind: question ? 'question' : 'concept',
     refId: (question ?? card).id,
+  } as const;
+  const [source] = createBlockSources(context.content, 'en', [reference]);
+  if (!source || source.drawing.height > GRAPH_TOP - 3 * LINE_HEIGHT) return 0;
+  const { width: w, height: h } = source.drawing;
+  const drawing = JSON.stringify(source.drawing);
+  context.tables.insertedBlocks.push({
+    ...reference,
+    id: context.createId(),
+    pageId,
     x: 48,
     y: 48,
-    w: 744,
-    h: 420,
+    w,
+    h,
     z: 0,
+    drawing,
   });
+  return 48 + h;
+}
+
+function addPage(
+  context: SampleContext,
+  noteId: string,
+  position: number,
+  card: CardOutline,
+  noteIndex: number,
+) {
+  const { tables, createId } = context;
+  const pageId = createId();
+  tables.notePages.push({ id: pageId, noteId, position });
+  const top = position === 0 ? addBlock(context, pageId, card, noteIndex) : 0;
+  drawPage(context, top + LINE_HEIGHT / 2).forEach(({ points, ...pen }, z) =>
+    tables.strokes.push({ id: createId(), pageId, ...pen, z, points: JSON.stringify(points) }),
+  );
+  tables.tapes.push({ id: createId(), pageId, x: 430, y: GRAPH_TOP + 80, w: 150, h: 44, z: 0 });
 }
 
 export function addNotes(context: SampleContext): void {
@@ -78,16 +109,9 @@ export function addNotes(context: SampleContext): void {
       updatedAt,
       thumbnailPath: null,
     });
-    tables.notePages.push({ id: noteId, noteId, position: 0 });
-    addBlock(context, noteId, card, noteIndex);
-    drawPage(context).forEach(({ points, ...pen }, z) =>
-      tables.strokes.push({
-        id: createId(),
-        pageId: noteId,
-        ...pen,
-        z,
-        points: JSON.stringify(points),
-      }),
-    );
+    const pageCount = noteIndex === 0 ? LATEST_NOTE_PAGE_COUNT : 1;
+    for (let position = 0; position < pageCount; position += 1) {
+      addPage(context, noteId, position, card, noteIndex);
+    }
   }
 }

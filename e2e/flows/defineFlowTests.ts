@@ -3,6 +3,7 @@ import { expect, test } from '../support/fixtures';
 import { LOCALES, t } from '../support/language';
 import { LANGUAGE_FLOWS } from './languageFlows';
 import { LEARNING_FLOWS } from './learningFlows';
+import { NOTEBOOK_FLOWS } from './notebookFlows';
 import { NOTE_FLOWS } from './noteFlows';
 import { PLAN_FLOWS } from './planFlows';
 import { PRACTICE_FLOWS } from './practiceFlows';
@@ -26,7 +27,7 @@ export function defineFlowTests(device, language, inspectState) {
     ...LEARNING_FLOWS,
     ...PLAN_FLOWS,
     ...PRACTICE_FLOWS,
-    ...(isTablet && NOTE_FLOWS),
+    ...(isTablet && { ...NOTE_FLOWS, ...NOTEBOOK_FLOWS }),
   };
   test.use({ ...device, locale: LOCALES[language] });
   for (const [flowName, runFlow] of Object.entries(flows)) {

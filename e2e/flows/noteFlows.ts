@@ -37,7 +37,7 @@ export const NOTE_FLOWS = {
     await visitState('note-settings-dialog');
     await pressControl(page, t('notes.done'));
     await changePageSetting(page, t('notes.backgrounds.black'));
-    await pressControl(page, t('notes.tools.move'), 'radio');
+    await pressControl(page, t('notes.tools.lasso'), 'radio');
     await visitState('note-editor-black');
     await pressControl(page, t('common.back'));
     await openConcept(page, listSubjectCards('dental-materials')[0]);

@@ -7,7 +7,7 @@ export function getCanvas(page) {
 }
 
 /** Resolves once the editor has loaded its page and finished sliding in. */
-async function waitForEditor(page) {
+export async function waitForEditor(page) {
   await getCanvas(page).click({ trial: true });
 }
 
@@ -66,6 +66,15 @@ export function getInkPaths(page) {
   return excludeCovered(page.getByTestId('note-canvas')).getByTestId('pen-strokes').locator('path');
 }
 
+/** Strokes of one colour share a path, in which each starts with a move command. */
+export function expectDrawnStrokeCount(page, expectedCount) {
+  const countStrokes = () =>
+    getInkPaths(page).evaluateAll(
+      (paths) => paths.flatMap((path) => path.getAttribute('d').match(/M/g)).length,
+    );
+  return expect.poll(countStrokes).toBe(expectedCount);
+}
+
 export function waitUntilSaved(page) {
   return expect(getText(page, matchPrefix(t('notes.saved')))).toBeVisible();
 }
@@ -94,6 +103,21 @@ export async function seedNote(page, title, strokePoints) {
       );
     },
     [title, JSON.stringify(strokePoints)],
+  );
+}
+
+/** Extends the seeded note `noteId` to `pageCount` pages, each with a copy of its first strokes. */
+export function seedPages(page, noteId, pageCount, strokeCount) {
+  return page.evaluate(
+    ([id, newPageCount, maxZ]) =>
+      globalThis.cuspidDatabase.execAsync(`
+        WITH RECURSIVE numbers(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers LIMIT ${newPageCount})
+        INSERT INTO notePages SELECT '${id}-page-' || n, '${id}', n FROM numbers;
+        INSERT INTO strokes
+        SELECT notePages.id || '-' || z, notePages.id, tool, color, width, z, metrics, miniaturePath, path, points
+        FROM notePages JOIN strokes ON pageId = '${id}' AND z < ${maxZ}
+        WHERE noteId = '${id}' AND position > 0`),
+    [noteId, pageCount - 1, strokeCount],
   );
 }
 

@@ -94,6 +94,13 @@ export function createRowValidator(formats: TableFormats) {
     }
   }
 
+  function validateNotePages() {
+    const pages = indexes.get('notePages');
+    if (pages && pages.referenceCounts.size < getIndex('notes').rowCount) {
+      throwValidationError('notePages: a note has no page');
+    }
+  }
+
   function validateExams() {
     for (const { id, isFinished } of examSessions) {
       if (!hasRow('exams', id)) throwValidationError(`exams: session ${id} is missing`);
@@ -123,6 +130,7 @@ export function createRowValidator(formats: TableFormats) {
     /** Checks the rules that span tables. Call it after the last row. */
     validateRelations(): void {
       Object.keys(formats).forEach(validateReferences);
+      validateNotePages();
       validateExams();
     },
 

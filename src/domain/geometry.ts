@@ -38,9 +38,32 @@ export function mergeBounds(first: Bounds, second: Bounds): Bounds {
   };
 }
 
+export function expandBounds({ left, top, right, bottom }: Bounds, margin: number): Bounds {
+  return { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin };
+}
+
+export function isPointInBounds({ x, y }: Point, { left, top, right, bottom }: Bounds): boolean {
+  return x >= left && x <= right && y >= top && y <= bottom;
+}
+
+/** Applies the even-odd rule. The last vertex of `polygon` is joined to the first. */
+export function isPointInPolygon({ x, y }: Point, polygon: readonly Point[]): boolean {
+  let isInside = false;
+  let previous = polygon.at(-1);
+  for (const vertex of polygon) {
+    if (previous && vertex.y > y !== previous.y > y) {
+      const crossingX =
+        vertex.x + ((y - vertex.y) / (previous.y - vertex.y)) * (previous.x - vertex.x);
+      if (x < crossingX) isInside = !isInside;
+    }
+    previous = vertex;
+  }
+  return isInside;
+}
+
 type Segment = readonly [start: Point, end: Point];
 
-function measurePointToSegment(point: Point, [start, end]: Segment): number {
+export function measurePointToSegment(point: Point, [start, end]: Segment): number {
   const deltaX = end.x - start.x;
   const deltaY = end.y - start.y;
   const squaredLength = deltaX ** 2 + deltaY ** 2;

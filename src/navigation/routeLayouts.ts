@@ -39,7 +39,7 @@ const ROUTE_LAYOUTS: Partial<Record<keyof StackParamList, RouteLayout>> = {
 
   WrongNotesHome: { detail: { routeName: 'FolderDetail', placeholder: 'wrongNotes.selectFolder' } },
 
-  NoteEditor: { isImmersive: true, isEdgeSwipeDisabled: true },
+  NoteEditor: { isImmersive: true, hasRail: true, isEdgeSwipeDisabled: true },
 
   Licences: { detail: { routeName: 'LicenceText', placeholder: 'licences.selectLicence' } },
 };

@@ -1,24 +1,13 @@
-import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import { File, FileMode, type FileHandle } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
+import { deleteCacheDirectory, recreateCacheDirectory } from './cacheDirectories';
 import type { BackupFiles, ReadableFile } from './services';
 
 // Separate directories, because on Android the receiving app reads an export after the share sheet
 // has closed.
 const EXPORT_DIRECTORY = 'backup-export';
 const IMPORT_DIRECTORY = 'backup-import';
-
-function deleteCacheDirectory(name: string) {
-  const directory = new Directory(Paths.cache, name);
-  if (directory.exists) directory.delete();
-}
-
-function recreateCacheDirectory(name: string): Directory {
-  deleteCacheDirectory(name);
-  const directory = new Directory(Paths.cache, name);
-  directory.create();
-  return directory;
-}
 
 function accessFile<T>(file: File, mode: FileMode, operation: (handle: FileHandle) => T): T {
   const handle = file.open(mode);

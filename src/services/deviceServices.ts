@@ -11,6 +11,7 @@ import { readBundledContentFile } from '../content/bundledContentFiles';
 import { classifyDevice } from '../domain/deviceClass';
 import { deviceBackupFiles } from './deviceBackupFiles';
 import { deviceDatabaseFile } from './deviceDatabaseFile';
+import { devicePdfFiles } from './devicePdfFiles';
 import { deviceThumbnailStorage } from './deviceThumbnailStorage';
 import type { Services } from './services';
 
@@ -22,6 +23,7 @@ export function createDeviceServices(): Services {
     thumbnailStorage: deviceThumbnailStorage,
     captureView: (viewRef) => captureRef(viewRef, { format: 'png', result: 'tmpfile' }),
     backupFiles: deviceBackupFiles,
+    pdfFiles: devicePdfFiles,
     shareText: (message) => Share.share({ message }),
     readContentFile: readBundledContentFile,
     getDeviceLanguageCode: () => getLocales()[0].languageCode,

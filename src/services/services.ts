@@ -57,6 +57,21 @@ export interface BackupFiles {
   deleteImport(): Promise<void>;
 }
 
+export interface PdfFile {
+  /** Resolves when the share sheet closes, whether or not the user chose a destination. */
+  share(): Promise<void>;
+  /** Resolves when the print dialog closes, whether or not the user printed. */
+  print(): Promise<void>;
+}
+
+export interface PdfFiles {
+  /** Returns the Base64 of a bundled font's file, or null for an unknown `fontFamily`. */
+  readFont(fontFamily: string): Promise<string | null>;
+  /** Renders `html` on A4 sheets to a file in the cache, replacing the previous one. */
+  createPdf(fileName: string, html: string): Promise<PdfFile>;
+  deletePdf(): Promise<void>;
+}
+
 /** Everything that the app needs from its platform. Each entry point supplies one instance. */
 export interface Services {
   appVersion: string;
@@ -66,6 +81,7 @@ export interface Services {
   /** Renders a mounted view to a temporary PNG file and returns its URI. */
   captureView(viewRef: RefObject<View | null>): Promise<string>;
   backupFiles: BackupFiles;
+  pdfFiles: PdfFiles;
   /** Opens the share sheet. */
   shareText(text: string): Promise<unknown>;
   readContentFile: ReadContentFile;

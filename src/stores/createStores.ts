@@ -27,6 +27,7 @@ export async function createStores(
 ) {
   const { services, write } = context;
   const bookmarkedIds = await database.runQuery(listBookmarkedQuestionIds);
+  const notice = createNoticeStore();
   const session = createSessionStore(context);
   const preference = createPreferenceStore(services.preferenceStorage, write, preferences);
   const replaceUserData = createUserDataReplacer(context, database, preference);
@@ -40,11 +41,11 @@ export async function createStores(
     card: createCardStore(context),
     exam: createExamStore(context, session),
     language: createLanguageStore(context, preference),
-    note: createNoteStore(context),
+    note: createNoteStore(context, notice),
     noteTool: createNoteToolStore(),
     export: createExportStore(context, preference),
-    notice: createNoticeStore(),
     plan: createPlanStore(context, session),
+    notice,
     preference,
     search: createSearchStore(context),
     reset: createResetStore(context, replaceUserData),

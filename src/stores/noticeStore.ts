@@ -21,3 +21,5 @@ export function createNoticeStore() {
     dismissNotice: () => set({ notice: null, undoAction: undefined }),
   }));
 }
+
+export type NoticeStore = ReturnType<typeof createNoticeStore>;

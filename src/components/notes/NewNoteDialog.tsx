@@ -1,11 +1,12 @@
 import { useState } from 'react';
+import type { PaperSettings } from '../../domain/notes/noteModels';
 import { useActions } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../localization/format';
 import { t } from '../../localization/translate';
 import { Dialog } from '../ui/Dialog';
 import { NoteTitleForm } from './NoteTitleForm';
-import { PaperFields, type PaperSettings } from './PaperFields';
+import { PaperFields } from './PaperFields';
 
 interface NewNoteDialogProps {
   /** Called after `onClose`. */

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import type { Note } from '../../domain/notes/noteModels';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { buildCoverQuery } from '../../stores/notes/miniatureQueries';
 import { buildNotesQuery } from '../../stores/notes/notesQuery';
 import { useToday } from '../../hooks/useToday';
 import { useColors } from '../../hooks/useTheme';
@@ -16,11 +17,13 @@ import { PressableCard } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';
 import { Column } from '../ui/Stack';
 import { NewNoteDialog } from './NewNoteDialog';
-import { NoteThumbnail } from './NoteThumbnail';
+import { PagePicture } from './PagePicture';
 
 function NoteRow({ note, onPress }: { note: Note; onPress(): void }) {
   const colors = useColors();
   const today = useToday();
+  // A thumbnail file is renewed only by the notes list, so it may be older than the note.
+  const scene = useDatabaseQuery(buildCoverQuery, note, 'miniature').data;
   const editedAt = formatEditTime(note.updatedAt, today);
   return (
     <PressableCard
@@ -28,7 +31,12 @@ function NoteRow({ note, onPress }: { note: Note; onPress(): void }) {
       onPress={onPress}
       style={[styles.row, { backgroundColor: colors.surfaceMuted }]}
     >
-      <NoteThumbnail note={note} style={styles.thumbnail} />
+      <PagePicture
+        paper={note.paper}
+        background={note.background}
+        scene={scene}
+        style={styles.thumbnail}
+      />
       <Column shouldFill>
         <AppText variant="bodyBold" numberOfLines={2}>
           {note.title}
@@ -65,6 +73,8 @@ export function NotePickerDialog({ onPick, onClose }: NotePickerDialogProps) {
           <Button icon="plus" label={t('notes.newNote')} onPress={() => setIsCreating(true)} />
           <AppList
             data={notes}
+            initialNumToRender={5}
+            windowSize={3}
             style={styles.list}
             contentContainerStyle={styles.listContent}
             renderItem={({ item }) => <NoteRow note={item} onPress={() => pickNote(item.id)} />}

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { MAX_TITLE_LENGTH, validateTitle } from '../../domain/notes/noteTitle';
+import { MAX_TITLE_LENGTH, validateTitleInput } from '../../domain/notes/noteTitle';
 import { t } from '../../localization/translate';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/TextField';
@@ -20,7 +20,7 @@ export function NoteTitleForm({
   children,
 }: NoteTitleFormProps) {
   const [title, setTitle] = useState(initialTitle);
-  const error = validateTitle(title);
+  const error = validateTitleInput(title);
 
   function submitTitle() {
     if (!error) onSubmit(title);

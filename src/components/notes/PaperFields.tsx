@@ -2,15 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { PAGE_PALETTES } from '../../domain/notes/noteStyles';
-import { NOTE_BACKGROUNDS, NOTE_PAPERS, type NoteSettings } from '../../domain/notes/noteModels';
+import { NOTE_BACKGROUNDS, NOTE_PAPERS, type PaperSettings } from '../../domain/notes/noteModels';
+import { MINIATURE_PATTERN_EMPHASIS } from '../../domain/notes/pageDescription';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
 import { AppText } from '../ui/AppText';
 import { SpringPressable } from '../ui/SpringPressable';
 import { Column } from '../ui/Stack';
 import { PaperPattern } from './PaperPattern';
-
-export type PaperSettings = Pick<NoteSettings, 'paper' | 'background'>;
 
 // A part of the page that starts between two lines of every pattern.
 const SAMPLE_VIEW_BOX = '12 60 240 120';
@@ -40,7 +39,11 @@ function PaperOption({ label, isSelected, onSelect, paper, background }: PaperOp
           style={StyleSheet.absoluteFill}
           aria-hidden
         >
-          <PaperPattern paper={paper} background={background} emphasis={2.5} />
+          <PaperPattern
+            paper={paper}
+            background={background}
+            emphasis={MINIATURE_PATTERN_EMPHASIS}
+          />
         </Svg>
       </View>
       <AppText variant={isSelected ? 'smallBold' : 'small'} isCentered>

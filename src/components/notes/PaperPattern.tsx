@@ -1,30 +1,22 @@
 import { memo } from 'react';
-import { Path } from 'react-native-svg';
-import { PAGE_PALETTES } from '../../domain/notes/noteStyles';
-import type { Note } from '../../domain/notes/noteModels';
-import { PAPER_PATTERNS } from '../../domain/notes/paperPattern';
+import { G } from 'react-native-svg';
+import type { PaperSettings } from '../../domain/notes/noteModels';
+import { describePattern } from '../../domain/notes/pageDescription';
+import { SvgNodes } from './SvgNodes';
 
-interface PaperPatternProps extends Pick<Note, 'paper' | 'background'> {
-  /** Multiplies the line width, which keeps a miniature's pattern visible. */
+interface PaperPatternProps extends PaperSettings {
+  /** Multiplies the line width. */
   emphasis?: number;
 }
 
 /** Belongs in an `<Svg>` whose view box is in page units. */
 export const PaperPattern = memo(function PaperPattern({
-  paper,
-  background,
-  emphasis = 1,
+  emphasis,
+  ...settings
 }: PaperPatternProps) {
-  const pattern = PAPER_PATTERNS[paper];
-  if (!pattern) return null;
   return (
-    <Path
-      testID={`${paper}-paper`}
-      d={pattern.path}
-      fill="none"
-      stroke={PAGE_PALETTES[background].pattern}
-      strokeWidth={pattern.lineWidth * emphasis}
-      strokeLinecap="round"
-    />
+    <G testID={`${settings.paper}-paper`}>
+      <SvgNodes nodes={describePattern(settings, emphasis)} />
+    </G>
   );
 });

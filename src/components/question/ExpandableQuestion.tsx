@@ -108,7 +108,7 @@ function QuestionRow({
           <QuestionImage question={question} isAnswerShown />
           <ChoiceList question={question} chosen={chosen} isCompact />
           <Explanation question={question} chosen={chosen} />
-          <SendToNoteButton reference={{ kind: 'question', refId: question.id }} />
+          <SendToNoteButton references={[{ kind: 'question', refId: question.id }]} />
           {children}
         </Column>
       )}

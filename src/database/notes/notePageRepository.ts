@@ -1,73 +1,93 @@
-import type { InsertedBlock, Stroke } from '../../domain/notes/noteModels';
-import {
-  applyEdit,
-  EMPTY_ELEMENTS,
-  type PageChanges,
-  type PageElements,
-} from '../../domain/notes/pageElements';
-import { attachBounds } from '../../domain/notes/strokeGeometry';
+import type { BlockDrawing } from '../../domain/notes/blockDrawing';
+import type { InkPath } from '../../domain/notes/inkDescription';
+import type { InsertedBlock, Stroke, Tape } from '../../domain/notes/noteModels';
+import { createStroke } from '../../domain/notes/strokes';
 import type { SqlConnection } from '../../services/services';
 
-// Bounds the JSON that is parsed between two frames.
-const ROWS_PER_QUERY = 200;
+// Bounds the work between two frames, which is greatest when the paths have to be calculated.
+const ROWS_PER_QUERY = 250;
 
-type StrokeRow = Omit<Stroke, 'points'> & { rowid: number; points: string };
+/** `drawing` is null in a block of schema version 1 that has not been upgraded. */
+export type StoredBlock = Omit<InsertedBlock, 'drawing'> & { drawing: BlockDrawing | null };
 
-function parseStroke({ id, tool, color, width, z, points }: StrokeRow) {
-  return attachBounds({ id, tool, color, width, z, points: JSON.parse(points) as number[] });
+type StrokeRow = Pick<Stroke, 'id' | 'tool' | 'color' | 'width' | 'z' | 'pointsJson'> & {
+  rowid: number;
+} & ({ metrics: null } | { metrics: string; path: string; miniaturePath: string });
+
+type StrokeMetrics = [left: number, top: number, right: number, bottom: number, pointCount: number];
+
+export function encodeMetrics({ bounds, pointCount }: Stroke): string {
+  const { left, top, right, bottom } = bounds;
+  return JSON.stringify([left, top, right, bottom, pointCount] satisfies StrokeMetrics);
 }
 
-function listStrokeRows(sql: SqlConnection, pageId: string, previousRow: StrokeRow | undefined) {
-  return sql.getAllAsync<StrokeRow>(
-    `SELECT rowid, id, tool, color, width, z, points FROM strokes
-     WHERE pageId = ? AND (z, rowid) > (?, ?) ORDER BY z, rowid LIMIT ${ROWS_PER_QUERY}`,
-    [pageId, previousRow?.z ?? Number.MIN_SAFE_INTEGER, previousRow?.rowid ?? 0],
-  );
+function parseStroke(row: StrokeRow): Stroke {
+  if (row.metrics === null) {
+    return createStroke({ ...row, points: JSON.parse(row.pointsJson) as number[] });
+  }
+  const { id, z, tool, color, width, pointsJson, path, miniaturePath } = row;
+  const [left, top, right, bottom, pointCount] = JSON.parse(row.metrics) as StrokeMetrics;
+  const bounds = { left, top, right, bottom };
+  return { id, z, tool, color, width, pointsJson, pointCount, bounds, path, miniaturePath };
 }
 
-export async function readPageElements(sql: SqlConnection, pageId: string): Promise<PageElements> {
-  const blocks = await sql.getAllAsync<InsertedBlock>(
-    'SELECT id, kind, refId, x, y, w, h, z FROM insertedBlocks WHERE pageId = ? ORDER BY z',
-    [pageId],
+export async function listPageIds(sql: SqlConnection, noteId: string): Promise<string[]> {
+  const rows = await sql.getAllAsync<{ id: string }>(
+    'SELECT id FROM notePages WHERE noteId = ? ORDER BY position, rowid',
+    [noteId],
   );
-  let elements: PageElements = { ...EMPTY_ELEMENTS, blocks };
+  return rows.map(({ id }) => id);
+}
+
+/** Returns the strokes in order, and among them those whose paths were not yet stored. */
+export async function listStrokes(sql: SqlConnection, pageId: string) {
+  const strokes: Stroke[] = [];
+  const derivedStrokes: Stroke[] = [];
   let rows: StrokeRow[] = [];
   do {
-    rows = await listStrokeRows(sql, pageId, rows.at(-1));
-    elements = applyEdit(elements, { strokes: { removed: [], added: rows.map(parseStroke) } });
+    const previousRow = rows.at(-1);
+    rows = await sql.getAllAsync<StrokeRow>(
+      `SELECT rowid, id, tool, color, width, z, metrics, miniaturePath, path, points AS pointsJson
+       FROM strokes WHERE pageId = ? AND (z, rowid) > (?, ?)
+       ORDER BY z, rowid LIMIT ${ROWS_PER_QUERY}`,
+      [pageId, previousRow?.z ?? Number.MIN_SAFE_INTEGER, previousRow?.rowid ?? 0],
+    );
+    for (const row of rows) {
+      const stroke = parseStroke(row);
+      strokes.push(stroke);
+      if (row.metrics === null) derivedStrokes.push(stroke);
+    }
   } while (rows.length === ROWS_PER_QUERY);
-  return elements;
+  return { strokes, derivedStrokes };
 }
 
-function upsertStroke(sql: SqlConnection, pageId: string, stroke: Stroke) {
-  const { id, tool, color, width, z, points } = stroke;
-  return sql.runAsync(
-    `INSERT OR REPLACE INTO strokes (id, pageId, tool, color, width, z, points)
-     VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    [id, pageId, tool, color, width, z, JSON.stringify(points)],
-  );
-}
-
-function upsertBlock(sql: SqlConnection, pageId: string, block: InsertedBlock) {
-  const { id, kind, refId, x, y, w, h, z } = block;
-  return sql.runAsync(
-    `INSERT OR REPLACE INTO insertedBlocks (id, pageId, kind, refId, x, y, w, h, z)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [id, pageId, kind, refId, x, y, w, h, z],
-  );
-}
-
-export async function writePageChanges(
+/** Returns one path per style without reading a point, or null if some paths are not yet stored. */
+export async function listMiniatureInk(
   sql: SqlConnection,
   pageId: string,
-  { strokes, blocks }: PageChanges,
-): Promise<void> {
-  for (const [id, stroke] of strokes) {
-    if (stroke) await upsertStroke(sql, pageId, stroke);
-    else await sql.runAsync('DELETE FROM strokes WHERE id = ?', [id]);
-  }
-  for (const [id, block] of blocks) {
-    if (block) await upsertBlock(sql, pageId, block);
-    else await sql.runAsync('DELETE FROM insertedBlocks WHERE id = ?', [id]);
-  }
+): Promise<InkPath[] | null> {
+  const rows = await sql.getAllAsync<InkPath & { isComplete: number }>(
+    `SELECT tool, color, width, group_concat(miniaturePath, '') AS path,
+            count(*) = count(miniaturePath) AS isComplete
+     FROM strokes WHERE pageId = ? GROUP BY tool, color, width`,
+    [pageId],
+  );
+  return rows.every((row) => row.isComplete) ? rows : null;
+}
+
+export async function listBlocks(sql: SqlConnection, pageId: string): Promise<StoredBlock[]> {
+  const rows = await sql.getAllAsync<Omit<StoredBlock, 'drawing'> & { drawing: string | null }>(
+    'SELECT id, kind, refId, x, y, w, h, z, drawing FROM insertedBlocks WHERE pageId = ? ORDER BY z',
+    [pageId],
+  );
+  return rows.map((row) => ({
+    ...row,
+    drawing: row.drawing === null ? null : (JSON.parse(row.drawing) as BlockDrawing),
+  }));
+}
+
+export function listTapes(sql: SqlConnection, pageId: string): Promise<Tape[]> {
+  return sql.getAllAsync('SELECT id, x, y, w, h, z FROM tapes WHERE pageId = ? ORDER BY z', [
+    pageId,
+  ]);
 }

@@ -8,7 +8,7 @@ export function listNotes(sql: SqlConnection): Promise<Note[]> {
 
 export async function upsertNote(sql: SqlConnection, note: Note): Promise<void> {
   const { id, title, paper, background, createdAt, updatedAt, thumbnailPath } = note;
-  // INSERT OR REPLACE would delete the row, and its strokes with it.
+  // INSERT OR REPLACE would delete the row, and its pages with it.
   await sql.runAsync(
     `INSERT INTO notes (id, title, paper, background, createdAt, updatedAt, thumbnailPath)
      VALUES (?, ?, ?, ?, ?, ?, ?)
@@ -25,7 +25,7 @@ export async function insertNote(sql: SqlConnection, note: Note): Promise<void> 
   await sql.runAsync('INSERT OR IGNORE INTO notePages VALUES (?1, ?1, 0)', [note.id]);
 }
 
-/** Also deletes the note's strokes and blocks. */
+/** Also deletes the note's pages and everything on them. */
 export async function deleteNote(sql: SqlConnection, noteId: string): Promise<void> {
   await sql.runAsync('DELETE FROM notes WHERE id = ?', [noteId]);
 }

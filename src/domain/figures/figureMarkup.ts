@@ -42,21 +42,28 @@ function formatPin(label: FigureLabel, labelIndex: number, fontFamily: string): 
   );
 }
 
-/**
- * Returns an `<svg>` element with the drawing, its annotations and its pins, but no legend. It has
- * a view box and no size, so it fills its container.
- */
-export function formatFigureSvg(figure: Figure, fontFamily = 'sans-serif'): string {
-  const { width, height, drawing, annotations, labels } = figure;
+/** Returns the drawing, its annotations and its pins, without a background or a legend. */
+export function formatFigureElements(
+  { drawing, annotations, labels }: Figure,
+  fontFamily: string,
+): string {
   return [
-    `<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 ${width} ${height}'>`,
-    `<rect width='${width}' height='${height}' fill='${FIGURE_COLORS.background}'/>`,
     `<g fill='none' stroke='${FIGURE_COLORS.outline}' stroke-width='3.5' stroke-linejoin='round' stroke-linecap='round'>`,
     ...drawing,
     '</g>',
     ...annotations.map((annotation) => formatText(annotation, fontFamily)),
     ...labels.map(formatLeaderLine),
     ...labels.map((label, index) => formatPin(label, index, fontFamily)),
+  ].join('');
+}
+
+/** Returns an `<svg>` element that has a view box and no size, so it fills its container. */
+export function formatFigureSvg(figure: Figure, fontFamily = 'sans-serif'): string {
+  const { width, height } = figure;
+  return [
+    `<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 ${width} ${height}'>`,
+    `<rect width='${width}' height='${height}' fill='${FIGURE_COLORS.background}'/>`,
+    formatFigureElements(figure, fontFamily),
     '</svg>',
   ].join('');
 }

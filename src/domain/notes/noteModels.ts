@@ -1,3 +1,6 @@
+import type { Bounds } from '../geometry';
+import type { BlockDrawing } from './blockDrawing';
+
 // Every `…At` field is a Unix timestamp in milliseconds. Coordinates are logical page units.
 
 export const NOTE_PAPERS = ['plain', 'lined', 'grid', 'dot'] as const;
@@ -39,25 +42,57 @@ export const MAX_PAGE_COUNT = 200;
 
 export type StrokeTool = 'pen' | 'highlighter';
 
-export interface Stroke {
-  id: string;
+export interface StrokeStyle {
   tool: StrokeTool;
   /** The colour on white paper. Black paper displays a lighter counterpart. */
   color: string;
   width: number;
+}
+
+export interface StrokeShape extends StrokeStyle {
   /** The x, y and pressure (0–1) of each point in turn. */
   points: readonly number[];
+}
+
+/** What every item on a page has. A higher `z` lies above a lower one of the same kind. */
+export interface PageItem {
+  id: string;
   z: number;
 }
 
-export interface InsertedBlock extends BlockReference {
-  id: string;
+/** Everything but `pointsJson` is derived from it, so that opening a page parses no point. */
+export interface Stroke extends PageItem, StrokeStyle {
+  /** The JSON text of `StrokeShape.points`. */
+  pointsJson: string;
+  pointCount: number;
+  bounds: Bounds;
+  /** The outline of a pen stroke, or the centre line of a highlighter stroke. */
+  path: string;
+  /** A coarse centre line. */
+  miniaturePath: string;
+}
+
+export interface Frame {
   x: number;
   y: number;
   w: number;
   h: number;
-  z: number;
 }
+
+/** A block before it has a position. */
+export interface BlockSource extends BlockReference {
+  drawing: BlockDrawing;
+}
+
+export interface InsertedBlock extends PageItem, Frame, BlockSource {}
+
+export interface Tape extends PageItem, Frame {}
+
+export function getFrameBounds({ x, y, w, h }: Frame): Bounds {
+  return { left: x, top: y, right: x + w, bottom: y + h };
+}
+
+export type PaperSettings = Pick<Note, 'paper' | 'background'>;
 
 /** The fields of a note that the user chooses. */
 export type NoteSettings = Pick<Note, 'title' | 'paper' | 'background'>;

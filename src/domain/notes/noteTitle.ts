@@ -13,3 +13,11 @@ export function validateTitle(title: string): TitleError | null {
   if (characterCount === 0) return 'empty';
   return characterCount > MAX_TITLE_LENGTH ? 'tooLong' : null;
 }
+
+// Includes zero-width characters, the Hangul fillers and the blank Braille pattern.
+const INVISIBLE_TEXT = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
+
+/** Also refuses a title that displays nothing, which a note of release 1.0 may have. */
+export function validateTitleInput(title: string): TitleError | null {
+  return INVISIBLE_TEXT.test(title) ? 'empty' : validateTitle(title);
+}

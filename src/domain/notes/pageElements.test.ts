@@ -1,10 +1,17 @@
 import * as fc from 'fast-check';
 import range from 'lodash/range';
-import { buildStroke, listStrokes } from '../../../test/noteFixtures';
-import { applyEdit, EMPTY_ELEMENTS, invertEdit, mergeEdits } from './pageElements';
+import {
+  buildBlock,
+  buildElements,
+  buildStroke,
+  buildTape,
+  listStrokes,
+} from '../../../test/noteFixtures';
+import { mergeEdits } from './noteEdits';
+import { applyEdit, EMPTY_ELEMENTS, findExceededLimit, invertEdit } from './pageElements';
 
-const addStrokes = (added) => ({ strokes: { removed: [], added } });
-const removeStrokes = (removed) => ({ strokes: { removed, added: [] } });
+const addStrokes = (added) => ({ added: { strokes: added } });
+const removeStrokes = (removed) => ({ removed: { strokes: removed } });
 
 test('the inverse of any erasure restores the strokes in their order', () => {
   const strokes = range(0, 400, 7).map((z) => buildStroke(z));
@@ -31,8 +38,20 @@ test('scenario 13: a stroke added to 4,999 replaces only the last batch', () => 
 test('merged edits keep the last change of each record', () => {
   const [first, second] = [buildStroke(0), buildStroke(1)];
   const edits = [addStrokes([first, second]), removeStrokes([first, second]), addStrokes([second])];
-  expect([...mergeEdits(edits).strokes]).toEqual([
+  const noteEdits = edits.map((edit) => ({ pageEdits: [{ ...edit, pageId: 'page' }] }));
+  expect([...mergeEdits(noteEdits).strokes]).toEqual([
     [first.id, null],
-    [second.id, second],
+    [second.id, { pageId: 'page', item: second }],
   ]);
+});
+
+test.each([
+  ['strokes', 5000, buildStroke],
+  ['strokes', 100, (z) => ({ ...buildStroke(z), pointCount: 20_000 })],
+  ['blocks', 200, buildBlock],
+  ['tapes', 500, buildTape],
+])('a page of %s is full at %d', (kind, maxCount, buildItem) => {
+  const findLimit = (count) =>
+    findExceededLimit(buildElements({ [kind]: range(count).map((z) => buildItem(z)) }));
+  expect([findLimit(maxCount), findLimit(maxCount + 1)]).toEqual([null, kind]);
 });

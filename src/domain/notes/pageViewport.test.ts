@@ -2,7 +2,10 @@ import {
   applyPinch,
   calculateTransform,
   cropRegion,
+  detectPageTurn,
   FITTED_VIEWPORT,
+  getWritingViewport,
+  revealBounds,
   getVisibleRegion,
   MAX_ZOOM,
   toPagePoint,
@@ -58,4 +61,26 @@ test.each([
   ['below', { left: 30, top: 400, right: 60, bottom: 450 }, null],
 ])('cropRegion keeps the tiles under bounds %s the region', (_position, bounds, expectedRegion) => {
   expect(cropRegion({ x: 10, y: 20, width: 220, height: 330 }, bounds, 50)).toEqual(expectedRegion);
+});
+
+test('in landscape the writing view fills the width', () => {
+  const { x, scale } = calculateTransform(getWritingViewport(CANVAS), CANVAS);
+  expect([x, 840 * scale]).toEqual([expect.closeTo(12), expect.closeTo(CANVAS.width - 24)]);
+});
+
+test.each([
+  ['to the left', FITTED_VIEWPORT, buildFingers(300, 300, 100), 1],
+  ['down', FITTED_VIEWPORT, buildFingers(500, 450, 100), -1],
+  ['a short way', FITTED_VIEWPORT, buildFingers(450, 300, 100), 0],
+  ['while they zoom', FITTED_VIEWPORT, buildFingers(200, 300, 50), 0],
+  ['up a page that can still scroll', getWritingViewport(CANVAS), buildFingers(500, 50, 100), 0],
+])('two fingers that move %s', (_name, viewport, end, expectedTurn) => {
+  expect(detectPageTurn(viewport, CANVAS, buildFingers(500, 300, 100), end)).toBe(expectedTurn);
+});
+
+test('a block at the bottom is brought into a zoomed view', () => {
+  const bounds = { left: 48, top: 900, right: 792, bottom: 1100 };
+  const viewport = revealBounds({ zoom: 4, center: { x: 0, y: 0 } }, CANVAS, bounds);
+  const { x, y, width, height } = getVisibleRegion(calculateTransform(viewport, CANVAS), CANVAS);
+  expect([x <= 48, x + width >= 792, y <= 900, y + height >= 1100]).not.toContain(false);
 });

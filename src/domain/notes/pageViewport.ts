@@ -6,6 +6,12 @@ import { calculateFitScale } from '../concepts/zoom';
 /** The space around the page, in dp. */
 const PAGE_MARGIN = 12;
 export const MAX_ZOOM = 5;
+const MIN_WRITING_ZOOM = 1.2;
+const PORTRAIT_WRITING_ZOOM = 1.5;
+
+/** In dp beyond the page's edge. */
+const PAGE_TURN_DISTANCE = 110;
+const MAX_PAGE_TURN_SPAN_RATIO = 1.3;
 
 /** Independent of the canvas size, so rotation keeps the same part of the page in view. */
 export interface Viewport {
@@ -56,6 +62,18 @@ export function toPagePoint(canvasPoint: Point, { x, y, scale }: PageTransform):
   return { x: (canvasPoint.x - x) / scale, y: (canvasPoint.y - y) / scale };
 }
 
+/** A rectangle in canvas dp. */
+export type CanvasFrame = Size & { left: number; top: number };
+
+export function toCanvasFrame(bounds: Bounds, { x, y, scale }: PageTransform): CanvasFrame {
+  return {
+    left: x + bounds.left * scale,
+    top: y + bounds.top * scale,
+    width: (bounds.right - bounds.left) * scale,
+    height: (bounds.bottom - bounds.top) * scale,
+  };
+}
+
 export function isOnPage({ x, y }: Point): boolean {
   return x >= 0 && x <= PAGE_WIDTH && y >= 0 && y <= PAGE_HEIGHT;
 }
@@ -86,16 +104,41 @@ export function cropRegion(
   return width > 0 && height > 0 ? { x: region.x + left, y: region.y + top, width, height } : null;
 }
 
-/** Returns a view of the page's top left corner that fills the canvas width, at least 1.5 times the fit. */
+function calculateWidthZoom(canvas: Size): number {
+  return (canvas.width - 2 * PAGE_MARGIN) / PAGE_WIDTH / calculateBaseScale(canvas);
+}
+
+/**
+ * Returns a view of the page's top left corner. The page fills the canvas width, or is enlarged
+ * further where the whole page nearly fills it already, as in portrait.
+ */
 export function getWritingViewport(canvas: Size): Viewport {
-  const widthZoom = (canvas.width - 2 * PAGE_MARGIN) / PAGE_WIDTH / calculateBaseScale(canvas);
-  return { zoom: clamp(widthZoom, 1.5, MAX_ZOOM), center: { x: 0, y: 0 } };
+  const widthZoom = calculateWidthZoom(canvas);
+  const zoom = widthZoom < MIN_WRITING_ZOOM ? PORTRAIT_WRITING_ZOOM : Math.min(widthZoom, MAX_ZOOM);
+  return { zoom, center: { x: 0, y: 0 } };
+}
+
+/** Returns `viewport` if it shows all of `bounds`, otherwise one that shows them from their top. */
+export function revealBounds(viewport: Viewport, canvas: Size, bounds: Bounds): Viewport {
+  const { x, y, width, height } = getVisibleRegion(calculateTransform(viewport, canvas), canvas);
+  const isVisible =
+    bounds.left >= x && bounds.right <= x + width && bounds.top >= y && bounds.bottom <= y + height;
+  if (isVisible) return viewport;
+  const isTooWide = bounds.right - bounds.left > width;
+  const zoom = isTooWide ? Math.max(1, calculateWidthZoom(canvas)) : viewport.zoom;
+  const halfHeight = (canvas.height / 2 - PAGE_MARGIN) / (calculateBaseScale(canvas) * zoom);
+  const centerY = Math.min((bounds.top + bounds.bottom) / 2, bounds.top + halfHeight);
+  return { zoom, center: { x: (bounds.left + bounds.right) / 2, y: centerY } };
 }
 
 export type FingerPair = readonly [Point, Point];
 
 function getMidpoint([first, second]: FingerPair): Point {
   return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+}
+
+function measureSpanRatio(start: FingerPair, end: FingerPair): number {
+  return measureDistance(...end) / Math.max(1, measureDistance(...start));
 }
 
 /** Returns `viewport` after two fingers move from `start` to `end`, with the page following them. */
@@ -106,8 +149,7 @@ export function applyPinch(
   end: FingerPair,
 ): Viewport {
   const anchor = toPagePoint(getMidpoint(start), calculateTransform(viewport, canvas));
-  const spanRatio = measureDistance(...end) / Math.max(1, measureDistance(...start));
-  const zoom = clamp(viewport.zoom * spanRatio, 1, MAX_ZOOM);
+  const zoom = clamp(viewport.zoom * measureSpanRatio(start, end), 1, MAX_ZOOM);
   const scale = calculateBaseScale(canvas) * zoom;
   const focus = getMidpoint(end);
   return {
@@ -117,4 +159,26 @@ export function applyPinch(
       y: anchor.y + (canvas.height / 2 - focus.y) / scale,
     },
   };
+}
+
+/**
+ * Returns 1 or -1 when two fingers have pulled the page past its edge towards the next or the
+ * previous page, and otherwise 0. A gesture that zooms turns no page.
+ */
+export function detectPageTurn(
+  viewport: Viewport,
+  canvas: Size,
+  start: FingerPair,
+  end: FingerPair,
+): -1 | 0 | 1 {
+  const spanRatio = measureSpanRatio(start, end);
+  if (Math.max(spanRatio, 1 / spanRatio) > MAX_PAGE_TURN_SPAN_RATIO) return 0;
+  const anchor = toPagePoint(getMidpoint(start), calculateTransform(viewport, canvas));
+  const { x, y, scale } = calculateTransform(applyPinch(viewport, canvas, start, end), canvas);
+  const focus = getMidpoint(end);
+  const overscrollX = focus.x - (x + anchor.x * scale);
+  const overscrollY = focus.y - (y + anchor.y * scale);
+  const overscroll = Math.abs(overscrollX) > Math.abs(overscrollY) ? overscrollX : overscrollY;
+  if (Math.abs(overscroll) < PAGE_TURN_DISTANCE) return 0;
+  return overscroll < 0 ? 1 : -1;
 }

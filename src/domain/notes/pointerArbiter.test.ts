@@ -7,9 +7,13 @@ const buildStylusPoint = (x) => ({ x, y: 0, pressure: 0.8 });
 function createArbiter({ isPalmRejectionEnabled = false } = {}) {
   const strokes = [];
   const movePinch = jest.fn();
+  const handleTwoFingerTap = jest.fn();
   const arbiter = createPointerArbiter({
     isPalmRejectionEnabled: () => isPalmRejectionEnabled,
-    startDrag({ x }) {
+    getTime: () => Date.now(),
+    handleTwoFingerTap,
+    startDrag({ x }, canWrite) {
+      if (!canWrite) return null;
       const xValues = [x];
       return {
         move: (point) => xValues.push(point.x),
@@ -17,9 +21,9 @@ function createArbiter({ isPalmRejectionEnabled = false } = {}) {
         cancel() {},
       };
     },
-    startPinch: () => movePinch,
+    startPinch: () => ({ move: movePinch, end() {} }),
   });
-  return { ...arbiter, strokes, movePinch };
+  return { ...arbiter, strokes, movePinch, handleTwoFingerTap };
 }
 
 test.each([true, false])(
@@ -92,4 +96,69 @@ test.each([
   xValues.forEach((x) => arbiter.moveTouches(buildTouch(0, x)));
   arbiter.pressTouches(buildTouch(1, 500));
   expect(arbiter.strokes).toEqual(expectedStrokes);
+});
+
+describe('with palm rejection', () => {
+  const buildTouches = (xById) =>
+    Object.entries(xById).flatMap(([id, x]) => buildTouch(Number(id), x));
+  const createRejectingArbiter = () => createArbiter({ isPalmRejectionEnabled: true });
+
+  test.each([
+    ['42 dp apart', 542, { 0: 490, 1: 553 }],
+    ['42 dp apart that slide far', 542, { 0: 400, 1: 600 }],
+    ['90 dp apart', 590, { 0: 479, 1: 611 }],
+  ])('two contacts of a rolling palm, %s, do not zoom', (_name, secondX, endPositions) => {
+    const arbiter = createRejectingArbiter();
+    arbiter.pressTouches(buildTouches({ 0: 500, 1: secondX }));
+    arbiter.moveTouches(buildTouches(endPositions));
+    expect(arbiter.movePinch).not.toHaveBeenCalled();
+  });
+
+  test.each([0, 1000])(
+    'a palm that landed %d ms earlier does not pair with a finger',
+    (delayMs) => {
+      const arbiter = createRejectingArbiter();
+      arbiter.pressTouches(buildTouch(0, 700));
+      jest.advanceTimersByTime(delayMs);
+      arbiter.pressTouches(buildTouch(1, 200));
+      arbiter.moveTouches(buildTouches({ 0: 705, 1: 100 }));
+      expect(arbiter.movePinch).not.toHaveBeenCalled();
+    },
+  );
+
+  test('two fingers pinch beside a resting palm', () => {
+    const arbiter = createRejectingArbiter();
+    arbiter.pressTouches(buildTouch(0, 700));
+    arbiter.pressTouches(buildTouch(1, 200));
+    arbiter.pressTouches(buildTouch(2, 300));
+    arbiter.moveTouches(buildTouches({ 1: 150, 2: 350 }));
+    expect(arbiter.movePinch).toHaveBeenLastCalledWith([
+      expect.objectContaining({ x: 150 }),
+      expect.objectContaining({ x: 350 }),
+    ]);
+  });
+
+  test('a palm that touches briefly at two points is no two-finger tap', () => {
+    const arbiter = createRejectingArbiter();
+    const touches = buildTouches({ 0: 500, 1: 542 });
+    arbiter.pressTouches(touches);
+    arbiter.releaseTouches(touches);
+    expect(arbiter.handleTwoFingerTap).not.toHaveBeenCalled();
+  });
+});
+
+test.each([
+  ['a quick touch', 100, 200, 1],
+  ['a long press', 600, 200, 0],
+  ['a quick pinch', 100, 260, 0],
+])('two fingers in %s', (_name, durationMs, endX, expectedTapCount) => {
+  const arbiter = createArbiter();
+  arbiter.pressTouches(buildTouch(0, 100));
+  arbiter.pressTouches(buildTouch(1, 200));
+  jest.advanceTimersByTime(durationMs);
+  arbiter.moveTouches(buildTouch(1, endX));
+  arbiter.releaseTouches(buildTouch(0, 100));
+  arbiter.releaseTouches(buildTouch(1, endX));
+  expect(arbiter.handleTwoFingerTap).toHaveBeenCalledTimes(expectedTapCount);
+  expect(arbiter.strokes).toEqual([]);
 });

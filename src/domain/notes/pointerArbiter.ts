@@ -1,12 +1,18 @@
 import { measureDistance, type Point } from '../geometry';
+import {
+  findPair,
+  hasMoved,
+  isPinchIntended,
+  markPalmContacts,
+  type Contact,
+  type ContactPair,
+} from './fingerContacts';
 import type { FingerPair } from './pageViewport';
 import { DEFAULT_PRESSURE, type StrokePoint } from './strokeGeometry';
 
-// In dp. A resting palm drifts less than this, so it neither moves the page nor counts as writing.
-const PALM_DRIFT_DISTANCE = 12;
-
 // In dp. The first finger of a pinch travels less than this before the second one lands.
 const PINCH_LEAD_DISTANCE = 40;
+const MAX_TAP_DURATION_MS = 300;
 
 export interface Touch extends Point {
   id: number;
@@ -19,63 +25,89 @@ export interface Drag {
   cancel(): void;
 }
 
+export interface Pinch {
+  move(fingers: FingerPair): void;
+  /** `isReleased` is false when something other than a lifted finger ends the pinch. */
+  end(isReleased: boolean): void;
+}
+
 interface ArbiterOptions {
   isPalmRejectionEnabled(): boolean;
-  /** Returns null when the current tool does nothing at `point`. */
-  startDrag(point: StrokePoint): Drag | null;
-  /** Returns the function that receives the positions of the two fingers as they move. */
-  startPinch(fingers: FingerPair): (fingers: FingerPair) => void;
+  /** In milliseconds from any origin. */
+  getTime(): number;
+  /** Returns null when nothing happens at `point`. A pointer that cannot write may be a palm. */
+  startDrag(point: StrokePoint, canWrite: boolean): Drag | null;
+  startPinch(fingers: FingerPair): Pinch;
+  handleTwoFingerTap(): void;
 }
 
-interface Finger {
-  start: Point;
-  position: Point;
-  hasMoved: boolean;
-}
+const toStrokePoint = ({ x, y }: Point) => ({ x, y, pressure: DEFAULT_PRESSURE });
+const getPositions = ([first, second]: ContactPair): FingerPair => [
+  first.position,
+  second.position,
+];
 
 /**
- * Decides what each pointer does. The stylus always has priority; one finger drags unless palm
- * rejection is on; two fingers pinch. The `…Touches` methods may also receive the stylus's own
- * pointer, before or after `pressStylus`.
+ * Decides what each pointer does. The stylus always has priority; one finger drags, but cannot write
+ * when palm rejection is on; two fingers pinch or tap. The `…Touches` methods may also receive the
+ * stylus's own pointer, before or after `pressStylus`.
  */
 export function createPointerArbiter(options: ArbiterOptions) {
-  const fingers = new Map<number, Finger>();
+  const contacts = new Map<number, Contact>();
   let isStylusDown = false;
   let drag: Drag | null = null;
+  let dragContact: Contact | null = null;
   let fingerDragLength = 0;
-  let movePinch: ((fingers: FingerPair) => void) | null = null;
+  let pair: { contacts: ContactPair; start: FingerPair } | null = null;
+  let pinch: Pinch | null = null;
 
   function endDrag(outcome: 'commit' | 'cancel') {
-    drag?.[outcome]();
+    const endedDrag = drag;
     drag = null;
+    dragContact = null;
+    fingerDragLength = 0;
+    endedDrag?.[outcome]();
   }
 
-  /** Ignores the fingers that are down until they are lifted. */
-  function clearFingers() {
-    fingers.clear();
-    movePinch = null;
+  function endPinch(isReleased: boolean) {
+    const endedPinch = pinch;
+    pinch = null;
+    pair = null;
+    endedPinch?.end(isReleased);
   }
 
-  function updatePinch(first: Finger, second: Finger) {
-    if (!first.hasMoved && !second.hasMoved) return;
-    movePinch ??= options.startPinch([first.start, second.start]);
-    movePinch([first.position, second.position]);
+  /** Ignores the contacts that are down until they are lifted. */
+  function clearContacts() {
+    contacts.clear();
+    endPinch(false);
   }
 
-  /** Makes the next pinch start from the current positions, after a finger is added or lifted. */
-  function resetPinch() {
-    movePinch = null;
-    for (const [id, { position }] of fingers) {
-      fingers.set(id, { start: position, position, hasMoved: false });
-    }
+  function updatePair() {
+    const pairContacts = findPair([...contacts.values()], options.isPalmRejectionEnabled());
+    pair = pairContacts && { contacts: pairContacts, start: getPositions(pairContacts) };
+  }
+
+  function updatePinch({ contacts: pairContacts, start }: NonNullable<typeof pair>) {
+    const positions = getPositions(pairContacts);
+    const distances = [
+      measureDistance(start[0], positions[0]),
+      measureDistance(start[1], positions[1]),
+    ];
+    if (!pinch && !isPinchIntended(distances, options.isPalmRejectionEnabled())) return;
+    pinch ??= options.startPinch(start);
+    pinch.move(positions);
+  }
+
+  function isTap(contact: Contact): boolean {
+    return !hasMoved(contact) && options.getTime() - contact.pressTime <= MAX_TAP_DURATION_MS;
   }
 
   return {
     pressStylus(point: StrokePoint) {
       endDrag('cancel');
-      clearFingers();
+      clearContacts();
       isStylusDown = true;
-      drag = options.startDrag(point);
+      drag = options.startDrag(point, true);
     },
 
     moveStylus(point: StrokePoint) {
@@ -89,50 +121,58 @@ export function createPointerArbiter(options: ArbiterOptions) {
 
     pressTouches(touches: readonly Touch[]) {
       if (isStylusDown) return;
+      const isRejecting = options.isPalmRejectionEnabled();
+      const pressTime = options.getTime();
+      let contact: Contact | undefined;
       for (const touch of touches) {
-        fingers.set(touch.id, { start: touch, position: touch, hasMoved: false });
+        contact = { start: touch, position: touch, pressTime, maxDistance: 0, isPalm: false };
+        contacts.delete(touch.id);
+        if (isRejecting) markPalmContacts(contact, contacts.values());
+        contacts.set(touch.id, contact);
       }
       endDrag(fingerDragLength > PINCH_LEAD_DISTANCE ? 'commit' : 'cancel');
-      fingerDragLength = 0;
-      resetPinch();
-      const [touch] = touches;
-      if (touch && fingers.size === 1 && !options.isPalmRejectionEnabled()) {
-        drag = options.startDrag({ x: touch.x, y: touch.y, pressure: DEFAULT_PRESSURE });
-      }
+      if (!pinch) updatePair();
+      if (!contact || contact.isPalm || pair) return;
+      drag = options.startDrag(toStrokePoint(contact.start), !isRejecting);
+      dragContact = contact;
     },
 
     moveTouches(touches: readonly Touch[]) {
       for (const touch of touches) {
-        const finger = fingers.get(touch.id);
-        if (!finger) continue;
-        fingerDragLength += measureDistance(finger.position, touch);
-        finger.position = touch;
-        finger.hasMoved ||= measureDistance(finger.start, touch) > PALM_DRIFT_DISTANCE;
-        drag?.move({ x: touch.x, y: touch.y, pressure: DEFAULT_PRESSURE });
+        const contact = contacts.get(touch.id);
+        if (!contact) continue;
+        if (contact === dragContact) {
+          fingerDragLength += measureDistance(contact.position, touch);
+          drag?.move(toStrokePoint(touch));
+        }
+        contact.position = touch;
+        contact.maxDistance = Math.max(contact.maxDistance, measureDistance(contact.start, touch));
       }
-      const [first, second] = fingers.values();
-      if (first && second) updatePinch(first, second);
+      if (pair) updatePinch(pair);
     },
 
     releaseTouches(touches: readonly Touch[]) {
-      for (const { id } of touches) {
-        if (!fingers.delete(id)) continue;
-        endDrag('commit');
-        resetPinch();
-      }
+      const released = touches.flatMap(({ id }) => contacts.get(id) ?? []);
+      touches.forEach(({ id }) => contacts.delete(id));
+      if (dragContact && released.includes(dragContact)) endDrag('commit');
+      if (!pair?.contacts.some((contact) => released.includes(contact))) return;
+      const isTwoFingerTap = !pinch && pair.contacts.every(isTap);
+      endPinch(true);
+      if (!isTwoFingerTap) return updatePair();
+      clearContacts();
+      options.handleTwoFingerTap();
     },
 
     /** The system cancels a contact that it classifies as a palm, but also a stroke on rotation. */
     cancelTouches() {
-      const [finger] = fingers.values();
-      if (finger) endDrag(finger.hasMoved ? 'commit' : 'cancel');
-      clearFingers();
+      if (dragContact) endDrag(hasMoved(dragContact) ? 'commit' : 'cancel');
+      clearContacts();
     },
 
     /** Keeps the result of the current drag, and ignores its pointer from now on. */
     interruptInput() {
       endDrag('commit');
-      clearFingers();
+      clearContacts();
     },
   };
 }

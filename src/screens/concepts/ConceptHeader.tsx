@@ -57,7 +57,7 @@ export function ConceptHeader({
       <SaveCardButton conceptId={conceptId} />
       <ContentLanguageButton />
       <SendToNoteButton
-        reference={{ kind: 'concept', refId: conceptId }}
+        references={[{ kind: 'concept', refId: conceptId }]}
         iconVariant={width < LABELLED_ACTION_MIN_WIDTH * fontScale ? 'primary' : undefined}
       />
     </ScreenHeader>

@@ -8,17 +8,27 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { formatInteger, t } from '../../localization/translate';
 import type { NoteTool } from '../../stores/notes/noteToolStore';
 
-function getMessage({ strokeCount, blocks }: PageElements, tool: NoteTool): string | null {
-  if (tool === 'move') return t(blocks.length > 0 ? 'notes.moveHint' : 'notes.noBlocksHint');
+interface CanvasMessageProps {
+  elements: PageElements;
+  tool: NoteTool;
+  pageTurn: -1 | 0 | 1;
+  hasSelection: boolean;
+}
+
+function getMessage({ elements, tool, pageTurn, hasSelection }: CanvasMessageProps): string | null {
+  const { strokeCount, tapes } = elements;
+  if (pageTurn !== 0) return t(pageTurn > 0 ? 'notes.pages.nextHint' : 'notes.pages.previousHint');
+  if (tool === 'lasso') return hasSelection ? null : t('notes.lassoHint');
+  if (tool === 'tape') return t(tapes.length > 0 ? 'notes.liftTapeHint' : 'notes.tapeHint');
   if (strokeCount < WARNING_STROKE_COUNT) return null;
   const values = { count: strokeCount, limit: formatInteger(MAX_STROKE_COUNT) };
   return t(strokeCount < MAX_STROKE_COUNT ? 'notes.nearLimit' : 'notes.atLimit', values);
 }
 
 /** Lies over the canvas, because taking space would move the page under the pen. */
-export function CanvasMessage({ elements, tool }: { elements: PageElements; tool: NoteTool }) {
+export function CanvasMessage(props: CanvasMessageProps) {
   const styles = useStyles();
-  const message = getMessage(elements, tool);
+  const message = getMessage(props);
   useAnnouncement(message ?? undefined);
   if (message === null) return null;
   return (

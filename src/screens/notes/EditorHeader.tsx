@@ -10,26 +10,33 @@ import { useAppStore } from '../../hooks/useRuntime';
 import { useCloseScreen } from '../../hooks/useStackNavigation';
 import { t } from '../../localization/translate';
 import type { NoteCanvasStore } from '../../stores/notes/noteCanvasStore';
-import type { NotePageStore } from '../../stores/notes/notePageStore';
+import { selectPageIndex } from '../../stores/notes/notebookState';
+import type { NotebookStore } from '../../stores/notes/notebookStore';
 import { NoteToolbar } from './NoteToolbar';
 
 /** In dp. A narrower header has the toolbar on a row of its own. */
-const SINGLE_ROW_MIN_WIDTH = 940;
+const SINGLE_ROW_MIN_WIDTH = 1080;
 // A header that changed its height with its text would move the page under the pen.
 const SINGLE_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 
-function SaveStatus({ page }: { page: NotePageStore }) {
-  const isSaved = useStore(page, (state) => state.isSaved);
+function NoteStatus({ notebook }: { notebook: NotebookStore }) {
+  const pageIndex = useStore(notebook, selectPageIndex);
+  const pageCount = useStore(notebook, (state) => state.pageIds.length);
+  const isSaved = useStore(notebook, (state) => state.isSaved);
   const hasFailed = useAppStore('write', (state) => state.failure !== null);
   const isStylusOnly = useAppStore(
     'preference',
     (state) => state.preferences.isPalmRejectionEnabled,
   );
   const progress = isSaved ? 'notes.saved' : 'notes.saving';
-  const status = t(hasFailed ? 'notes.notSaved' : progress);
+  const parts = [
+    t(hasFailed ? 'notes.notSaved' : progress),
+    pageCount > 1 && t('notes.pages.position', { number: pageIndex + 1, total: pageCount }),
+    isStylusOnly && t('notes.stylusOnly'),
+  ];
   return (
     <AppText {...SINGLE_LINE_PROPS} variant="caption" color="textSecondary">
-      {isStylusOnly ? t('notes.stylusOnly', { status }) : status}
+      {parts.filter(Boolean).join(' · ')}
     </AppText>
   );
 }
@@ -46,19 +53,40 @@ function ZoomButton({ canvas }: { canvas: NoteCanvasStore }) {
   );
 }
 
+export type EditorDialog = 'insert' | 'pdf' | 'settings';
+
 interface EditorHeaderProps {
   note: Note;
-  page: NotePageStore;
+  notebook: NotebookStore;
   canvas: NoteCanvasStore;
-  onInsert(): void;
-  onOpenSettings(): void;
+  isStripOpen: boolean;
+  onToggleStrip(): void;
+  onOpenDialog(dialog: EditorDialog): void;
 }
 
-export function EditorHeader({ note, page, canvas, onInsert, onOpenSettings }: EditorHeaderProps) {
+export function EditorHeader({
+  note,
+  notebook,
+  canvas,
+  isStripOpen,
+  onToggleStrip,
+  onOpenDialog,
+}: EditorHeaderProps) {
   const closeScreen = useCloseScreen();
   const [width, measureWidth] = useMeasuredWidth();
   const isSingleRow = width >= SINGLE_ROW_MIN_WIDTH;
-  const toolbar = <NoteToolbar page={page} background={note.background} />;
+  const tools = (
+    <Row style={styles.tools}>
+      <NoteToolbar notebook={notebook} background={note.background} />
+      <IconButton
+        icon="table-columns"
+        label={t('notes.pages.title')}
+        aria-expanded={isStripOpen}
+        onPress={onToggleStrip}
+      />
+      <ZoomButton canvas={canvas} />
+    </Row>
+  );
   return (
     <View onLayout={measureWidth} style={styles.header}>
       <Row>
@@ -71,14 +99,26 @@ export function EditorHeader({ note, page, canvas, onInsert, onOpenSettings }: E
           >
             {note.title}
           </AppText>
-          <SaveStatus page={page} />
+          <NoteStatus notebook={notebook} />
         </Column>
-        {isSingleRow && toolbar}
-        <ZoomButton canvas={canvas} />
-        <IconButton icon="plus" label={t('notes.insert.title')} onPress={onInsert} />
-        <IconButton icon="sliders" label={t('notes.settings')} onPress={onOpenSettings} />
+        {isSingleRow && tools}
+        <IconButton
+          icon="plus"
+          label={t('notes.insert.title')}
+          onPress={() => onOpenDialog('insert')}
+        />
+        <IconButton
+          icon="arrow-up-from-bracket"
+          label={t('notes.pdf.title')}
+          onPress={() => onOpenDialog('pdf')}
+        />
+        <IconButton
+          icon="sliders"
+          label={t('notes.settings')}
+          onPress={() => onOpenDialog('settings')}
+        />
       </Row>
-      {!isSingleRow && toolbar}
+      {!isSingleRow && tools}
     </View>
   );
 }
@@ -90,4 +130,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xs,
     gap: SPACING.sm,
   },
+  tools: { flexWrap: 'wrap', justifyContent: 'center' },
 });

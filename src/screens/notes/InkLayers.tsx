@@ -1,17 +1,28 @@
 import { memo } from 'react';
 import { useStore } from 'zustand';
+import { SvgNodes } from '../../components/notes/SvgNodes';
+import { describeInk, mergeStrokePaths, toInkPath } from '../../domain/notes/inkDescription';
+import type { StrokeShape, StrokeTool } from '../../domain/notes/noteModels';
 import type { PagePalette } from '../../domain/notes/noteStyles';
-import type { StrokeTool } from '../../domain/notes/noteModels';
 import type { StrokeBatch } from '../../domain/notes/pageElements';
 import type { NoteCanvasStore } from '../../stores/notes/noteCanvasStore';
 import { cropFrame, PageSvg, type PageSvgFrame } from './PageSvg';
-import { BatchPaths, StrokePath } from './StrokePaths';
 
 interface LayerProps {
   tool: StrokeTool;
   frame: PageSvgFrame;
   palette: PagePalette;
 }
+
+const SegmentPath = memo(function SegmentPath({
+  segment,
+  palette,
+}: {
+  segment: StrokeShape;
+  palette: PagePalette;
+}) {
+  return <SvgNodes nodes={[describeInk(toInkPath(segment), palette, 'full')]} />;
+});
 
 /**
  * The only component that renders for each sample of a stroke. It is cropped to the stroke, because
@@ -26,11 +37,24 @@ function ActiveLayer({ tool, frame, palette, canvas }: LayerProps & { canvas: No
   return (
     <PageSvg frame={strokeFrame} testID="active-stroke">
       {stroke.segments.map((segment, index) => (
-        <StrokePath key={index} stroke={segment} palette={palette} />
+        <SegmentPath key={index} segment={segment} palette={palette} />
       ))}
     </PageSvg>
   );
 }
+
+const BatchPaths = memo(function BatchPaths({
+  batch,
+  tool,
+  palette,
+}: Omit<LayerProps, 'frame'> & { batch: StrokeBatch }) {
+  const strokes = batch.strokes.filter((stroke) => stroke.tool === tool);
+  return (
+    <SvgNodes
+      nodes={mergeStrokePaths(strokes, 'full').map((ink) => describeInk(ink, palette, 'full'))}
+    />
+  );
+});
 
 type FinishedLayerProps = LayerProps & { batches: readonly StrokeBatch[] };
 

@@ -1,15 +1,17 @@
-import { memo } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { PAGE_PALETTES } from '../../domain/notes/noteStyles';
 import type { Size } from '../../domain/geometry';
-import type { Note } from '../../domain/notes/noteModels';
+import type { PaperSettings } from '../../domain/notes/noteModels';
 import { calculateTransform } from '../../domain/notes/pageViewport';
 import { useAppStore } from '../../hooks/useRuntime';
-import { ERASER_RADIUS, type NoteCanvasStore } from '../../stores/notes/noteCanvasStore';
-import type { NotePageStore } from '../../stores/notes/notePageStore';
-import { BlockHandles } from './BlockHandles';
+import { ERASER_RADIUS } from '../../stores/notes/eraserDrag';
+import { selectCurrentElements } from '../../stores/notes/notebookState';
+import type { NotebookStore } from '../../stores/notes/notebookStore';
+import type { NoteCanvasStore } from '../../stores/notes/noteCanvasStore';
 import { CanvasMessage } from './CanvasMessage';
+import { LassoOverlay } from './LassoOverlay';
 import { PageSurface } from './PageSurface';
 
 interface EraserCursorProps {
@@ -30,17 +32,17 @@ function EraserCursor({ canvas, size, color }: EraserCursorProps) {
   return <View style={[styles.eraserCursor, { borderColor: color, transform }]} />;
 }
 
-interface NoteCanvasProps extends Pick<Note, 'paper' | 'background'> {
-  page: NotePageStore;
+interface NoteCanvasProps extends PaperSettings {
+  notebook: NotebookStore;
   canvas: NoteCanvasStore;
+  /** Stands in for a page that is not loaded. */
+  children: ReactNode;
 }
 
-export const NoteCanvas = memo(function NoteCanvas({
-  page,
-  canvas,
-  ...paperProps
-}: NoteCanvasProps) {
-  const elements = useStore(page, (state) => state.elements);
+export function NoteCanvas({ notebook, canvas, children, ...paperProps }: NoteCanvasProps) {
+  const elements = useStore(notebook, selectCurrentElements);
+  const pageTurn = useStore(canvas, (state) => state.pageTurn);
+  const hasSelection = useStore(canvas, (state) => state.selection !== null);
   const size = useStore(canvas, (state) => state.size);
   const tool = useAppStore('noteTool', (state) => state.tool);
   const inkColor = PAGE_PALETTES[paperProps.background].ink.black;
@@ -56,20 +58,26 @@ export const NoteCanvas = memo(function NoteCanvas({
         <>
           <PageSurface {...paperProps} elements={elements} canvas={canvas} size={size} />
           <EraserCursor canvas={canvas} size={size} color={inkColor} />
-          {tool === 'move' && (
-            <BlockHandles
+          {tool === 'lasso' && (
+            <LassoOverlay
               blocks={elements.blocks}
+              background={paperProps.background}
               canvas={canvas}
               size={size}
-              onRemove={page.getState().removeBlock}
             />
           )}
-          <CanvasMessage elements={elements} tool={tool} />
+          <CanvasMessage
+            elements={elements}
+            tool={tool}
+            pageTurn={pageTurn}
+            hasSelection={hasSelection}
+          />
         </>
       )}
+      {children}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   canvas: { flex: 1, overflow: 'hidden' },

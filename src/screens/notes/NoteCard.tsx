@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { NoteThumbnail } from '../../components/notes/NoteThumbnail';
 import { AppText } from '../../components/ui/AppText';
 import { PressableCard } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
@@ -9,6 +8,7 @@ import type { Note } from '../../domain/notes/noteModels';
 import { useToday } from '../../hooks/useToday';
 import { formatEditTime } from '../../localization/formatEditTime';
 import { t } from '../../localization/translate';
+import { NoteThumbnail } from './NoteThumbnail';
 
 interface NoteCardProps {
   note: Note;
@@ -32,7 +32,7 @@ export const NoteCard = memo(function NoteCard({
         onPress={() => onOpen(note.id)}
         style={styles.card}
       >
-        <NoteThumbnail note={note} style={styles.thumbnail} />
+        <NoteThumbnail note={note} />
         <View style={styles.caption}>
           <AppText variant="heading" numberOfLines={2}>
             {note.title}
@@ -54,7 +54,6 @@ export const NoteCard = memo(function NoteCard({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: SPACING.sm },
-  thumbnail: { width: '100%', borderRadius: SPACING.md },
   caption: {
     flexGrow: 1,
     justifyContent: 'space-between',

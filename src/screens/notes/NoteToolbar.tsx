@@ -1,22 +1,25 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { AppText } from '../../components/ui/AppText';
 import { IconButton } from '../../components/ui/IconButton';
 import { SpringPressable } from '../../components/ui/SpringPressable';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../constants/layout';
-import { PAGE_PALETTES, PEN_COLORS, PEN_SIZES, type PenSize } from '../../domain/notes/noteStyles';
+import { PEN_COLORS, PEN_SIZES, type PenSize } from '../../domain/notes/noteStyles';
 import type { NoteBackground } from '../../domain/notes/noteModels';
 import { useAppStore } from '../../hooks/useRuntime';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { t } from '../../localization/translate';
-import type { NotePageStore } from '../../stores/notes/notePageStore';
-import { NOTE_TOOLS, type NoteTool } from '../../stores/notes/noteToolStore';
+import type { NotebookStore } from '../../stores/notes/notebookStore';
+import { ERASER_MODES, NOTE_TOOLS, type NoteTool } from '../../stores/notes/noteToolStore';
+import { getInkLabel, InkSwatch } from './InkSwatch';
 
 const TOOL_ICONS: Record<NoteTool, string> = {
   pen: 'pen',
   highlighter: 'highlighter',
   eraser: 'eraser',
-  move: 'up-down-left-right',
+  lasso: 'draw-polygon',
+  tape: 'tape',
 };
 const DOT_DIAMETERS: Record<PenSize, number> = { thin: 5, medium: 9, thick: 14 };
 
@@ -42,11 +45,58 @@ function RingOption({ label, isSelected, onSelect, children }: RingOptionProps) 
   );
 }
 
-function HistoryButtons({ page }: { page: NotePageStore }) {
+function PenSizes() {
   const styles = useStyles();
-  const canUndo = useStore(page, (state) => state.undoStack.length > 0);
-  const canRedo = useStore(page, (state) => state.redoStack.length > 0);
-  const { undo, redo } = page.getState();
+  const { penSize, selectPenSize } = useAppStore('noteTool', (state) => state);
+  return (
+    <View role="radiogroup" aria-label={t('notes.penSize')} style={styles.group}>
+      {PEN_SIZES.map((option) => (
+        <RingOption
+          key={option}
+          label={t(`notes.penSizes.${option}`)}
+          isSelected={option === penSize}
+          onSelect={() => selectPenSize(option)}
+        >
+          <View style={[styles.dot, { width: DOT_DIAMETERS[option] }]} />
+        </RingOption>
+      ))}
+    </View>
+  );
+}
+
+/** As wide as `PenSizes`, which it replaces, so that no other control moves. */
+function EraserModes() {
+  const styles = useStyles();
+  const { eraserMode, selectEraserMode } = useAppStore('noteTool', (state) => state);
+  return (
+    <View role="radiogroup" aria-label={t('notes.eraserMode')} style={styles.group}>
+      {ERASER_MODES.map((option) => (
+        <SpringPressable
+          key={option}
+          role="radio"
+          aria-checked={option === eraserMode}
+          label={t(`notes.eraserModes.${option}`)}
+          onPress={() => selectEraserMode(option)}
+          style={[styles.option, styles.wideOption]}
+        >
+          <View
+            style={[styles.ring, styles.wideRing, option === eraserMode && styles.selectedRing]}
+          >
+            <AppText variant="captionBold" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {t(`notes.eraserModes.${option}`)}
+            </AppText>
+          </View>
+        </SpringPressable>
+      ))}
+    </View>
+  );
+}
+
+function HistoryButtons({ notebook }: { notebook: NotebookStore }) {
+  const styles = useStyles();
+  const canUndo = useStore(notebook, (state) => state.undoStack.length > 0);
+  const canRedo = useStore(notebook, (state) => state.redoStack.length > 0);
+  const { undo, redo } = notebook.getState();
   return (
     <View style={styles.group}>
       <IconButton
@@ -68,17 +118,13 @@ function HistoryButtons({ page }: { page: NotePageStore }) {
 }
 
 interface NoteToolbarProps {
-  page: NotePageStore;
+  notebook: NotebookStore;
   background: NoteBackground;
 }
 
-export const NoteToolbar = memo(function NoteToolbar({ page, background }: NoteToolbarProps) {
+export const NoteToolbar = memo(function NoteToolbar({ notebook, background }: NoteToolbarProps) {
   const styles = useStyles();
-  const { tool, penColor, penSize, selectTool, selectPenColor, selectPenSize } = useAppStore(
-    'noteTool',
-    (state) => state,
-  );
-  const { ink } = PAGE_PALETTES[background];
+  const { tool, penColor, selectTool, selectPenColor } = useAppStore('noteTool', (state) => state);
   return (
     <View style={styles.toolbar}>
       <View role="radiogroup" aria-label={t('notes.tool')} style={styles.group}>
@@ -99,29 +145,18 @@ export const NoteToolbar = memo(function NoteToolbar({ page, background }: NoteT
         {PEN_COLORS.map((option) => (
           <RingOption
             key={option}
-            label={t(`notes.penColors.${option === background ? 'white' : option}`)}
+            label={getInkLabel(option, background)}
             isSelected={option === penColor}
             onSelect={() => selectPenColor(option)}
           >
-            <View style={[styles.swatch, { backgroundColor: ink[option] }]} />
+            <InkSwatch penColor={option} background={background} borderColor="textSecondary" />
           </RingOption>
         ))}
       </View>
       <View style={styles.divider} />
-      <View role="radiogroup" aria-label={t('notes.penSize')} style={styles.group}>
-        {PEN_SIZES.map((option) => (
-          <RingOption
-            key={option}
-            label={t(`notes.penSizes.${option}`)}
-            isSelected={option === penSize}
-            onSelect={() => selectPenSize(option)}
-          >
-            <View style={[styles.dot, { width: DOT_DIAMETERS[option] }]} />
-          </RingOption>
-        ))}
-      </View>
+      {tool === 'eraser' ? <EraserModes /> : <PenSizes />}
       <View style={styles.divider} />
-      <HistoryButtons page={page} />
+      <HistoryButtons notebook={notebook} />
     </View>
   );
 });
@@ -157,13 +192,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.round,
   },
   selectedRing: { borderColor: colors.accent },
-  // The border keeps white ink visible on the light toolbar, and black ink on the dark one.
-  swatch: {
-    width: 24,
-    height: 24,
-    borderWidth: 1,
-    borderColor: colors.textSecondary,
-    borderRadius: RADIUS.round,
-  },
+  wideOption: { width: 1.5 * TOUCH_TARGET },
+  wideRing: { width: 1.5 * TOUCH_TARGET - SPACING.xs },
   dot: { aspectRatio: 1, borderRadius: RADIUS.round, backgroundColor: colors.text },
 }));

@@ -54,6 +54,7 @@ test('creates a note titled with the date, on the chosen paper, and opens it', a
 
 test.each([
   [' ', 'Enter a title'],
+  ['\u200B', 'Enter a title'],
   ['석'.repeat(61), 'Use 60 characters or fewer'],
 ])('refuses the title %j', async (title, expectedMessage) => {
   await openNewNoteDialog();
@@ -125,4 +126,10 @@ test('deletes a note with its strokes and thumbnail only after confirmation', as
   await pressControl('Delete');
   expect(databaseFile.queryRows('SELECT id FROM notes UNION SELECT id FROM strokes')).toEqual([]);
   expect(thumbnailStorage.paths.size).toBe(0);
+});
+
+test('renaming without a change is no edit', async () => {
+  const { databaseFile } = await openStoredNotes();
+  await renameStoredNote(' Stored ');
+  expect(databaseFile.queryRows('SELECT updatedAt FROM notes')).toEqual([{ updatedAt: 0 }]);
 });

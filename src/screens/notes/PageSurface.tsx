@@ -1,33 +1,23 @@
-import { useEffect, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { ActivityIndicator } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { RAISED_SHADOW } from '../../constants/layout';
-import { PAGE_PALETTES } from '../../domain/notes/noteStyles';
 import type { Size } from '../../domain/geometry';
-import { PAGE_HEIGHT, PAGE_WIDTH, type Note } from '../../domain/notes/noteModels';
+import { PAGE_HEIGHT, PAGE_WIDTH, type PaperSettings } from '../../domain/notes/noteModels';
+import { PAGE_PALETTES } from '../../domain/notes/noteStyles';
 import type { PageElements } from '../../domain/notes/pageElements';
-import { calculateTransform, type Viewport } from '../../domain/notes/pageViewport';
+import { calculateTransform, getVisibleRegion } from '../../domain/notes/pageViewport';
 import { t } from '../../localization/translate';
 import type { NoteCanvasStore } from '../../stores/notes/noteCanvasStore';
+import { BlockLabels } from './BlockLabels';
 import { PageLayers } from './PageLayers';
 import { useCanvasGesture } from './useCanvasGesture';
-import { useIncrementalBatches } from './useIncrementalBatches';
+import { useSettledValue } from './useSettledValue';
 
 const REDRAW_DELAY_MS = 80;
 
-/** Follows `viewport` once it stops changing. Until then a pinch scales the layers as drawn. */
-function useSettledViewport(viewport: Viewport): Viewport {
-  const [settledViewport, setSettledViewport] = useState(viewport);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setSettledViewport(viewport), REDRAW_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [viewport]);
-  return settledViewport;
-}
-
-interface PageSurfaceProps extends Pick<Note, 'paper' | 'background'> {
+interface PageSurfaceProps extends PaperSettings {
   elements: PageElements;
   canvas: NoteCanvasStore;
   size: Size;
@@ -37,11 +27,20 @@ interface PageSurfaceProps extends Pick<Note, 'paper' | 'background'> {
 export function PageSurface({ paper, background, elements, canvas, size }: PageSurfaceProps) {
   const gesture = useCanvasGesture(canvas.getState().arbiter);
   const viewport = useStore(canvas, (state) => state.viewport);
-  const settledViewport = useSettledViewport(viewport);
-  const { mountedBatches, isComplete } = useIncrementalBatches(elements.batches);
+  // Until the viewport settles, a pinch scales the layers as they were drawn.
+  const settledViewport = useSettledValue(viewport, REDRAW_DELAY_MS);
+  const settled = useMemo(() => calculateTransform(settledViewport, size), [settledViewport, size]);
+  const frame = useMemo(
+    () => ({
+      region: getVisibleRegion(settled, size),
+      scale: settled.scale,
+      left: Math.max(0, settled.x),
+      top: Math.max(0, settled.y),
+    }),
+    [settled, size],
+  );
 
   const current = calculateTransform(viewport, size);
-  const settled = calculateTransform(settledViewport, size);
   const scale = current.scale / settled.scale;
   const layerTransform = [
     { translateX: current.x - settled.x * scale },
@@ -63,37 +62,25 @@ export function PageSurface({ paper, background, elements, canvas, size }: PageS
     <>
       <View style={[styles.layers, { transform: layerTransform }]}>
         <View testID="note-page" style={[styles.page, pageStyle]} />
-        {/* Hidden while the batches mount, because each would repaint all the earlier ones. */}
-        <View style={[StyleSheet.absoluteFill, !isComplete && styles.hidden]}>
-          <PageLayers
-            paper={paper}
-            background={background}
-            batches={mountedBatches}
-            blocks={elements.blocks}
-            viewport={settledViewport}
-            size={size}
-            canvas={canvas}
-          />
-        </View>
-      </View>
-      {isComplete ? (
-        <GestureDetector gesture={gesture}>
-          <View
-            collapsable={false}
-            testID="note-input"
-            style={StyleSheet.absoluteFill}
-            accessible
-            role="img"
-            aria-label={t('notes.pageLabel', { count: elements.strokeCount })}
-          />
-        </GestureDetector>
-      ) : (
-        <ActivityIndicator
-          size="large"
-          aria-label={t('common.loading')}
-          style={StyleSheet.absoluteFill}
+        <PageLayers
+          paper={paper}
+          background={background}
+          elements={elements}
+          frame={frame}
+          canvas={canvas}
         />
-      )}
+        <BlockLabels blocks={elements.blocks} transform={settled} />
+      </View>
+      <GestureDetector gesture={gesture}>
+        <View
+          collapsable={false}
+          testID="note-input"
+          style={StyleSheet.absoluteFill}
+          accessible
+          role="img"
+          aria-label={t('notes.pageLabel', { count: elements.strokeCount })}
+        />
+      </GestureDetector>
     </>
   );
 }
@@ -101,5 +88,4 @@ export function PageSurface({ paper, background, elements, canvas, size }: PageS
 const styles = StyleSheet.create({
   layers: { position: 'absolute', inset: 0, transformOrigin: 'top left', pointerEvents: 'none' },
   page: { position: 'absolute', borderWidth: 1 },
-  hidden: { display: 'none' },
 });

@@ -1,98 +1,54 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { THUMBNAIL_PATTERN_EMPHASIS } from '../../components/notes/NoteThumbnail';
-import { PaperPattern } from '../../components/notes/PaperPattern';
+import { PagePicture } from '../../components/notes/PagePicture';
+import { PAGE_WIDTH, type Note } from '../../domain/notes/noteModels';
 import { PAGE_PALETTES } from '../../domain/notes/noteStyles';
-import { PAGE_HEIGHT, PAGE_WIDTH, type Note, type StrokeTool } from '../../domain/notes/noteModels';
 import { hasCurrentThumbnail } from '../../domain/notes/noteThumbnail';
-import type { PageElements } from '../../domain/notes/pageElements';
-import { WHOLE_PAGE } from '../../domain/notes/pageViewport';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useIsForeground } from '../../hooks/useIsForeground';
 import { useActions, useRuntime } from '../../hooks/useRuntime';
 import { useIsScreenVisible } from '../../hooks/useScreenPlacement';
 import { useColors } from '../../hooks/useTheme';
-import { BlockLayer } from './BlockLayer';
-import { PageSvg, type PageSvgFrame } from './PageSvg';
-import { MergedBatchPaths } from './StrokePaths';
-import { usePageStore } from './usePageStore';
-import { useIncrementalBatches } from './useIncrementalBatches';
+import { buildCoverQuery } from '../../stores/notes/miniatureQueries';
 
-const SCALE = 1 / 3;
-const TRANSFORM = { x: 0, y: 0, scale: SCALE };
-const FRAME = { region: WHOLE_PAGE, left: 0, top: 0, scale: SCALE };
 // React's commit precedes the native mount, which the capture needs.
 const MOUNT_DELAY_MS = 100;
 
-interface CaptureProps {
+interface CoverCaptureProps {
   note: Note;
   /** Called after success and after failure. */
   onSettled(): void;
 }
 
-function PageCapture({ note, elements, onSettled }: CaptureProps & { elements: PageElements }) {
+function CoverCapture({ note, onSettled }: CoverCaptureProps) {
   const { captureView } = useRuntime().services;
   const { saveThumbnail } = useActions('note');
   const viewRef = useRef<View>(null);
-  const { mountedBatches, isComplete } = useIncrementalBatches(elements.batches);
-  const palette = PAGE_PALETTES[note.background];
+  const { data: scene, isPending } = useDatabaseQuery(buildCoverQuery, note, 'full');
 
-  const capturePage = useEffectEvent(() => {
+  const captureCover = useEffectEvent(() => {
+    if (!scene) return onSettled();
     captureView(viewRef)
       .then((temporaryUri) => saveThumbnail(note, temporaryUri))
       .then(onSettled, onSettled);
   });
 
   useEffect(() => {
-    if (!isComplete) return;
-    const timeoutId = setTimeout(() => capturePage(), MOUNT_DELAY_MS);
+    if (isPending) return;
+    const timeoutId = setTimeout(() => captureCover(), MOUNT_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [isComplete]);
+  }, [isPending]);
 
-  const renderStrokes = (tool: StrokeTool, frame: PageSvgFrame) => (
-    <PageSvg frame={frame}>
-      {mountedBatches.map((batch) => (
-        <MergedBatchPaths key={batch.key} batch={batch} tool={tool} palette={palette} />
-      ))}
-    </PageSvg>
-  );
-
+  const { paper, background } = note;
   return (
     <View
       ref={viewRef}
       collapsable={false}
-      style={[styles.page, { backgroundColor: palette.page }, !isComplete && styles.hidden]}
+      style={{ backgroundColor: PAGE_PALETTES[background].page }}
     >
-      <PageSvg frame={FRAME}>
-        <PaperPattern
-          paper={note.paper}
-          background={note.background}
-          emphasis={THUMBNAIL_PATTERN_EMPHASIS}
-        />
-      </PageSvg>
-      {renderStrokes('highlighter', FRAME)}
-      <BlockLayer
-        blocks={elements.blocks}
-        transform={TRANSFORM}
-        palette={palette}
-        renderHighlights={(frame) => renderStrokes('highlighter', frame)}
-      />
-      {renderStrokes('pen', FRAME)}
+      <PagePicture paper={paper} background={background} scene={scene} style={styles.page} />
     </View>
   );
-}
-
-function NoteCapture({ note, onSettled }: CaptureProps) {
-  const page = usePageStore(note.id);
-  const elements = useStore(page, (state) => state.elements);
-  const skipNote = useEffectEvent(onSettled);
-  useEffect(() => {
-    page
-      .getState()
-      .loadContent()
-      .catch(() => skipNote());
-  }, [page]);
-  return elements && <PageCapture note={note} elements={elements} onSettled={onSettled} />;
 }
 
 function getVersionKey({ id, updatedAt }: Note): string {
@@ -118,7 +74,7 @@ export function ThumbnailRenderer({ notes }: { notes: readonly Note[] }) {
   const versionKey = getVersionKey(note);
   return (
     <View aria-hidden style={styles.container}>
-      <NoteCapture
+      <CoverCapture
         key={versionKey}
         note={note}
         onSettled={() => setAttemptedKeys((keys) => new Set(keys).add(versionKey))}
@@ -130,7 +86,6 @@ export function ThumbnailRenderer({ notes }: { notes: readonly Note[] }) {
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
-  page: { width: PAGE_WIDTH * SCALE, height: PAGE_HEIGHT * SCALE, overflow: 'hidden' },
-  hidden: { display: 'none' },
+  page: { width: PAGE_WIDTH / 3 },
   cover: { position: 'absolute', inset: 0 },
 });

@@ -38,7 +38,7 @@ function CurrentQuestion({ openSession }: { openSession: OpenSession }) {
     <>
       <SessionHeader openSession={openSession}>
         <SendToNoteButton
-          reference={{ kind: 'question', refId: question.id }}
+          references={[{ kind: 'question', refId: question.id }]}
           iconVariant="question"
           // The block would show the answer.
           isDisabled={!answer}

@@ -1,6 +1,4 @@
-import { AppText } from '../../components/ui/AppText';
-import { ProgressBar } from '../../components/ui/ProgressBar';
-import { Column, Row } from '../../components/ui/Stack';
+import { LabelledProgress } from '../../components/LabelledProgress';
 import { t } from '../../localization/translate';
 import type { ExportStep } from '../../stores/settings/exportStore';
 import type { RestoreStep } from '../../stores/settings/restoreStore';
@@ -12,22 +10,5 @@ export function StepProgress({
   step: ExportStep | RestoreStep;
   percent: number;
 }) {
-  const label = t(`backup.steps.${step}`);
-  return (
-    <Column
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      gap="sm"
-    >
-      <Row shouldSpread>
-        <AppText color="textSecondary">{label}</AppText>
-        <AppText variant="bodyBold">{t('backup.percent', { percent })}</AppText>
-      </Row>
-      <ProgressBar fraction={percent / 100} />
-    </Column>
-  );
+  return <LabelledProgress label={t(`backup.steps.${step}`)} percent={percent} />;
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { LoadingState } from '../../components/LoadingState';
+import { SendToNoteButton } from '../../components/notes/SendToNoteButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { AppList } from '../../components/ui/AppList';
 import { Button } from '../../components/ui/Button';
@@ -71,12 +72,20 @@ export function FolderDetailScreen({ route }: ScreenProps<'FolderDetail'>) {
     if (isDeleted) closeScreen();
   }, [isDeleted, closeScreen]);
 
+  const references = useContent()
+    .listAvailableQuestions(items?.map((item) => item.questionId) ?? [])
+    .map(({ id }) => ({ kind: 'question' as const, refId: id }));
   const title = formatDate(date, 'long');
   const questions = t('common.questionCount', { count: items?.length ?? 0 });
   const remaining = t('wrongNotes.remaining', { count: items?.filter(isUnresolved).length ?? 0 });
   return (
     <Screen>
       <ScreenHeader title={title} subtitle={items && `${questions} · ${remaining}`}>
+        <SendToNoteButton
+          references={references}
+          label={t('notes.sendFolder')}
+          iconVariant="surface"
+        />
         {items && (
           <IconButton
             icon="trash-can"

@@ -1,40 +1,26 @@
 import range from 'lodash/range';
-import { CARD_REFERENCE, listStrokes, seedNote } from '../../../test/noteFixtures';
-import { startRuntime } from '../../../test/startRuntime';
-import { createTestServices } from '../../../test/testServices';
-import { createNoteCanvasStore } from './noteCanvasStore';
+import { exportBackup } from '../../../test/backupSteps';
+import { openCanvas, toCanvasPoint } from '../../../test/notebookSteps';
+import { buildTape, listStrokes } from '../../../test/noteFixtures';
 
-/** The canvas shows the page at scale 1, with its corner at (12, 12). */
-async function openCanvas(strokeCount = 0) {
-  const services = await createTestServices();
-  const runtime = await startRuntime(services);
-  seedNote(services.databaseFile, strokeCount);
-  const page = runtime.stores.note.getState().getPageStore('note-1');
-  page.getState().retainContent();
-  await page.getState().loadContent();
-  const canvas = createNoteCanvasStore(runtime, page);
-  canvas.getState().resizeCanvas({ width: 864, height: 1212 });
-  return { ...canvas.getState().arbiter, stores: runtime.stores, page, canvas };
-}
-
-const buildPoint = (x) => ({ x: x + 12, y: 112, pressure: 0.5 });
+const buildPoint = (x) => toCanvasPoint([x, 100]);
+const listSpans = (elements) =>
+  listStrokes(elements).map(({ bounds }) => [bounds.left + 2, bounds.right - 2]);
 
 test('stores a stroke with the selected colour and width, in page units', async () => {
-  const { stores, page, pressStylus, releaseStylus } = await openCanvas();
-  stores.noteTool.getState().selectPenColor('red');
-  stores.noteTool.getState().selectPenSize('thick');
-  pressStylus(buildPoint(50));
-  releaseStylus();
-  expect(listStrokes(page.getState().elements)).toMatchObject([
-    { tool: 'pen', color: '#C81E1E', width: 6.5, points: [50, 100, 0.5] },
+  const { selectPenColor, selectPenSize, dragStylus, getElements } = await openCanvas();
+  selectPenColor('red');
+  selectPenSize('thick');
+  dragStylus([50, 100]);
+  expect(listStrokes(getElements())).toMatchObject([
+    { tool: 'pen', color: '#C81E1E', width: 6.5, pointsJson: '[50,100,0.5]' },
   ]);
 });
 
 test('a press beside the page draws nothing', async () => {
-  const { page, pressStylus, releaseStylus } = await openCanvas();
-  pressStylus(buildPoint(-5));
-  releaseStylus();
-  expect(page.getState().elements.strokeCount).toBe(0);
+  const { dragStylus, getElements } = await openCanvas();
+  dragStylus([-5, 100]);
+  expect(getElements().strokeCount).toBe(0);
 });
 
 test('a sample of a long stroke replaces only its last segment', async () => {
@@ -50,42 +36,127 @@ test('a sample of a long stroke replaces only its last segment', async () => {
   expect(changedSegments[0].points.length).toBeLessThanOrEqual(240);
 });
 
-test('a second finger restores what the first one erased', async () => {
-  const { stores, page, pressTouches } = await openCanvas(1);
-  stores.noteTool.getState().selectTool('eraser');
-  pressTouches([{ id: 0, ...buildPoint(100) }]);
-  expect(page.getState().elements.strokeCount).toBe(0);
-  pressTouches([{ id: 1, ...buildPoint(300) }]);
-  expect(page.getState()).toMatchObject({ elements: { strokeCount: 1 }, undoStack: [] });
+test('a stroke of more than 20,000 points is stored in parts that a backup accepts', async () => {
+  const editor = await openCanvas();
+  editor.dragStylus(...range(20_010).map((index) => [100 + (index % 500), 100]));
+  await editor.saveNow();
+  expect(listStrokes(editor.getElements()).map(({ pointCount }) => pointCount)).toEqual([
+    20_000, 10,
+  ]);
+  expect(JSON.parse(await exportBackup(editor)).strokes).toHaveLength(2);
 });
 
 test('accepts stroke 5,000 and refuses the next with a notice', async () => {
-  const { stores, page, pressStylus, releaseStylus } = await openCanvas(4999);
-  for (const x of [10, 20]) {
-    pressStylus(buildPoint(x));
-    releaseStylus();
-  }
-  expect(page.getState().elements.strokeCount).toBe(5000);
+  const { stores, dragStylus, getElements } = await openCanvas({ strokeCount: 4999 });
+  for (const x of [10, 20]) dragStylus([x, 100]);
+  expect(getElements().strokeCount).toBe(5000);
   expect(stores.notice.getState().notice).toBe('No room for another stroke on this page');
 });
 
-test('refuses a stroke when an undo fills the page while it is drawn', async () => {
-  const { page, pressStylus, releaseStylus } = await openCanvas(5000);
-  const { elements, showDraft, commitDraft, undo } = page.getState();
-  showDraft({ strokes: { removed: listStrokes(elements).slice(0, 1), added: [] } });
-  commitDraft();
+test('a stroke that is in progress when the page changes stays on its own page', async () => {
+  const { notebook, pressStylus, releaseStylus, showPage } = await openCanvas({ pageCount: 2 });
   pressStylus(buildPoint(10));
-  undo();
+  await showPage('page-2');
   releaseStylus();
-  expect(page.getState().elements.strokeCount).toBe(5000);
+  expect(
+    [...notebook.getState().loadedPages.values()].map(({ strokeCount }) => strokeCount),
+  ).toEqual([1, 1]);
 });
 
-test('a tap on a block with the move tool adds no undo step', async () => {
-  const { stores, page, pressStylus, moveStylus, releaseStylus } = await openCanvas();
-  page.getState().insertBlock(CARD_REFERENCE);
-  stores.noteTool.getState().selectTool('move');
-  pressStylus(buildPoint(100));
-  moveStylus(buildPoint(100.2));
-  releaseStylus();
-  expect(page.getState().undoStack).toHaveLength(1);
+describe('the eraser', () => {
+  test('restores what one finger erased when a second lands', async () => {
+    const { notebook, selectTool, pressTouches, getElements } = await openCanvas({
+      strokeCount: 1,
+    });
+    selectTool('eraser');
+    pressTouches([{ id: 0, ...buildPoint(100) }]);
+    expect(getElements().strokeCount).toBe(0);
+    pressTouches([{ id: 1, ...buildPoint(300) }]);
+    expect([getElements().strokeCount, notebook.getState().undoStack]).toEqual([1, []]);
+  });
+
+  test('in partial mode cuts a line twice in one drag, which one undo reverts', async () => {
+    const { selectTool, selectEraserMode, addLine, dragStylus, undo, getElements } =
+      await openCanvas();
+    addLine();
+    selectTool('eraser');
+    selectEraserMode('partial');
+    dragStylus([200, 50], [200, 150], [400, 150], [400, 50]);
+    expect(listSpans(getElements())).toEqual([
+      [100, 187],
+      [213, 387],
+      [413, 500],
+    ]);
+    undo();
+    expect(listSpans(getElements())).toEqual([[100, 500]]);
+  });
+
+  test('in partial mode makes no cut that would exceed 5,000 strokes', async () => {
+    const { selectTool, selectEraserMode, addLine, dragStylus, getElements } = await openCanvas({
+      strokeCount: 4999,
+    });
+    addLine(300);
+    selectTool('eraser');
+    selectEraserMode('partial');
+    dragStylus([300, 300]);
+    expect(getElements().strokeCount).toBe(5000);
+  });
+
+  test.each([
+    ['stroke', 0],
+    ['partial', 1],
+  ])('in %s mode leaves %d tapes', async (mode, expectedCount) => {
+    const { selectTool, selectEraserMode, editPage, dragStylus, getElements } = await openCanvas();
+    editPage({ added: { tapes: [buildTape(0)] } });
+    selectTool('eraser');
+    selectEraserMode(mode);
+    dragStylus([150, 110]);
+    expect(getElements().tapes).toHaveLength(expectedCount);
+  });
+});
+
+describe('study tape', () => {
+  test.each([
+    ['along a line makes a strip', [300, 102], { x: 100, y: 87, w: 200, h: 28 }],
+    ['across the page covers the rectangle', [900, 300], { x: 100, y: 100, w: 740, h: 200 }],
+  ])('a drag %s', async (_name, end, expectedFrame) => {
+    const { selectTool, dragStylus, getElements } = await openCanvas();
+    selectTool('tape');
+    dragStylus([100, 100], end);
+    expect(getElements().tapes).toMatchObject([expectedFrame]);
+  });
+
+  test('a tap of the pen lifts it and another puts it back, without ink or an edit', async () => {
+    const { canvas, notebook, editPage, dragStylus } = await openCanvas();
+    editPage({ added: { tapes: [buildTape(0)] } });
+    dragStylus([150, 110], [151, 111]);
+    expect([...canvas.getState().liftedTapeIds]).toEqual(['tape-0']);
+    dragStylus([150, 110]);
+    expect([canvas.getState().liftedTapeIds.size, notebook.getState().undoStack.length]).toEqual([
+      0, 1,
+    ]);
+  });
+});
+
+describe('two fingers', () => {
+  const buildFingers = (x) => [
+    [x, 500],
+    [x + 100, 500],
+  ];
+
+  test('undo with a tap', async () => {
+    const { addLine, dragFingers, getElements } = await openCanvas();
+    addLine();
+    dragFingers(buildFingers(300));
+    expect(getElements().strokeCount).toBe(0);
+  });
+
+  test.each([
+    ['to the next page', 100, 'page-2'],
+    ['not before the first page', 600, 'note-1'],
+  ])('swipe %s', async (_name, endX, expectedPageId) => {
+    const { notebook, dragFingers } = await openCanvas({ pageCount: 2 });
+    dragFingers(buildFingers(350), buildFingers(endX));
+    expect(notebook.getState().pageId).toBe(expectedPageId);
+  });
 });

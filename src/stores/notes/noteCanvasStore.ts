@@ -1,121 +1,171 @@
 import isEqual from 'lodash/isEqual';
 import { createStore } from 'zustand/vanilla';
-import { STORED_COLORS, STROKE_WIDTHS } from '../../domain/notes/noteStyles';
-import type { Point, Size } from '../../domain/geometry';
-import { MAX_STROKE_COUNT } from '../../domain/notes/noteModels';
+import type { Size } from '../../domain/geometry';
+import type { PenColor } from '../../domain/notes/noteStyles';
+import { EMPTY_ELEMENTS, type PageEdit } from '../../domain/notes/pageElements';
 import {
   applyPinch,
   calculateTransform,
+  detectPageTurn,
   FITTED_VIEWPORT,
   getWritingViewport,
-  isOnPage,
+  revealBounds,
   toPagePoint,
-  type Viewport,
+  type FingerPair,
 } from '../../domain/notes/pageViewport';
 import {
   createPointerArbiter,
   type Drag,
+  type Pinch,
   type PointerArbiter,
 } from '../../domain/notes/pointerArbiter';
 import type { StrokePoint } from '../../domain/notes/strokeGeometry';
-import { listBlockParagraphs } from './blockParagraphs';
-import { t } from '../../localization/translate';
-import {
-  startBlockDrag,
-  startEraserDrag,
-  startStrokeDrag,
-  type ActiveStroke,
-} from './noteCanvasDrags';
-import type { NotePageStore } from './notePageStore';
 import type { Runtime } from '../startupStore';
+import type { CanvasState, DragContext, Selection } from './canvasState';
+import { selectCurrentElements, selectPageIndex } from './notebookState';
+import type { NotebookStore } from './notebookStore';
+import { deleteSelection, duplicateSelection, recolorSelection } from './selectionCommands';
+import { startToolDrag } from './toolDrags';
 
-// In dp, so that zooming in makes both more precise.
-export const ERASER_RADIUS = 10;
-const RESIZE_HANDLE_RADIUS = 28;
-
-interface NoteCanvasState {
-  /** Null before the first layout. */
-  size: Size | null;
-  viewport: Viewport;
-  /** The stroke in progress; null between strokes. */
-  activeStroke: ActiveStroke | null;
-  /** In page units; null unless the eraser is down. */
-  eraserPosition: Point | null;
+interface NoteCanvasState extends CanvasState {
   arbiter: PointerArbiter;
+  /** Follows the notebook's page and the tool until the returned function is called. */
+  connectStores(): () => void;
   resizeCanvas(size: Size): void;
   fitPage(): void;
   zoomToWrite(): void;
+  duplicateSelection(): void;
+  recolorSelection(penColor: PenColor): void;
+  deleteSelection(): void;
 }
 
-/** Holds the transient state of one mounted editor, and turns its pointer input into edits of `page`. */
-export function createNoteCanvasStore({ stores, content }: Runtime, page: NotePageStore) {
+/** Holds the transient state of one mounted editor, and turns its pointer input into edits. */
+export function createNoteCanvasStore({ stores, services }: Runtime, notebook: NotebookStore) {
   return createStore<NoteCanvasState>()((set, get) => {
-    /** Returns false, and shows a notice, when the page cannot take another stroke. */
-    function checkStrokeLimit(): boolean {
-      const isBelowLimit = (page.getState().elements?.strokeCount ?? 0) < MAX_STROKE_COUNT;
-      if (!isBelowLimit) stores.notice.getState().showNotice(t('notes.strokeRefused'));
-      return isBelowLimit;
+    /** Returns null while the current page is loading. */
+    function createDragContext(unit = 1): DragContext | null {
+      const { pageId, loadedPages, commitEdit, showDraft, commitDraft, discardDraft } =
+        notebook.getState();
+      if (pageId === null || !loadedPages.has(pageId)) return null;
+      // The page may be deleted during the drag.
+      const isEditable = () => {
+        const state = notebook.getState();
+        return state.pageIds.includes(pageId) && state.loadedPages.has(pageId);
+      };
+      return {
+        unit,
+        getElements: () => notebook.getState().loadedPages.get(pageId) ?? EMPTY_ELEMENTS,
+        showState: set,
+        createId: services.createId,
+        commitEdit: (edit: PageEdit) =>
+          isEditable() && commitEdit({ pageEdits: [{ ...edit, pageId }] }),
+        showDraft: (edit) => isEditable() && showDraft(pageId, edit),
+        commitDraft,
+        discardDraft,
+      };
     }
 
-    function startToolDrag(point: StrokePoint, scale: number): Drag | null {
-      const { tool, penColor, penSize } = stores.noteTool.getState();
-      if (tool === 'eraser') {
-        return startEraserDrag(page, point, ERASER_RADIUS / scale, (eraserPosition) =>
-          set({ eraserPosition }),
-        );
-      }
-      if (tool === 'move') {
-        return startBlockDrag(page, point, RESIZE_HANDLE_RADIUS / scale, (reference) =>
-          listBlockParagraphs(content, reference),
-        );
-      }
-      if (!isOnPage(point) || !checkStrokeLimit()) return null;
-      const color = STORED_COLORS[tool === 'pen' ? penColor : tool];
-      const style = { tool, color, width: STROKE_WIDTHS[tool][penSize] };
-      return startStrokeDrag(
-        point,
-        style,
-        (activeStroke) => set({ activeStroke }),
-        (stroke) => {
-          // An undo can fill the page during the stroke, and a restore refuses a note above the limit.
-          if (checkStrokeLimit()) page.getState().addStroke(stroke);
-        },
+    function startDrag(start: StrokePoint, canWrite: boolean): Drag | null {
+      const { viewport, size } = get();
+      const transform = size && calculateTransform(viewport, size);
+      const context = transform && createDragContext(1 / transform.scale);
+      if (!context) return null;
+      const convertPoint = (point: StrokePoint) => ({ ...point, ...toPagePoint(point, transform) });
+      const drag = startToolDrag(
+        context,
+        convertPoint(start),
+        canWrite,
+        stores.noteTool.getState(),
+        get(),
       );
+      return drag && { ...drag, move: (point) => drag.move(convertPoint(point)) };
+    }
+
+    function findAdjacentPageId(offset: number) {
+      const state = notebook.getState();
+      return state.pageIds[selectPageIndex(state) + offset];
+    }
+
+    function startPinch(start: FingerPair): Pinch {
+      const { viewport, size } = get();
+      return {
+        move(end) {
+          if (!size) return;
+          const direction = detectPageTurn(viewport, size, start, end);
+          const pageTurn = findAdjacentPageId(direction) === undefined ? 0 : direction;
+          set({ viewport: applyPinch(viewport, size, start, end), pageTurn });
+        },
+        end(isReleased) {
+          const { pageTurn } = get();
+          const pageId = findAdjacentPageId(pageTurn);
+          set({ pageTurn: 0 });
+          if (!isReleased || pageTurn === 0 || pageId === undefined) return;
+          // Fingers that swipe also spread a little, which is not meant as a zoom.
+          set({ viewport });
+          notebook.getState().openPage(pageId);
+        },
+      };
     }
 
     const arbiter = createPointerArbiter({
       isPalmRejectionEnabled: () => stores.preference.getState().preferences.isPalmRejectionEnabled,
-
-      startDrag(start) {
-        const { viewport, size } = get();
-        if (!size) return null;
-        const transform = calculateTransform(viewport, size);
-        const convertPoint = (point: StrokePoint) => ({
-          ...point,
-          ...toPagePoint(point, transform),
-        });
-        const drag = startToolDrag(convertPoint(start), transform.scale);
-        return drag && { ...drag, move: (point) => drag.move(convertPoint(point)) };
-      },
-
-      startPinch(start) {
-        const { viewport, size } = get();
-        return (end) => size && set({ viewport: applyPinch(viewport, size, start, end) });
-      },
+      getTime: services.getMonotonicTime,
+      startDrag,
+      startPinch,
+      handleTwoFingerTap: () => notebook.getState().undo(),
     });
 
     /** Ends the current drag first: the page is about to move, and the stroke would jump. */
-    function repositionPage(state: Partial<Pick<NoteCanvasState, 'size' | 'viewport'>>) {
+    function repositionPage(state: Partial<Pick<CanvasState, 'size' | 'viewport'>>) {
       arbiter.interruptInput();
       set(state);
+    }
+
+    function revealFocus() {
+      const { focus } = notebook.getState();
+      const { viewport, size } = get();
+      if (!focus || !size) return;
+      const pageTop = { ...viewport, center: { x: viewport.center.x, y: 0 } };
+      repositionPage({
+        viewport: focus.bounds ? revealBounds(viewport, size, focus.bounds) : pageTop,
+      });
+    }
+
+    function clearSelection() {
+      if (get().selection) set({ selection: null });
+    }
+
+    function runOnSelection(command: (context: DragContext, selection: Selection) => void) {
+      arbiter.interruptInput();
+      const context = createDragContext();
+      const { selection } = get();
+      if (context && selection) command(context, selection);
     }
 
     return {
       size: null,
       viewport: FITTED_VIEWPORT,
+      pageTurn: 0,
       activeStroke: null,
       eraserPosition: null,
+      lassoPoints: null,
+      selection: null,
+      selectionTransform: null,
+      liftedTapeIds: new Set(),
       arbiter,
+
+      connectStores() {
+        const unsubscribeNotebook = notebook.subscribe((state, previous) => {
+          if (state.focus !== previous.focus) revealFocus();
+          if (selectCurrentElements(state) !== selectCurrentElements(previous)) clearSelection();
+        });
+        const unsubscribeTool = stores.noteTool.subscribe(clearSelection);
+        return () => {
+          unsubscribeNotebook();
+          unsubscribeTool();
+        };
+      },
+
       resizeCanvas(size) {
         // A hidden tab can report an empty size.
         if (size.width > 0 && size.height > 0 && !isEqual(size, get().size))
@@ -126,6 +176,10 @@ export function createNoteCanvasStore({ stores, content }: Runtime, page: NotePa
         const { size } = get();
         if (size) repositionPage({ viewport: getWritingViewport(size) });
       },
+      duplicateSelection: () => runOnSelection(duplicateSelection),
+      recolorSelection: (penColor) =>
+        runOnSelection((context, selection) => recolorSelection(context, selection, penColor)),
+      deleteSelection: () => runOnSelection(deleteSelection),
     };
   });
 }

@@ -1,41 +1,54 @@
+import isMatch from 'lodash/isMatch';
 import noop from 'lodash/noop';
 import { createStore } from 'zustand/vanilla';
-import { writePageChanges } from '../../database/notes/notePageRepository';
+import { writeNoteChanges } from '../../database/notes/noteChangeRepository';
 import { deleteNote, insertNote, upsertNote } from '../../database/notes/noteRepository';
-import type { Note, NoteSettings } from '../../domain/notes/noteModels';
+import type { Language } from '../../domain/language';
+import type { BlockReference, Note, NoteSettings } from '../../domain/notes/noteModels';
 import { buildThumbnailFileName } from '../../domain/notes/noteThumbnail';
 import { normalizeTitle } from '../../domain/notes/noteTitle';
-import type { PageChanges } from '../../domain/notes/pageElements';
-import { createNotePageStore, type NotePageStore } from './notePageStore';
+import type { NoteChanges } from '../../domain/notes/noteEdits';
+import { t } from '../../localization/translate';
+import type { NoticeStore } from '../noticeStore';
+import { createBlockSources } from './blockSources';
+import { createPageCommands } from './pageCommands';
+import { createNotebookStore, type NotebookStore } from './notebookStore';
 import { buildNotesQuery } from './notesQuery';
 import type { StoreContext } from '../storeContext';
 
 interface NoteState {
   /** Returns the ID of the new note. Requires the notes query to have loaded. */
   createNote(settings: NoteSettings): string;
+  /** Settings that equal the current ones do not count as an edit. */
   updateNote(noteId: string, settings: Partial<NoteSettings>): void;
   deleteNote(noteId: string): void;
   /** Returns the same store for every call with `noteId`. */
-  getPageStore(noteId: string): NotePageStore;
+  getNotebook(noteId: string): NotebookStore;
+  /** Inserts `references` at the end of the note, as one step of undo. A failure shows a notice. */
+  sendToNote(
+    noteId: string,
+    references: readonly BlockReference[],
+    language: Language,
+  ): Promise<void>;
   /** Stores the captured image at `temporaryUri`, which shows the version `capturedNote`. */
   saveThumbnail(capturedNote: Note, temporaryUri: string): Promise<void>;
   /** Marks the thumbnail for regeneration, after the file `thumbnailPath` could not be displayed. */
   discardThumbnail(noteId: string, thumbnailPath: string): void;
 }
 
-export function createNoteStore(context: StoreContext) {
+export function createNoteStore(context: StoreContext, notice: NoticeStore) {
   const { services, queryClient, saveChanges } = context;
   const { queryKey } = buildNotesQuery(context);
   const getNotes = () => queryClient.getQueryData(queryKey) ?? [];
   const setNotes = (notes: Note[]) => queryClient.setQueryData(queryKey, notes);
-  const pageStores = new Map<string, NotePageStore>();
+  const notebooks = new Map<string, NotebookStore>();
 
   function deleteThumbnailFile(thumbnailPath: string | null) {
     // A file that cannot be deleted only occupies space, which is no reason to report an error.
     if (thumbnailPath !== null) services.thumbnailStorage.delete(thumbnailPath).catch(noop);
   }
 
-  return createStore<NoteState>()(() => {
+  return createStore<NoteState>()((_set, get) => {
     const findNote = (noteId: string) => getNotes().find((note) => note.id === noteId);
     const listOtherNotes = (noteId: string) => getNotes().filter((note) => note.id !== noteId);
 
@@ -52,13 +65,13 @@ export function createNoteStore(context: StoreContext) {
       return editedNote;
     }
 
-    async function savePageChanges(noteId: string, changes: PageChanges) {
+    async function saveNoteChanges(noteId: string, changes: NoteChanges) {
       const note = findNote(noteId);
       if (!note) return;
       const editedNote = markEdited(note);
       await saveChanges(async (sql) => {
         await upsertNote(sql, editedNote);
-        await writePageChanges(sql, noteId, changes);
+        await writeNoteChanges(sql, noteId, changes);
       });
     }
 
@@ -82,6 +95,7 @@ export function createNoteStore(context: StoreContext) {
         const note = findNote(noteId);
         if (!note) return;
         const title = normalizeTitle(settings.title ?? note.title);
+        if (isMatch(note, { ...settings, title })) return;
         const editedNote = markEdited({ ...note, ...settings, title });
         void saveChanges((sql) => upsertNote(sql, editedNote));
       },
@@ -89,17 +103,29 @@ export function createNoteStore(context: StoreContext) {
       deleteNote(noteId) {
         const thumbnailPath = findNote(noteId)?.thumbnailPath ?? null;
         setNotes(listOtherNotes(noteId));
-        pageStores.delete(noteId);
+        notebooks.delete(noteId);
         void saveChanges((sql) => deleteNote(sql, noteId));
         deleteThumbnailFile(thumbnailPath);
       },
 
-      getPageStore(noteId) {
-        const pageStore =
-          pageStores.get(noteId) ??
-          createNotePageStore(context, noteId, (changes) => savePageChanges(noteId, changes));
-        pageStores.set(noteId, pageStore);
-        return pageStore;
+      getNotebook(noteId) {
+        const notebook =
+          notebooks.get(noteId) ??
+          createNotebookStore(context, notice, noteId, (changes) =>
+            saveNoteChanges(noteId, changes),
+          );
+        notebooks.set(noteId, notebook);
+        return notebook;
+      },
+
+      async sendToNote(noteId, references, language) {
+        const { appendBlocks } = createPageCommands(get().getNotebook(noteId), services.createId);
+        try {
+          await appendBlocks(createBlockSources(context.content, language, references));
+        } catch (error) {
+          context.errorLog.recordError('read', error);
+          notice.getState().showNotice(t('notes.sendFailed'));
+        }
       },
 
       async saveThumbnail(capturedNote, temporaryUri) {

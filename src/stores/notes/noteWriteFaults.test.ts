@@ -1,52 +1,66 @@
-import {
-  buildLine,
-  CARD_REFERENCE,
-  listStrokes,
-  NOTE_SETTINGS,
-  seedNote,
-} from '../../../test/noteFixtures';
-import { flushPromises, startRuntime } from '../../../test/startRuntime';
-import { createTestServices } from '../../../test/testServices';
+import { openNotebook } from '../../../test/notebookSteps';
+import { buildTape, listStrokes, NOTE_SETTINGS } from '../../../test/noteFixtures';
 import { expectAtomicWrite } from '../../../test/writeFaults';
-import { buildNotesQuery } from './notesQuery';
 
-/** Opens a stored note that has two strokes and two blocks. */
-async function prepareRuntime() {
-  const runtime = await startRuntime(await createTestServices());
-  seedNote(runtime.services.databaseFile, 2);
-  const { note } = runtime.stores;
-  const notes = await runtime.queryClient.fetchQuery(buildNotesQuery(runtime));
-  const page = note.getState().getPageStore('note-1');
-  const { retainContent, loadContent, insertBlock, flushEdits } = page.getState();
-  retainContent();
-  await loadContent();
-  insertBlock(CARD_REFERENCE);
-  insertBlock(CARD_REFERENCE);
-  flushEdits();
-  await flushPromises();
-  return { ...runtime, notes, note: note.getState(), page: page.getState() };
+/** Opens a stored note of three pages, whose first has two strokes, two blocks and a tape. */
+async function prepareEditor() {
+  const editor = await openNotebook({ strokeCount: 2, pageCount: 3 });
+  editor.insertCard();
+  editor.insertCard();
+  editor.editPage({ added: { tapes: [buildTape(0)] } });
+  await editor.saveNow();
+  return { ...editor, note: editor.stores.note.getState() };
 }
 
-const WRITE_OPERATIONS = {
+const NOTE_OPERATIONS = {
   'creating a note': ({ note }) => note.createNote(NOTE_SETTINGS),
   'changing the settings of a note': ({ note }) => note.updateNote('note-1', NOTE_SETTINGS),
   'deleting a note': ({ note }) => note.deleteNote('note-1'),
   'saving a thumbnail': ({ note, notes }) => note.saveThumbnail(notes[0], 'file:///capture.png'),
-  'an autosave with every kind of edit': ({ page }) => {
-    const [movedBlock, removedBlock] = page.elements.blocks;
-    page.showDraft({
-      strokes: { removed: listStrokes(page.elements).slice(0, 1), added: [] },
-      blocks: { removed: [movedBlock], added: [{ ...movedBlock, x: 0 }] },
-    });
-    page.commitDraft();
-    page.addStroke(buildLine());
-    page.insertBlock(CARD_REFERENCE);
-    page.removeBlock(removedBlock);
-    page.flushEdits();
-  },
 };
 
-test.each(Object.entries(WRITE_OPERATIONS))(
-  'scenario 19: after a failure at any statement of %s, nothing is stored until Retry stores it once',
-  (_name, operation) => expectAtomicWrite(prepareRuntime, operation),
+const EDITS = {
+  'an autosave with every kind of item'({ getElements, editPage, addLine, insertCard }) {
+    const { blocks, tapes } = getElements();
+    editPage({
+      removed: { strokes: listStrokes(getElements()).slice(0, 1), blocks, tapes },
+      added: { blocks: [{ ...blocks[0], x: 0 }], tapes: [buildTape(1)] },
+    });
+    addLine();
+    insertCard();
+  },
+  'adding a page': ({ appendPage }) => appendPage(),
+  'duplicating a page': ({ duplicatePage }) => duplicatePage(),
+  'moving a page': ({ movePage }) => movePage(2),
+  'deleting a page': ({ deletePage }) => deletePage(),
+  'inserting blocks on new pages': ({ insertBlocks, getElements }) =>
+    insertBlocks(Array(8).fill(getElements().blocks[0])),
+};
+
+const TITLE =
+  'scenario 19: after a failure at any statement of %s, nothing is stored until Retry stores it once';
+
+test.each(Object.entries(NOTE_OPERATIONS))(TITLE, (_name, operation) =>
+  expectAtomicWrite(prepareEditor, operation),
 );
+
+test.each(Object.entries(EDITS))(TITLE, (_name, applyEdit) =>
+  expectAtomicWrite(prepareEditor, (editor) => {
+    applyEdit(editor);
+    editor.flushEdits();
+  }),
+);
+
+test('a failure at any statement of undoing a page deletion loses nothing', () =>
+  expectAtomicWrite(
+    async () => {
+      const editor = await prepareEditor();
+      editor.deletePage();
+      await editor.saveNow();
+      return editor;
+    },
+    ({ undo, flushEdits }) => {
+      undo();
+      flushEdits();
+    },
+  ));

@@ -33,6 +33,7 @@ export function createResetStore(
         services.thumbnailStorage.deleteAll(),
         services.backupFiles.deleteExport(),
         services.backupFiles.deleteImport(),
+        services.pdfFiles.deletePdf(),
         errorLog.deleteEntries(),
         runQuery(releaseUnusedSpace),
       ]);

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { SendToNoteButton } from '../../../components/notes/SendToNoteButton';
 import { Button } from '../../../components/ui/Button';
 import { RADIUS, SPACING } from '../../../constants/layout';
 import { listUnreadCards, type CardStates } from '../../../domain/concepts/cardStates';
@@ -59,6 +60,11 @@ export function TopicActions({ section, states, onOpenCard }: TopicActionsProps)
           style={styles.button}
         />
       )}
+      <SendToNoteButton
+        references={listedCards.map(({ id }) => ({ kind: 'concept', refId: id }))}
+        label={t('notes.sendTopic')}
+        iconVariant="muted"
+      />
     </View>
   );
 }

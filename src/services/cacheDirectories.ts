@@ -1,0 +1,13 @@
+import { Directory, Paths } from 'expo-file-system';
+
+export function deleteCacheDirectory(name: string): void {
+  const directory = new Directory(Paths.cache, name);
+  if (directory.exists) directory.delete();
+}
+
+export function recreateCacheDirectory(name: string): Directory {
+  deleteCacheDirectory(name);
+  const directory = new Directory(Paths.cache, name);
+  directory.create();
+  return directory;
+}
