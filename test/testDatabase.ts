@@ -1,4 +1,4 @@
-import initSqlJs from 'sql.js/dist/sql-wasm-inline';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 /** An in-memory SQLite database behind the app's `DatabaseFile` interface, with fault injection. */
 export async function createTestDatabaseFile() {

@@ -15,7 +15,7 @@ const PRIMED_MODES: readonly SessionMode[] = ['concept', 'planLearn', 'planFrequ
 const HALF_LIFE_ANSWER_COUNT = 500;
 const PRIOR_RATES: Record<Exposure, number> = { none: 0.5, missed: 0.58, known: 0.7, primed: 0.65 };
 /** The number of answers at which a group's own accuracy counts as much as its parent's. */
-const PRIOR_ANSWER_COUNTS = { overall: 4, exposure: 25, subject: 20, topic: 25 };
+const PRIOR_ANSWER_COUNTS = { overall: 4, exposure: 10, subject: 20, topic: 25 };
 const FITTING_PASS_COUNT = 4;
 const MIN_RATE = 0.2;
 const MAX_RATE = 0.97;

@@ -19,9 +19,9 @@ export const stats = {
   attemptsPerSubject: 'Attempts per subject',
   attemptsLabel: 'Attempts per subject: %{values}',
   topicGains: 'Topics that add the most marks',
-  topicGain: 'About +%{marks} marks · %{status}',
+  topicGain: '+%{marks} marks · %{status}',
   topicAccuracy: '%{accuracy} correct',
-  topicUnanswered: 'not tried yet',
+  topicUnanswered: 'not tried',
   readTopic: 'Read the cards on %{topic}',
   practiseTopic: 'Practise %{topic}',
 };

@@ -34,7 +34,7 @@ export function AttemptsCard({ subjectTotals }: { subjectTotals: SubjectTotals }
     width: height,
     height: width,
     left: (width - height) / 2,
-    top: (height - width) / 2,
+    top: (height - width) / 2 + LABEL_HEIGHT,
   };
 
   return (
@@ -58,7 +58,7 @@ export function AttemptsCard({ subjectTotals }: { subjectTotals: SubjectTotals }
               maxValue={Math.max(...bars.map((bar) => bar.count))}
               barWidth={BAR_THICKNESS}
               spacing={ROW_HEIGHT - BAR_THICKNESS}
-              initialSpacing={LABEL_HEIGHT}
+              initialSpacing={0}
               endSpacing={0}
               barBorderRadius={BAR_THICKNESS / 2}
               disableScroll
