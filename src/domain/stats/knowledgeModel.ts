@@ -5,15 +5,25 @@ import type { CardOutline } from '../contentModels';
 import type { SessionMode } from '../studyModels';
 import type { StudyHistory, Syllabus } from './studyHistory';
 
-/** What preceded a question on its card. 'primed' is study within PRIMING_MS, and is temporary. */
-export type Exposure = 'none' | 'missed' | 'known' | 'primed';
+/**
+ * What preceded a question on its card: the outcome of the latest first attempt, with '…Again' if
+ * there were several. 'primed' is study within PRIMING_MS, and is temporary.
+ */
+export type Exposure = 'none' | 'missed' | 'known' | 'missedAgain' | 'knownAgain' | 'primed';
 
 const PRIMING_MS = 8 * 3_600_000;
 /** These sessions follow the reading of their cards. */
 const PRIMED_MODES: readonly SessionMode[] = ['concept', 'planLearn', 'planFrequent'];
 /** The number of later first attempts after which one counts half, as the candidate improves. */
 const HALF_LIFE_ANSWER_COUNT = 500;
-const PRIOR_RATES: Record<Exposure, number> = { none: 0.5, missed: 0.58, known: 0.7, primed: 0.65 };
+const PRIOR_RATES: Record<Exposure, number> = {
+  none: 0.5,
+  missed: 0.58,
+  known: 0.7,
+  missedAgain: 0.66,
+  knownAgain: 0.78,
+  primed: 0.65,
+};
 /** The number of answers at which a group's own accuracy counts as much as its parent's. */
 const PRIOR_ANSWER_COUNTS = { overall: 4, exposure: 10, subject: 20, topic: 25 };
 const FITTING_PASS_COUNT = 4;
@@ -29,7 +39,6 @@ export interface Observation {
 
 export interface KnowledgeModel {
   observations: readonly Observation[];
-  getExposure(card: CardOutline): Exposure;
   estimateRate(card: CardOutline): number;
 }
 
@@ -55,7 +64,8 @@ function collectObservations(syllabus: Syllabus, { questions, cardReadTimes }: S
       isKnown: isFirstKnown,
       weight: 0.5 ** ((histories.length - 1 - index) / HALF_LIFE_ANSWER_COUNT),
     });
-    const exposure = isFirstKnown ? 'known' : 'missed';
+    const outcome = isFirstKnown ? 'known' : 'missed';
+    const exposure = latest ? (`${outcome}Again` as const) : outcome;
     latestByCard.set(card.id, { exposure, answeredAt: firstAnsweredAt });
   });
   return { observations, latestByCard };
@@ -113,12 +123,10 @@ function fitOffsets(observations: readonly Observation[]): (target: Case) => num
 export function fitKnowledgeModel(syllabus: Syllabus, history: StudyHistory): KnowledgeModel {
   const { observations, latestByCard } = collectObservations(syllabus, history);
   const sumOffsets = fitOffsets(observations);
-  const getExposure = (card: CardOutline) => latestByCard.get(card.id)?.exposure ?? 'none';
   return {
     observations,
-    getExposure,
     estimateRate(card) {
-      const exposure = getExposure(card);
+      const exposure = latestByCard.get(card.id)?.exposure ?? 'none';
       return clamp(PRIOR_RATES[exposure] + sumOffsets({ card, exposure }), MIN_RATE, MAX_RATE);
     },
   };
