@@ -11,11 +11,13 @@ interface GridProps {
   /** The permitted column counts above 1, in ascending order. The largest that fits is used. */
   columnCounts: readonly number[];
   gap?: keyof typeof SPACING;
+  /** Stretches the rows over the parent's spare height. */
+  shouldGrow?: boolean;
   children: ReactNode;
 }
 
 /** A grid for a small, fixed number of cells. A child with `flexGrow: 1` fills its row's height. */
-export function Grid({ minCellWidth, columnCounts, gap = 'md', children }: GridProps) {
+export function Grid({ minCellWidth, columnCounts, gap = 'md', shouldGrow, children }: GridProps) {
   const [measuredWidth, measureWidth] = useMeasuredWidth();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const width = measuredWidth || windowWidth;
@@ -23,9 +25,12 @@ export function Grid({ minCellWidth, columnCounts, gap = 'md', children }: GridP
   const columnCount = columnCounts.findLast((count) => count <= fittingCount) ?? 1;
 
   return (
-    <View onLayout={measureWidth} style={{ gap: SPACING[gap] }}>
+    <View onLayout={measureWidth} style={[shouldGrow && styles.growing, { gap: SPACING[gap] }]}>
       {chunk(Children.toArray(children), columnCount).map((cells, rowIndex) => (
-        <View key={rowIndex} style={[styles.row, { gap: SPACING[gap] }]}>
+        <View
+          key={rowIndex}
+          style={[styles.row, shouldGrow && styles.growing, { gap: SPACING[gap] }]}
+        >
           {times(columnCount, (columnIndex) => (
             <View key={columnIndex} style={styles.cell}>
               {cells[columnIndex]}
@@ -39,5 +44,6 @@ export function Grid({ minCellWidth, columnCounts, gap = 'md', children }: GridP
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  growing: { flexGrow: 1 },
   cell: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { SubjectGrid, type SubjectTileContent } from '../../components/SubjectGrid';
 import { AppScrollView } from '../../components/ui/AppScrollView';
 import { AppText } from '../../components/ui/AppText';
@@ -60,14 +61,14 @@ export const PracticeMenu = memo(function PracticeMenu({
       {progress.resumable && <ResumeCard resumable={progress.resumable} />}
       <Grid minCellWidth={340} columnCounts={[2]}>
         <TodayPlan {...sources} />
-        <Column gap="sm">
+        <Column gap="sm" style={styles.shortcuts}>
           <StudyShortcuts
             progress={progress}
             onRandomAll={() => onRequestSession({ mode: 'random', questions: content.questions })}
           />
-          <PaceNotice />
         </Column>
       </Grid>
+      <PaceNotice />
       <Row shouldSpread>
         <AppText role="heading" variant="title">
           {t('practice.subjects')}
@@ -80,3 +81,5 @@ export const PracticeMenu = memo(function PracticeMenu({
     </AppScrollView>
   );
 });
+
+const styles = StyleSheet.create({ shortcuts: { flexGrow: 1 } });

@@ -6,6 +6,7 @@ import { Icon } from '../../components/ui/Icon';
 import { LinkCard } from '../../components/ui/LinkCard';
 import { SPACING } from '../../constants/layout';
 import { sumScores } from '../../domain/exam/examScoring';
+import { useIsTablet } from '../../hooks/useDeviceLayout';
 import { useAppStore } from '../../hooks/useRuntime';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useColors } from '../../hooks/useTheme';
@@ -37,6 +38,7 @@ interface Shortcut {
 export function StudyShortcuts({ progress, onRandomAll }: StudyShortcutsProps) {
   const colors = useColors();
   const navigation = useStackNavigation();
+  const isTablet = useIsTablet();
   const bookmarkCount = useAppStore('bookmark', (state) => state.questionIds.length);
   const dueCount = useRemainingReviewCount(progress);
   const shortcuts: Shortcut[] = [
@@ -62,16 +64,25 @@ export function StudyShortcuts({ progress, onRandomAll }: StudyShortcutsProps) {
 
   return (
     <>
-      <Grid minCellWidth={80} columnCounts={[2, shortcuts.length]} gap="sm">
+      <Grid
+        minCellWidth={80}
+        columnCounts={isTablet ? [2] : [2, shortcuts.length]}
+        gap="sm"
+        shouldGrow
+      >
         {shortcuts.map(({ icon, title, status, onPress }) => (
           <PressableCard
             key={icon}
             label={status ? `${title}, ${status}` : title}
             onPress={onPress}
-            style={styles.tile}
+            style={[styles.tile, isTablet && styles.tallTile]}
           >
-            <Icon name={icon} color={colors.accent} size={18} />
-            <AppText variant="captionBold" isCentered style={styles.title}>
+            <Icon name={icon} color={colors.accent} size={isTablet ? 26 : 18} />
+            <AppText
+              variant={isTablet ? 'bodyBold' : 'captionBold'}
+              isCentered
+              style={styles.title}
+            >
               {title}
             </AppText>
             {status && (
@@ -100,5 +111,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.xs,
   },
+  tallTile: { justifyContent: 'center' },
   title: { marginTop: SPACING.xs },
 });
