@@ -107,6 +107,7 @@ export const LEARNING_FLOWS = {
     await pressControl(page, t('annotation.done'));
     await pressControl(page, t('annotation.mark'), 'checkbox');
     await visitState('concept-record');
+    await waitForRowCount(page, 'errorMarks', 1);
     await loadApp(page);
     await openSettings(page);
     await pressControl(page, matchPrefix(t('errorMarks.title')));

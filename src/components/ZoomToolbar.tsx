@@ -16,7 +16,7 @@ interface ZoomToolbarProps {
   onClose(): void;
 }
 
-/** Floats above zoomed content, which uses the whole screen. */
+/** Floats at the top of its parent, above the zoomed content. */
 export function ZoomToolbar({ closeLabel, isFitted, onZoom, onClose }: ZoomToolbarProps) {
   return (
     <Row style={styles.toolbar}>

@@ -88,6 +88,8 @@ const styles = StyleSheet.create({
   frame: {
     alignItems: 'center',
     padding: SPACING.xs,
+    // Keeps the icon clear of an annotation in the corner.
+    paddingTop: SPACING.lg,
     borderRadius: RADIUS.control,
     backgroundColor: FIGURE_COLORS.background,
   },

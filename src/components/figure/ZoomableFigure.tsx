@@ -18,7 +18,7 @@ import { calculateViewBox } from '../../domain/figures/figureViewBox';
 import type { Size } from '../../domain/geometry';
 import { useZoomGestures } from '../../hooks/useZoomGestures';
 import { t } from '../../localization/translate';
-import { ZoomToolbar } from '../ZoomToolbar';
+import { ZOOM_TOOLBAR_HEIGHT, ZoomToolbar } from '../ZoomToolbar';
 import { FigureDrawing } from './FigureDrawing';
 
 const REDRAW_DELAY_MS = 80;
@@ -100,8 +100,8 @@ export function ZoomableFigure({ figure, alt, onClose }: ZoomableFigureProps) {
 
 const styles = StyleSheet.create({
   viewport: {
-    position: 'absolute',
-    inset: 0,
+    flex: 1,
+    marginTop: ZOOM_TOOLBAR_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

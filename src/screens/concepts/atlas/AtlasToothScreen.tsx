@@ -12,6 +12,7 @@ import { Row } from '../../../components/ui/Stack';
 import { TextButton } from '../../../components/ui/TextButton';
 import { SPACING } from '../../../constants/layout';
 import { TOOTH_VIEWS, type AtlasTooth } from '../../../domain/figures/atlas';
+import { useIsShort } from '../../../hooks/useDeviceLayout';
 import { useEdition } from '../../../hooks/useLanguage';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { t } from '../../../localization/translate';
@@ -47,6 +48,7 @@ export function AtlasToothScreen({ route, navigation }: ScreenProps<'AtlasTooth'
   const { toothIds, view = 'facial' } = route.params;
   const allTeeth = useEdition().listAtlasTeeth();
   const teeth = toothIds.flatMap((toothId) => allTeeth.filter(({ id }) => id === toothId));
+  const isShort = useIsShort();
   const isComparing = teeth.length > 1;
   // The index in `toothIds` for which the picker is open.
   const [pickerIndex, setPickerIndex] = useState<number | null>(null);
@@ -58,9 +60,27 @@ export function AtlasToothScreen({ route, navigation }: ScreenProps<'AtlasTooth'
     });
   }
 
+  const comparisonButton = isComparing ? (
+    <Button
+      isCompact={isShort}
+      variant="secondary"
+      label={t('atlas.stopComparing')}
+      onPress={() => navigation.setParams({ toothIds: toothIds.slice(0, 1) })}
+    />
+  ) : (
+    <Button
+      isCompact={isShort}
+      icon="code-compare"
+      label={t('atlas.compare')}
+      onPress={() => setPickerIndex(1)}
+    />
+  );
+
   return (
     <Screen>
-      <ScreenHeader title={isComparing ? t('atlas.comparison') : teeth[0]?.name} />
+      <ScreenHeader title={isComparing ? t('atlas.comparison') : teeth[0]?.name}>
+        {isShort && comparisonButton}
+      </ScreenHeader>
       <ChipGroup
         label={t('atlas.view')}
         values={TOOTH_VIEWS}
@@ -98,21 +118,7 @@ export function AtlasToothScreen({ route, navigation }: ScreenProps<'AtlasTooth'
         ))}
         <ToothDimensions teeth={teeth} />
       </AppScrollView>
-      <ScreenFooter>
-        {isComparing ? (
-          <Button
-            variant="secondary"
-            label={t('atlas.stopComparing')}
-            onPress={() => navigation.setParams({ toothIds: toothIds.slice(0, 1) })}
-          />
-        ) : (
-          <Button
-            icon="code-compare"
-            label={t('atlas.compare')}
-            onPress={() => setPickerIndex(1)}
-          />
-        )}
-      </ScreenFooter>
+      {!isShort && <ScreenFooter>{comparisonButton}</ScreenFooter>}
       {pickerIndex !== null && (
         <ToothPickerDialog
           teeth={allTeeth.filter(({ id }) => id !== toothIds[1 - pickerIndex])}

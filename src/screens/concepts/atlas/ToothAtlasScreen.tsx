@@ -64,7 +64,8 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   thumbnail: {
-    height: 104,
+    width: '100%',
+    aspectRatio: 3 / 4,
     borderRadius: RADIUS.control,
     overflow: 'hidden',
     backgroundColor: FIGURE_COLORS.background,
