@@ -9,8 +9,8 @@ import type { DatabaseFile, SqlConnection } from '../src/services/services';
 export function preserveStatementErrors(file: DatabaseFile): DatabaseFile {
   return {
     ...file,
-    async open(): Promise<SqlConnection> {
-      const database = (await file.open()) as SQLiteDatabase;
+    async open(slot): Promise<SqlConnection> {
+      const database = (await file.open(slot)) as SQLiteDatabase;
       return {
         execAsync: (sql) => database.execAsync(sql),
         getAllAsync: (sql, parameters) => database.getAllAsync(sql, parameters),

@@ -15,11 +15,22 @@ declare global {
 }
 
 function exposeConnection(file: DatabaseFile): DatabaseFile {
+  // A second connection is to a staged backup.
+  const connections = new Set<SqlConnection>();
+  Object.defineProperty(globalThis, 'cuspidDatabase', { get: () => [...connections][0] });
   return {
     ...file,
-    async open() {
-      globalThis.cuspidDatabase = await file.open();
-      return globalThis.cuspidDatabase;
+    async open(slot) {
+      const fileConnection = await file.open(slot);
+      const connection = {
+        ...fileConnection,
+        closeAsync() {
+          connections.delete(connection);
+          return fileConnection.closeAsync();
+        },
+      };
+      connections.add(connection);
+      return connection;
     },
   };
 }

@@ -5,7 +5,7 @@ import { getText, openApp, openSettings, openTab, pressControl, queryRows } from
 import { fillDisk, freeDisk, waitForRowCount } from './support/database';
 import { expect, PHONE, TABLET_LANDSCAPE, test } from './support/fixtures';
 import { createPointers, interpolatePoints } from './support/notePointers';
-import { createNote, recordWrites, waitUntilSaved } from './support/notes';
+import { createNote, waitUntilSaved } from './support/notes';
 import { chooseBackup, confirmRestore, exportBackup, resetAllData } from './support/settings';
 
 const BACKUP_PATH = 'test/fixtures/backup-v1.json';
@@ -24,16 +24,16 @@ for (const [deviceName, device] of Object.entries({ phone: PHONE, tablet: TABLET
 
     test('export, reset and restore return the same data', async ({ page }) => {
       await openApp(page, '?sample=week');
-      const expectedTables = await dumpTables(page);
       await openSettings(page);
       const backupPath = await exportBackup(page);
+      const expectedTables = await dumpTables(page);
 
       await resetAllData(page);
       expect(Object.values(await dumpTables(page)).flat()).toEqual([]);
 
       await openSettings(page);
       await chooseBackup(page, backupPath);
-      await expect(page.getByTestId('backup-count-attempts')).toContainText('840');
+      await expect(page.getByTestId('merge-changes-attempts')).toContainText('840');
       await confirmRestore(page);
 
       await openApp(page);
@@ -58,7 +58,7 @@ for (const [deviceName, device] of Object.entries({ phone: PHONE, tablet: TABLET
       await expectNoAxeViolations(page);
 
       await chooseBackup(page, BACKUP_PATH);
-      await expect(getText(page, 'Restore this backup?')).toBeVisible();
+      await expect(getText(page, 'Merge this backup?')).toBeVisible();
       await expectNoAxeViolations(page);
       await pressControl(page, 'Cancel');
 
@@ -91,11 +91,10 @@ test.describe('with an unsaved stroke in another tab', () => {
   });
 
   test('a reset discards the write of the stroke', async ({ page }) => {
-    const listWrites = await recordWrites(page);
     await resetAllData(page);
     // A later write completes only after any that was still queued.
     await createNote(page);
     await waitForRowCount(page, 'notes', 1);
-    expect((await listWrites()).filter((sql) => sql.includes('INTO strokes'))).toEqual([]);
+    expect(await queryRows(page, 'SELECT id FROM strokes')).toEqual([]);
   });
 });

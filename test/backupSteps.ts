@@ -57,12 +57,28 @@ export async function chooseBackup({ services, stores }, content) {
   return stores.restore.getState().task;
 }
 
-/** Returns whether the data was replaced. */
+/** Confirms the chosen backup and restarts, as the screen does. Returns whether the data changed. */
+export async function confirmBackup(runtime, action) {
+  const isConfirmed = await runtime.stores.restore.getState().confirmRestore(action);
+  if (isConfirmed) await runtime.restartApp();
+  await flushPromises();
+  return isConfirmed;
+}
+
 export async function restoreBackup(runtime, content) {
   await chooseBackup(runtime, content);
-  const isRestored = await runtime.stores.restore.getState().confirmRestore();
+  return confirmBackup(runtime, 'replace');
+}
+
+export async function mergeBackup(runtime, content) {
+  await chooseBackup(runtime, content);
+  return confirmBackup(runtime, 'merge');
+}
+
+export async function resetUserData(runtime) {
+  await runtime.stores.reset.getState().resetUserData();
+  await runtime.restartApp();
   await flushPromises();
-  return isRestored;
 }
 
 export async function startPopulatedRuntime(options = {}) {

@@ -1,12 +1,13 @@
+import once from 'lodash/once';
 import { loadContent } from '../../src/content/loadContent';
 import { countRows, insertRows } from '../../src/database/bulkRepository';
-import { openDatabase } from '../../src/database/connection';
+import { openUserStorage } from '../../src/database/userStorage';
 import { USER_TABLES } from '../../src/database/userTables';
 import type { DatabaseFile, Services } from '../../src/services/services';
 import { generateSampleData, SAMPLE_SIZES } from './generateSampleData';
 
 /**
- * Returns the database file of `services`, which `open` fills with the sample `sampleName` if it
+ * Returns the database file of `services`, which the first `open` fills with the sample `sampleName` if it
  * has no records. A null `sampleName` selects no sample.
  */
 export function addSampleData(services: Services, sampleName: string | null): DatabaseFile {
@@ -16,18 +17,15 @@ export function addSampleData(services: Services, sampleName: string | null): Da
   if (!size) {
     throw new Error(`sample is "${sampleName}"; expected ${Object.keys(SAMPLE_SIZES).join(', ')}`);
   }
-  return {
-    ...databaseFile,
-    async open() {
-      const connection = await databaseFile.open();
-      const database = await openDatabase({ ...databaseFile, open: async () => connection });
-      await database.runInTransaction(async (sql) => {
-        for (const table of USER_TABLES) if ((await countRows(sql, table)) > 0) return;
-        const content = loadContent(services.readContentFile);
-        const tables = generateSampleData(content, size, services.getTime());
-        for (const table of USER_TABLES) await insertRows(sql, table, tables[table]);
-      });
-      return connection;
-    },
-  };
+  const fillDatabase = once(async () => {
+    const { database } = await openUserStorage(databaseFile);
+    await database.runInTransaction(async (sql) => {
+      for (const table of USER_TABLES) if ((await countRows(sql, table)) > 0) return;
+      const content = loadContent(services.readContentFile);
+      const tables = generateSampleData(content, size, services.getTime());
+      for (const table of USER_TABLES) await insertRows(sql, table, tables[table]);
+    });
+    await database.close();
+  });
+  return { ...databaseFile, open: (slot) => fillDatabase().then(() => databaseFile.open(slot)) };
 }

@@ -60,7 +60,7 @@ export const REFERENCE_FLOWS = {
     await openSettings(page);
     await visitState('settings');
     await chooseBackup(page, await exportBackup(page));
-    await getText(page, t('backup.restore.confirmTitle')).waitFor();
+    await getText(page, t('backup.merge.title')).waitFor();
     await visitState('settings-restore-dialog');
     await pressControl(page, t('common.cancel'));
     await chooseBackup(page, Buffer.from('{}'));

@@ -37,6 +37,7 @@ export async function chooseBackup(page, file) {
 
 /** Ends on Practice home. */
 export async function confirmRestore(page) {
+  await pressControl(page, t('backup.merge.replaceInstead'));
   await pressControl(page, t('backup.restore.confirm'));
   await expect(getText(page, t('backup.restore.done'))).toBeVisible();
 }
@@ -48,4 +49,10 @@ export async function resetAllData(page) {
   await page.getByLabel(t('reset.inputLabel', { word })).fill(word);
   await pressControl(page, t('reset.confirm'));
   await expect(getText(page, t('reset.done'))).toBeVisible();
+}
+
+/** Ends on Practice home. */
+export async function confirmMerge(page) {
+  await pressControl(page, t('backup.merge.confirm'));
+  await expect(getText(page, t('backup.merge.done'))).toBeVisible();
 }

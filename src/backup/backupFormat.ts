@@ -7,10 +7,10 @@ import type { TableFormats } from './formats/tableFormat';
 export const BACKUP_FORMAT = 'cuspid-backup';
 
 /** Format version N holds the rows of schema version N, so the migrations upgrade a backup too. */
-export const FORMATS_BY_VERSION = new Map<unknown, TableFormats>([
-  [1, FORMAT_VERSION_1],
-  [2, FORMAT_VERSION_2],
-]);
+export const BACKUP_FORMATS: Record<number, TableFormats> = {
+  1: FORMAT_VERSION_1,
+  2: FORMAT_VERSION_2,
+};
 export const CURRENT_FORMAT = FORMAT_VERSION_2;
 
 /** Holds ten years of daily study (96 MB) and 95 notes of 5,000 strokes (4.1 MB each). */

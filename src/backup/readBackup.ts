@@ -6,12 +6,11 @@ import type { ReadableFile } from '../services/services';
 import { BackupError } from './backupError';
 import {
   BACKUP_FORMAT,
-  FORMATS_BY_VERSION,
+  BACKUP_FORMATS,
   headerSchema,
   MAX_BACKUP_BYTE_COUNT,
   type BackupHeader,
 } from './backupFormat';
-import type { TableFormats } from './formats/tableFormat';
 import { createJsonMemberParser, type JsonMember } from './jsonMemberParser';
 import { createRowValidator } from './rowValidator';
 
@@ -63,7 +62,12 @@ function createMemberReader(file: ReadableFile) {
 }
 
 /** Reads as far as `format` and `formatVersion`, which a JSON tool may have moved behind rows. */
-async function readTableFormats(file: ReadableFile, checkCancellation: () => void) {
+export async function readFormatVersion(
+  file: ReadableFile,
+  checkCancellation: () => void,
+): Promise<number> {
+  assertSupportedSize(file.byteCount);
+  if (file.byteCount === 0) throw new BackupError('truncated', 'The file is empty');
   const readMembers = createMemberReader(file);
   const header = new Map<string, unknown>();
   try {
@@ -78,19 +82,18 @@ async function readTableFormats(file: ReadableFile, checkCancellation: () => voi
   } catch (error) {
     if (header.get('format') === BACKUP_FORMAT || !(error instanceof BackupError)) throw error;
   }
-  return selectTableFormats(header.get('format'), header.get('formatVersion'));
+  return parseFormatVersion(header.get('format'), header.get('formatVersion'));
 }
 
-function selectTableFormats(format: unknown, formatVersion: unknown): TableFormats {
+function parseFormatVersion(format: unknown, formatVersion: unknown): number {
   if (format !== BACKUP_FORMAT) {
     throw new BackupError('unknownFormat', `format is not ${BACKUP_FORMAT}`);
   }
   if (typeof formatVersion === 'number' && formatVersion > SCHEMA_VERSION) {
     throw new BackupError('newer', `formatVersion is ${formatVersion}`);
   }
-  const formats = FORMATS_BY_VERSION.get(formatVersion);
-  if (!formats) throw new BackupError('damaged', 'invalid formatVersion');
-  return formats;
+  if (typeof formatVersion === 'number' && formatVersion in BACKUP_FORMATS) return formatVersion;
+  throw new BackupError('damaged', 'invalid formatVersion');
 }
 
 /** Validates `file` chunk by chunk. Throws a BackupError when it cannot be restored. */
@@ -98,9 +101,8 @@ export async function readBackup(
   file: ReadableFile,
   { reportProgress, handleRows }: ReadOptions,
 ): Promise<BackupSummary> {
-  assertSupportedSize(file.byteCount);
-  if (file.byteCount === 0) throw new BackupError('truncated', 'The file is empty');
-  const validator = createRowValidator(await readTableFormats(file, () => reportProgress(0)));
+  const formatVersion = await readFormatVersion(file, () => reportProgress(0));
+  const validator = createRowValidator(BACKUP_FORMATS[formatVersion] ?? {});
   const readMembers = createMemberReader(file);
   const header: Record<string, unknown> = {};
 

@@ -79,7 +79,7 @@ async function simulateUsage({ sessions, bookmarkToggles, sessionLength, examCho
   bookmarkToggles.forEach((id) => runtime.stores.bookmark.getState().toggleBookmark(id));
   runtime.stores.preference.getState().setPreference('sessionLength', sessionLength);
   await insertUnfinishedExam(runtime, examChoice);
-  const sql = await runtime.services.databaseFile.open();
+  const sql = await runtime.services.databaseFile.open(0);
   for (const [index, fields] of notes.entries()) await insertNote(sql, fields, `note-${index}`);
   return runtime;
 }
@@ -88,8 +88,9 @@ test('export, reset and restore return the same data', () =>
   fc.assert(
     fc.asyncProperty(usage, async (generatedUsage) => {
       const runtime = await simulateUsage(generatedUsage);
-      const expectedData = await dumpUserData(runtime.services);
       const text = await exportBackup(runtime);
+      await flushPromises();
+      const expectedData = await dumpUserData(runtime.services);
       await runtime.stores.reset.getState().resetUserData();
       await restoreBackup(await startRuntime(runtime.services), text);
       expect(await dumpUserData(runtime.services)).toEqual(expectedData);

@@ -1,4 +1,5 @@
 import { countRows, readRowBatches } from '../database/bulkRepository';
+import { recordSharedVersions } from '../database/merge/sharedVersions';
 import { SCHEMA_VERSION } from '../database/migrations/migrations';
 import { USER_TABLES } from '../database/userTables';
 import type { SqlConnection } from '../services/services';
@@ -16,6 +17,7 @@ export async function writeBackup(
   sql: SqlConnection,
   { header, appendText, reportProgress }: WriteOptions,
 ): Promise<void> {
+  await recordSharedVersions(sql);
   let totalRowCount = 0;
   for (const table of USER_TABLES) totalRowCount += await countRows(sql, table);
 

@@ -1,6 +1,6 @@
 import type { Annotation, ErrorMark } from '../domain/annotations';
 import type { SqlConnection } from '../services/services';
-import { upsertRow } from './bulkRepository';
+import { upsertChange } from './changeRepository';
 
 export async function getAnnotation(sql: SqlConnection, refId: string): Promise<Annotation> {
   const [row] = await sql.getAllAsync<{ memo: string | null; isMarked: number | null }>(
@@ -8,7 +8,15 @@ export async function getAnnotation(sql: SqlConnection, refId: string): Promise<
             (SELECT isMarked FROM errorMarks WHERE refId = ?) AS isMarked`,
     [refId, refId],
   );
-  return { memo: row?.memo ?? '', isMarked: row?.isMarked === 1 };
+  const displacedMemos = await sql.getAllAsync<{ text: string }>(
+    `SELECT text FROM displacedMemos WHERE refId = ? AND text != '' ORDER BY changedAt DESC`,
+    [refId],
+  );
+  return {
+    displacedMemos: displacedMemos.map(({ text }) => text),
+    memo: row?.memo ?? '',
+    isMarked: row?.isMarked === 1,
+  };
 }
 
 /** Returns the marks that are set, newest first. */
@@ -24,12 +32,16 @@ export function upsertMemo(
   sql: SqlConnection,
   row: { refId: string; text: string; changedAt: number },
 ): Promise<void> {
-  return upsertRow(sql, 'memos', row);
+  return upsertChange(sql, 'memos', row);
 }
 
 export function upsertErrorMark(
   sql: SqlConnection,
   { isMarked, ...row }: { refId: string; isMarked: boolean; changedAt: number },
 ): Promise<void> {
-  return upsertRow(sql, 'errorMarks', { ...row, isMarked: Number(isMarked) });
+  return upsertChange(sql, 'errorMarks', { ...row, isMarked: Number(isMarked) });
+}
+
+export async function discardDisplacedMemos(sql: SqlConnection, refId: string): Promise<void> {
+  await sql.runAsync(`UPDATE displacedMemos SET text = '' WHERE refId = ?`, [refId]);
 }

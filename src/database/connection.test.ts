@@ -1,13 +1,13 @@
 import { createPopulatedServices } from '../../test/backupSteps';
 import { createTestDatabaseFile } from '../../test/testDatabase';
 import { insertBookmark, listBookmarkedQuestionIds } from './practice/bookmarkRepository';
-import { openDatabase } from './connection';
+import { prepareDatabase } from './connection';
 import { NewerSchemaError } from './migrations/migrations';
-import { DERIVED_TABLES, USER_TABLES } from './userTables';
+import { DERIVED_TABLES, LOCAL_TABLES, USER_TABLES } from './userTables';
 
 async function openTestDatabase() {
   const file = await createTestDatabaseFile();
-  return { file, database: await openDatabase(file) };
+  return { file, database: await prepareDatabase(await file.open(0)) };
 }
 
 function listTableNames(file) {
@@ -16,23 +16,27 @@ function listTableNames(file) {
     .map((row) => row.name);
 }
 
-test('USER_TABLES and DERIVED_TABLES list every table', async () => {
+test('the table lists cover every table', async () => {
   const { file } = await openTestDatabase();
-  expect(listTableNames(file).sort()).toEqual([...USER_TABLES, ...DERIVED_TABLES].sort());
+  expect(listTableNames(file).sort()).toEqual(
+    [...USER_TABLES, ...DERIVED_TABLES, ...LOCAL_TABLES].sort(),
+  );
 });
 
 test('keeps the data when it is opened again', async () => {
   const { file, database } = await openTestDatabase();
   await database.runInTransaction((sql) => insertBookmark(sql, 'q-1', 1));
   await database.close();
-  const reopened = await openDatabase(file);
+  const reopened = await prepareDatabase(await file.open(0));
   expect(await reopened.runQuery(listBookmarkedQuestionIds)).toEqual(['q-1']);
 });
 
 test('enforces foreign keys', async () => {
   const { database } = await openTestDatabase();
   const write = database.runInTransaction((sql) =>
-    sql.execAsync(`INSERT INTO exams VALUES ('unknown', 'full', 1)`),
+    sql.execAsync(
+      `INSERT INTO exams (sessionId, scope, timeLimitMs) VALUES ('unknown', 'full', 1)`,
+    ),
   );
   await expect(write).rejects.toThrow('FOREIGN KEY');
 });
@@ -40,13 +44,13 @@ test('enforces foreign keys', async () => {
 test('rejects a newer schema version', async () => {
   const file = await createTestDatabaseFile();
   file.execute('PRAGMA user_version = 99');
-  await expect(openDatabase(file)).rejects.toThrow(NewerSchemaError);
+  await expect(prepareDatabase(await file.open(0))).rejects.toThrow(NewerSchemaError);
 });
 
 test('a failed migration leaves no table behind', async () => {
   const file = await createTestDatabaseFile();
   file.fillDisk();
-  await expect(openDatabase(file)).rejects.toThrow('disk is full');
+  await expect(prepareDatabase(await file.open(0))).rejects.toThrow('disk is full');
   expect(listTableNames(file)).toEqual([]);
 });
 
@@ -76,7 +80,7 @@ test("a transaction that exceeds SQLite's page limit stores nothing", async () =
 describe('runSchemaChange', () => {
   async function openFixture() {
     const { databaseFile } = await createPopulatedServices();
-    return { file: databaseFile, database: await openDatabase(databaseFile) };
+    return { file: databaseFile, database: await prepareDatabase(await databaseFile.open(0)) };
   }
 
   test('rebuilding a parent table keeps its children', async () => {

@@ -1,5 +1,5 @@
 import noop from 'lodash/noop';
-import type { DatabaseFile, SqlConnection } from '../services/services';
+import type { SqlConnection } from '../services/services';
 import { migrateSchema, readSchemaVersion, SCHEMA_VERSION } from './migrations/migrations';
 
 export type DatabaseTask<T> = (sql: SqlConnection) => Promise<T>;
@@ -15,15 +15,19 @@ export interface Database {
    * A transaction with foreign keys off, because dropping a table would otherwise cascade to its
    * children. It is rolled back if it leaves a reference without its parent.
    */
-  runSchemaChange(task: DatabaseTask<void>): Promise<void>;
+  runSchemaChange<T>(task: DatabaseTask<T>): Promise<T>;
   close(): Promise<void>;
 }
 
-async function runTransaction<T>(sql: SqlConnection, task: DatabaseTask<T>): Promise<T> {
+export async function runTransaction<T>(
+  sql: SqlConnection,
+  task: DatabaseTask<T>,
+  ending: 'COMMIT' | 'ROLLBACK' = 'COMMIT',
+): Promise<T> {
   try {
     await sql.execAsync('BEGIN IMMEDIATE');
     const result = await task(sql);
-    await sql.execAsync('COMMIT');
+    await sql.execAsync(ending);
     return result;
   } catch (error) {
     // SQLite may already have rolled back after SQLITE_FULL, which makes ROLLBACK fail.
@@ -42,20 +46,21 @@ async function assertForeignKeys(sql: SqlConnection): Promise<void> {
   }
 }
 
-async function runWithoutForeignKeys(sql: SqlConnection, task: DatabaseTask<void>) {
+async function runWithoutForeignKeys<T>(sql: SqlConnection, task: DatabaseTask<T>) {
   // SQLite ignores this pragma inside a transaction.
   await sql.execAsync('PRAGMA foreign_keys = OFF');
   try {
-    await runTransaction(sql, async () => {
-      await task(sql);
+    return await runTransaction(sql, async () => {
+      const result = await task(sql);
       await assertForeignKeys(sql);
+      return result;
     });
   } finally {
     await sql.execAsync('PRAGMA foreign_keys = ON');
   }
 }
 
-function serializeAccess(connection: SqlConnection): Database {
+export function serializeAccess(connection: SqlConnection): Database {
   let lastTask: Promise<unknown> = Promise.resolve();
 
   function enqueueTask<T>(task: DatabaseTask<T>): Promise<T> {
@@ -72,9 +77,8 @@ function serializeAccess(connection: SqlConnection): Database {
   };
 }
 
-/** Opens and migrates `file`. On failure the connection is closed and the file is left as it was. */
-export async function openDatabase(file: DatabaseFile): Promise<Database> {
-  const connection = await file.open();
+/** Configures and migrates a database. On failure the connection is closed and the file is left as it was. */
+export async function prepareDatabase(connection: SqlConnection): Promise<Database> {
   const database = serializeAccess(connection);
   try {
     const storedVersion = await readSchemaVersion(connection);

@@ -5,6 +5,8 @@ export const MAX_MEMO_LENGTH = 1000;
 export interface Annotation {
   /** Empty when there is no memo. */
   memo: string;
+  /** Memos written on another device without sight of `memo`, which a merge has set aside. */
+  displacedMemos: string[];
   /** True when the user has reported that the content looks wrong. */
   isMarked: boolean;
 }

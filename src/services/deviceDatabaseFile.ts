@@ -1,7 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { DatabaseFile } from './services';
 
-const DATABASE_NAME = 'cuspid.db';
+const FILE_NAMES = ['cuspid.db', 'cuspid-2.db'] as const;
 
 /** On iOS every failure of a deletion has the same error code, so only the message tells them apart. */
 function isNotFoundError(error: unknown): boolean {
@@ -9,10 +9,10 @@ function isNotFoundError(error: unknown): boolean {
 }
 
 export const deviceDatabaseFile: DatabaseFile = {
-  open: () => openDatabaseAsync(DATABASE_NAME),
-  async delete() {
+  open: (slot) => openDatabaseAsync(FILE_NAMES[slot]),
+  async delete(slot) {
     try {
-      await deleteDatabaseAsync(DATABASE_NAME);
+      await deleteDatabaseAsync(FILE_NAMES[slot]);
     } catch (error) {
       if (!isNotFoundError(error)) throw error;
     }

@@ -14,10 +14,13 @@ export interface SqlConnection {
   closeAsync(): Promise<void>;
 }
 
+/** One of the two files that can hold the database; see `UserStorage`. */
+export type DatabaseSlot = 0 | 1;
+
 export interface DatabaseFile {
-  open(): Promise<SqlConnection>;
-  /** Requires every connection to be closed. */
-  delete(): Promise<void>;
+  open(slot: DatabaseSlot): Promise<SqlConnection>;
+  /** Requires every connection to it to be closed. A missing file is no error. */
+  delete(slot: DatabaseSlot): Promise<void>;
 }
 
 export interface KeyValueStorage {

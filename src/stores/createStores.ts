@@ -1,5 +1,5 @@
 import { listBookmarkedQuestionIds } from '../database/practice/bookmarkRepository';
-import type { Database } from '../database/connection';
+import type { UserStorage } from '../database/userStorage';
 import { createAnnotationStore } from './annotations/annotationStore';
 import { createCardStore } from './concepts/cardStore';
 import { createBookmarkStore } from './practice/bookmarkStore';
@@ -17,20 +17,18 @@ import { createResetStore } from './settings/resetStore';
 import { createRestoreStore } from './settings/restoreStore';
 import { createSessionStore } from './practice/sessionStore';
 import type { StoreContext } from './storeContext';
-import { createUserDataReplacer } from './settings/userDataReplacer';
 import { createWrongNoteStore } from './wrong-notes/wrongNoteStore';
 
 export async function createStores(
   context: StoreContext,
-  database: Database,
+  storage: UserStorage,
   preferences: Preferences,
 ) {
   const { services, write } = context;
-  const bookmarkedIds = await database.runQuery(listBookmarkedQuestionIds);
+  const bookmarkedIds = await context.runQuery(listBookmarkedQuestionIds);
   const notice = createNoticeStore();
   const session = createSessionStore(context);
   const preference = createPreferenceStore(services.preferenceStorage, write, preferences);
-  const replaceUserData = createUserDataReplacer(context, database, preference);
 
   return {
     write,
@@ -48,8 +46,8 @@ export async function createStores(
     notice,
     preference,
     search: createSearchStore(context),
-    reset: createResetStore(context, replaceUserData),
-    restore: createRestoreStore(context, replaceUserData),
+    reset: createResetStore(context, storage),
+    restore: createRestoreStore(context, storage),
     wrongNote: createWrongNoteStore(context),
   };
 }

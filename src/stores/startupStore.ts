@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ContentIndex } from '../content/contentIndex';
 import { ContentError } from '../content/contentFiles';
 import { loadContent } from '../content/loadContent';
-import { openDatabase, type Database } from '../database/connection';
+import { openUserStorage, type UserStorage } from '../database/userStorage';
 import { NewerSchemaError } from '../database/migrations/migrations';
 import { describeError } from '../domain/errors';
 import { resolveLanguage } from '../domain/language';
@@ -10,7 +10,8 @@ import { setInterfaceLanguage, t, type TranslationKey } from '../localization/tr
 import type { Services } from '../services/services';
 import { createStores, type Stores } from './createStores';
 import { createErrorLog } from './errorLog';
-import { deletePreferences, readPreferences } from './settings/preferenceStore';
+import { deleteUserFiles, finishReplacement } from './settings/finishReplacement';
+import { readPreferences, replacePreferences } from './settings/preferenceStore';
 import { createStoreContext, type StoreContext } from './storeContext';
 
 export interface Runtime extends StoreContext {
@@ -62,7 +63,21 @@ function announceContentUpdate({ preference, notice }: Stores, version: string) 
 export function createStartupStore(services: Services) {
   const errorLog = createErrorLog(services);
   let content: ContentIndex | undefined;
-  let database: Database | undefined;
+  let storage: UserStorage | undefined;
+
+  /** Returns the stored preferences. */
+  async function applyStoredLanguage() {
+    const preferences = await readPreferences(services.preferenceStorage);
+    setInterfaceLanguage(resolveLanguage(preferences.language, services.getDeviceLanguageCode()));
+    return preferences;
+  }
+
+  /** A reset or a restore has changed which file is the database. */
+  async function closeStorage() {
+    const database = storage?.database;
+    storage = undefined;
+    await database?.close();
+  }
 
   return createStore<StartupState>()((set, get) => ({
     startup: { status: 'loading' },
@@ -72,17 +87,18 @@ export function createStartupStore(services: Services) {
       set({ startup: { status: 'loading' }, startCount: get().startCount + 1 });
       try {
         // Before anything that can fail, so that the error screen is in the user's language.
-        const preferences = await readPreferences(services.preferenceStorage);
-        setInterfaceLanguage(
-          resolveLanguage(preferences.language, services.getDeviceLanguageCode()),
-        );
-        database ??= await openDatabase(services.databaseFile);
+        await applyStoredLanguage();
+        await closeStorage();
+        storage = await openUserStorage(services.databaseFile);
+        const { haveFilesRemained } = await finishReplacement({ services, errorLog }, storage);
+        const preferences = await applyStoredLanguage();
         content ??= loadContent(services.readContentFile);
-        const context = createStoreContext({ services, content, errorLog }, database);
-        const stores = await createStores(context, database, preferences);
+        const context = createStoreContext({ services, content, errorLog }, storage.database);
+        const stores = await createStores(context, storage, preferences);
         initializeOnboarding(stores);
         announceContentUpdate(stores, content.meta.version);
-        if (noticeKey) stores.notice.getState().showNotice(t(noticeKey));
+        const shownKey = haveFilesRemained ? 'settings.filesRemain' : noticeKey;
+        if (shownKey) stores.notice.getState().showNotice(t(shownKey));
 
         const restartApp = get().startApp;
         set({ startup: { status: 'ready', runtime: { ...context, stores, restartApp } } });
@@ -99,15 +115,12 @@ export function createStartupStore(services: Services) {
     },
 
     async deleteUnreadableData() {
-      await database?.close();
-      database = undefined;
-      await services.thumbnailStorage.deleteAll();
-      await services.backupFiles.deleteExport();
-      await services.backupFiles.deleteImport();
-      await deletePreferences(services.preferenceStorage);
-      await errorLog.deleteEntries();
-      await services.databaseFile.delete();
-      await get().startApp('reset.done');
+      await closeStorage();
+      await services.databaseFile.delete(0);
+      await services.databaseFile.delete(1);
+      await replacePreferences(services.preferenceStorage, {});
+      const areFilesDeleted = await deleteUserFiles({ services, errorLog });
+      await get().startApp(areFilesDeleted ? 'reset.done' : 'settings.filesRemain');
     },
   }));
 }

@@ -22,12 +22,18 @@ import {
 import { FORMAT_VERSION_1 } from './formatVersion1';
 import type { TableFormat } from './tableFormat';
 
-const { attempts, examDrafts, exams, insertedBlocks, reviewCards, sessions, strokes } =
+const { attempts, examDrafts, exams, insertedBlocks, reviewCards, sessions, strokes, wrongItems } =
   FORMAT_VERSION_1;
 
 const reviewCardSchema = reviewCards.rowSchema.extend({
   lastReviewedDate: localDate,
   lastMissedDate: localDate.nullable(),
+});
+
+const memoSchema = z.object({
+  refId: id,
+  text: z.string().refine(isMemoWithinLimit),
+  changedAt: timestamp,
 });
 
 export const FORMAT_VERSION_2 = {
@@ -41,6 +47,22 @@ export const FORMAT_VERSION_2 = {
   },
   attempts: { ...attempts, rowSchema: attempts.rowSchema.extend({ isGuessed: flag }) },
   reviewCards: { ...reviewCards, rowSchema: reviewCardSchema },
+  wrongItems: {
+    ...wrongItems,
+    rowSchema: wrongItems.rowSchema.extend({ statusChangedAt: timestamp }),
+  },
+  wrongItemDeletions: {
+    rowSchema: z.object({ date: localDate, questionId: id, deletedAt: timestamp }),
+    uniqueKeys: [['date', 'questionId']],
+  },
+  bookmarkChanges: {
+    rowSchema: z.object({ questionId: id, isBookmarked: flag, changedAt: timestamp }),
+    uniqueKeys: [['questionId']],
+  },
+  sharedVersions: {
+    rowSchema: z.object({ recordId: id, version: timestamp }),
+    uniqueKeys: [['recordId', 'version']],
+  },
   cardStatuses: {
     rowSchema: z.object({ conceptId: id, status: z.enum(CARD_STATUSES), changedAt: timestamp }),
     uniqueKeys: [['conceptId']],
@@ -49,14 +71,8 @@ export const FORMAT_VERSION_2 = {
     rowSchema: z.object({ conceptId: id, isSaved: flag, changedAt: timestamp }),
     uniqueKeys: [['conceptId']],
   },
-  memos: {
-    rowSchema: z.object({
-      refId: id,
-      text: z.string().refine(isMemoWithinLimit),
-      changedAt: timestamp,
-    }),
-    uniqueKeys: [['refId']],
-  },
+  memos: { rowSchema: memoSchema, uniqueKeys: [['refId']] },
+  displacedMemos: { rowSchema: memoSchema, uniqueKeys: [['refId', 'changedAt']] },
   errorMarks: {
     rowSchema: z.object({ refId: id, isMarked: flag, changedAt: timestamp }),
     uniqueKeys: [['refId']],

@@ -13,10 +13,10 @@ import { MemoText } from './MemoText';
 /** The user's memo and "looks wrong" mark on the concept card or question `refId`. */
 export function AnnotationControls({ refId }: { refId: string }) {
   const { data: annotation, isError, refetch } = useDatabaseQuery(buildAnnotationQuery, refId);
-  const { setErrorMark } = useActions('annotation');
+  const { setErrorMark, discardDisplacedMemos } = useActions('annotation');
   const { showNotice } = useActions('notice');
   const [isEditing, setIsEditing] = useState(false);
-  const { memo = '', isMarked = false } = annotation ?? {};
+  const { memo = '', displacedMemos = [], isMarked = false } = annotation ?? {};
 
   function toggleMark() {
     setErrorMark(refId, !isMarked);
@@ -29,6 +29,16 @@ export function AnnotationControls({ refId }: { refId: string }) {
   return (
     <View>
       <MemoText memo={memo} />
+      {displacedMemos.map((text, index) => (
+        <MemoText key={index} memo={t('annotation.displacedMemo', { text })} />
+      ))}
+      {displacedMemos.length > 0 && (
+        <TextButton
+          icon="trash-can"
+          label={t('annotation.discardDisplaced')}
+          onPress={() => discardDisplacedMemos(refId)}
+        />
+      )}
       <Row shouldSpread style={styles.buttons}>
         <TextButton
           icon="pen-to-square"

@@ -1,6 +1,6 @@
 import type { CardStates, CardStatus } from '../../domain/concepts/cardStates';
 import type { SqlConnection } from '../../services/services';
-import { upsertRow } from '../bulkRepository';
+import { upsertChange } from '../changeRepository';
 import { selectJson } from '../selectJson';
 
 export async function getCardStates(sql: SqlConnection): Promise<CardStates> {
@@ -20,14 +20,14 @@ export function upsertCardStatus(
   sql: SqlConnection,
   row: { conceptId: string; status: CardStatus; changedAt: number },
 ): Promise<void> {
-  return upsertRow(sql, 'cardStatuses', row);
+  return upsertChange(sql, 'cardStatuses', row);
 }
 
 /** Changes nothing unless the card is unread. */
 export async function upsertReadStatus(sql: SqlConnection, conceptId: string, changedAt: number) {
   await sql.runAsync(
     `INSERT INTO cardStatuses (conceptId, status, changedAt) VALUES (?, 'read', ?)
-     ON CONFLICT DO UPDATE SET status = 'read', changedAt = excluded.changedAt
+     ON CONFLICT DO UPDATE SET status = 'read', changedAt = max(changedAt + 1, excluded.changedAt)
      WHERE status = 'unread'`,
     [conceptId, changedAt],
   );
@@ -37,5 +37,5 @@ export function upsertSavedFlag(
   sql: SqlConnection,
   { isSaved, ...row }: { conceptId: string; isSaved: boolean; changedAt: number },
 ): Promise<void> {
-  return upsertRow(sql, 'savedCards', { ...row, isSaved: Number(isSaved) });
+  return upsertChange(sql, 'savedCards', { ...row, isSaved: Number(isSaved) });
 }

@@ -27,13 +27,3 @@ export async function migrateSchema(sql: SqlConnection, targetVersion = SCHEMA_V
   for (const script of MIGRATIONS.slice(storedVersion, targetVersion)) await sql.execAsync(script);
   await sql.execAsync(`PRAGMA user_version = ${targetVersion}`);
 }
-
-/** Drops every table with its indexes and triggers. Call it inside `runSchemaChange`. */
-export async function dropSchema(sql: SqlConnection): Promise<void> {
-  const tables = await sql.getAllAsync<{ name: string }>(
-    `SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'`,
-    [],
-  );
-  for (const { name } of tables) await sql.execAsync(`DROP TABLE ${name}`);
-  await sql.execAsync('PRAGMA user_version = 0');
-}

@@ -177,6 +177,53 @@ CREATE TABLE tapes (
 CREATE INDEX tapesByPage ON tapes (pageId, z);
 `;
 
+// What a merge needs to tell a change or a deletion from a record that the other device lacks.
+const MERGE_HISTORY = `
+ALTER TABLE wrongItems ADD COLUMN statusChangedAt INTEGER NOT NULL DEFAULT 0;
+UPDATE wrongItems SET statusChangedAt = coalesce(resolvedAt, lastWrongAt);
+
+-- The misses of a question on a date, up to deletedAt, were deleted from their folder.
+CREATE TABLE wrongItemDeletions (
+  date TEXT NOT NULL,
+  questionId TEXT NOT NULL,
+  deletedAt INTEGER NOT NULL,
+  PRIMARY KEY (date, questionId)
+) STRICT;
+INSERT INTO wrongItemDeletions
+SELECT localDate, miss.questionId, answeredAt FROM (
+  SELECT localDate, questionId, answeredAt,
+         row_number() OVER (PARTITION BY localDate, questionId ORDER BY answeredAt DESC) AS recency
+  FROM attempts WHERE NOT correct
+) AS miss
+LEFT JOIN wrongFolders AS folder ON folder.date = localDate
+LEFT JOIN wrongItems AS item ON item.folderId = folder.id AND item.questionId = miss.questionId
+WHERE recency = coalesce(wrongCount, 0) + 1;
+
+CREATE TABLE bookmarkChanges (
+  questionId TEXT PRIMARY KEY,
+  isBookmarked INTEGER NOT NULL,
+  changedAt INTEGER NOT NULL
+) STRICT;
+INSERT INTO bookmarkChanges SELECT questionId, 1, createdAt FROM bookmarks ORDER BY rowid;
+
+CREATE TABLE displacedMemos (
+  refId TEXT NOT NULL,
+  changedAt INTEGER NOT NULL,
+  text TEXT NOT NULL, -- empty once discarded
+  PRIMARY KEY (refId, changedAt)
+) STRICT;
+
+CREATE TABLE sharedVersions (
+  recordId TEXT NOT NULL,
+  version INTEGER NOT NULL,
+  PRIMARY KEY (recordId, version)
+) STRICT;
+INSERT INTO sharedVersions SELECT id, updatedAt FROM notes ORDER BY rowid;
+INSERT INTO sharedVersions SELECT id, 0 FROM sessions WHERE mode = 'exam' AND finishedAt IS NULL;
+`;
+
+const PENDING_PREFERENCES = 'CREATE TABLE pendingPreferences (json TEXT NOT NULL) STRICT;';
+
 export const SCHEMA_VERSION_2 = [
   SESSIONS,
   ATTEMPTS,
@@ -186,4 +233,6 @@ export const SCHEMA_VERSION_2 = [
   CARD_STATES,
   RECALLS,
   NOTE_PAGES,
+  MERGE_HISTORY,
+  PENDING_PREFERENCES,
 ].join('');

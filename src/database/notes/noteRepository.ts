@@ -29,3 +29,7 @@ export async function insertNote(sql: SqlConnection, note: Note): Promise<void> 
 export async function deleteNote(sql: SqlConnection, noteId: string): Promise<void> {
   await sql.runAsync('DELETE FROM notes WHERE id = ?', [noteId]);
 }
+
+export async function listThumbnailPaths(sql: SqlConnection): Promise<string[]> {
+  return (await listNotes(sql)).flatMap(({ thumbnailPath }) => thumbnailPath ?? []);
+}

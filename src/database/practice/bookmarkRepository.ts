@@ -1,4 +1,5 @@
 import type { SqlConnection } from '../../services/services';
+import { upsertChange } from '../changeRepository';
 
 /** Returns the bookmarked question IDs, newest first. */
 export async function listBookmarkedQuestionIds(sql: SqlConnection): Promise<string[]> {
@@ -9,7 +10,13 @@ export async function listBookmarkedQuestionIds(sql: SqlConnection): Promise<str
   return rows.map((row) => row.questionId);
 }
 
-export async function insertBookmark(sql: SqlConnection, questionId: string, createdAt: number) {
+export async function insertBookmark(
+  sql: SqlConnection,
+  questionId: string,
+  createdAt: number,
+  changedAt = createdAt,
+) {
+  await upsertChange(sql, 'bookmarkChanges', { questionId, isBookmarked: 1, changedAt });
   await sql.runAsync('INSERT OR IGNORE INTO bookmarks (questionId, createdAt) VALUES (?, ?)', [
     questionId,
     createdAt,
@@ -17,7 +24,8 @@ export async function insertBookmark(sql: SqlConnection, questionId: string, cre
 }
 
 /** Returns the `createdAt` of the deleted bookmark. */
-export async function deleteBookmark(sql: SqlConnection, questionId: string) {
+export async function deleteBookmark(sql: SqlConnection, questionId: string, changedAt: number) {
+  await upsertChange(sql, 'bookmarkChanges', { questionId, isBookmarked: 0, changedAt });
   const [row] = await sql.getAllAsync<{ createdAt: number }>(
     'SELECT createdAt FROM bookmarks WHERE questionId = ?',
     [questionId],

@@ -1,4 +1,4 @@
-import { scheduleReview, type MemoryState } from '../../domain/practice/review';
+import { replayReviews } from '../../domain/practice/review';
 import type { SqlConnection } from '../../services/services';
 import { listReviewOutcomes, updateAttemptGuess, type AttemptGuess } from './attemptRepository';
 import { upsertReviewCard } from './reviewRepository';
@@ -10,8 +10,6 @@ import { upsertReviewCard } from './reviewRepository';
 export async function recordGuess(sql: SqlConnection, guess: AttemptGuess): Promise<void> {
   const { questionId } = guess;
   await updateAttemptGuess(sql, guess);
-  let memory: MemoryState | undefined;
-  for (const outcome of await listReviewOutcomes(sql, questionId))
-    memory = scheduleReview(memory, outcome);
+  const memory = replayReviews(await listReviewOutcomes(sql, questionId));
   if (memory) await upsertReviewCard(sql, { questionId, ...memory });
 }

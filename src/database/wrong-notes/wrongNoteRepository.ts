@@ -19,11 +19,11 @@ export async function fileWrongAnswer(
     [createId(), localDate, answeredAt],
   );
   await sql.runAsync(
-    `INSERT INTO wrongItems (id, folderId, questionId, status, wrongCount, lastWrongAt)
-     VALUES (?, (SELECT id FROM wrongFolders WHERE date = ?), ?, 'unresolved', 1, ?)
+    `INSERT INTO wrongItems (id, folderId, questionId, status, wrongCount, lastWrongAt, statusChangedAt)
+     VALUES (?1, (SELECT id FROM wrongFolders WHERE date = ?2), ?3, 'unresolved', 1, ?4, ?4)
      ON CONFLICT (folderId, questionId) DO UPDATE
      SET wrongCount = wrongCount + 1, status = 'unresolved', resolvedAt = NULL,
-         lastWrongAt = max(lastWrongAt, excluded.lastWrongAt)`,
+         lastWrongAt = max(lastWrongAt, ?4), statusChangedAt = max(statusChangedAt + 1, ?4)`,
     [createId(), localDate, questionId, answeredAt],
   );
 }
@@ -35,8 +35,25 @@ export async function updateWrongItemStatus(
   changedAt: number,
 ): Promise<void> {
   await sql.runAsync(
-    'UPDATE wrongItems SET status = ?, resolvedAt = ? WHERE folderId = ? AND questionId = ?',
-    [status, status === 'resolved' ? changedAt : null, folderId, questionId],
+    `UPDATE wrongItems SET status = ?, resolvedAt = ?, statusChangedAt = max(statusChangedAt + 1, ?)
+     WHERE folderId = ? AND questionId = ?`,
+    [status, status === 'resolved' ? changedAt : null, changedAt, folderId, questionId],
+  );
+}
+
+/** Records that the items whose `column` equals `id` are deleted, so a merge does not restore them. */
+async function recordDeletions(
+  sql: SqlConnection,
+  column: 'id' | 'folderId',
+  id: string,
+  deletedAt: number,
+) {
+  await sql.runAsync(
+    `INSERT INTO wrongItemDeletions
+     SELECT date, questionId, max(lastWrongAt, ?) FROM wrongItems AS item
+     JOIN wrongFolders AS folder ON folder.id = folderId WHERE item.${column} = ?
+     ON CONFLICT DO UPDATE SET deletedAt = max(deletedAt + 1, excluded.deletedAt)`,
+    [deletedAt, id],
   );
 }
 
@@ -54,7 +71,12 @@ export async function resolveInAllFolders(
 }
 
 /** Also deletes the folder when `item` was its last item. */
-export async function deleteWrongItem(sql: SqlConnection, item: WrongItem): Promise<void> {
+export async function deleteWrongItem(
+  sql: SqlConnection,
+  item: WrongItem,
+  deletedAt: number,
+): Promise<void> {
+  await recordDeletions(sql, 'id', item.id, deletedAt);
   await sql.runAsync('DELETE FROM wrongItems WHERE id = ?', [item.id]);
   await sql.runAsync(
     `DELETE FROM wrongFolders
@@ -63,7 +85,12 @@ export async function deleteWrongItem(sql: SqlConnection, item: WrongItem): Prom
   );
 }
 
-export async function deleteWrongFolder(sql: SqlConnection, folderId: string): Promise<void> {
+export async function deleteWrongFolder(
+  sql: SqlConnection,
+  folderId: string,
+  deletedAt: number,
+): Promise<void> {
+  await recordDeletions(sql, 'folderId', folderId, deletedAt);
   await sql.runAsync('DELETE FROM wrongFolders WHERE id = ?', [folderId]);
 }
 

@@ -24,6 +24,6 @@ export interface AtlasTooth {
   dimensions: Record<(typeof TOOTH_DIMENSIONS)[number], number>;
   /** What identifies the tooth. */
   features: string[];
-  /** The figures of all teeth have one size and one scale. */
+  /** Each view has one scale for all teeth; that of the occlusal view is doubled. */
   figureIds: Record<ToothView, string>;
 }

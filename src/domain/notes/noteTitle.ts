@@ -21,3 +21,9 @@ const INVISIBLE_TEXT = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
 export function validateTitleInput(title: string): TitleError | null {
   return INVISIBLE_TEXT.test(title) ? 'empty' : validateTitle(title);
 }
+
+/** Shortens `title` as far as needed for `suffix` to fit. */
+export function appendToTitle(title: string, suffix: string): string {
+  const keptLength = MAX_TITLE_LENGTH - Array.from(suffix).length - 1;
+  return `${Array.from(title).slice(0, keptLength).join('')} ${suffix}`;
+}

@@ -81,6 +81,11 @@ export function calculateForgettingRisk(stability: number, elapsedMs: number): n
   return 1 - scheduler.forgetting_curve(Math.max(0, elapsedMs) / MS_PER_DAY, stability);
 }
 
+/** Returns the state after `outcomes`, oldest first, or undefined when there are none. */
+export function replayReviews(outcomes: readonly ReviewOutcome[]): MemoryState | undefined {
+  return outcomes.reduce<MemoryState | undefined>(scheduleReview, undefined);
+}
+
 export interface ReviewQueue {
   /** Most overdue first. */
   dueQuestionIds: readonly string[];

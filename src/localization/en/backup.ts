@@ -4,11 +4,14 @@ export const backup = {
     writing: 'Collecting your records',
     verifying: 'Checking the backup',
     checking: 'Checking the file',
+    merging: 'Merging your records',
     restoring: 'Restoring your records',
   },
   export: {
     action: 'Export a backup',
     description: 'Save all your records and settings to one file',
+    never: 'No backup yet',
+    last: 'Last backup: %{time}',
     failureTitle: "Couldn't export the backup",
     failures: {
       unsavedChanges:
@@ -24,9 +27,38 @@ export const backup = {
       'One of your records has a value that Cuspid would refuse (%{detail}). You can still keep the file as a copy of your records.',
     shareAnyway: 'Export anyway',
   },
+  merge: {
+    title: 'Merge this backup?',
+    explanation: 'Answers and notes from both devices are kept. The settings of this device stay.',
+    categories: {
+      attempts: 'Answers',
+      recalls: 'Recall practice',
+      exams: 'Mock exams',
+      wrongItems: 'Wrong notes',
+      bookmarks: 'Bookmarks',
+      cardStatuses: 'Concepts read',
+      savedCards: 'Saved concepts',
+      memos: 'Memos',
+      errorMarks: 'Marked as wrong',
+      notes: 'Handwritten notes',
+    },
+    added: '%{formattedCount} added',
+    changed: '%{formattedCount} changed',
+    removed: '%{formattedCount} removed',
+    nothingNew: 'This device already has everything in this backup.',
+    conflicts: {
+      one: '1 note was changed on both devices. Both versions are kept.',
+      other:
+        '%{formattedCount} notes were changed on both devices. Both versions of each are kept.',
+    },
+    copySuffix: '(version of %{date}, %{time})',
+    confirm: 'Merge with this device',
+    replaceInstead: 'Replace instead',
+    done: 'Backup merged',
+  },
   restore: {
-    action: 'Restore a backup',
-    description: 'Replace your data with a backup of up to %{limit} MB',
+    action: 'Merge or restore a backup',
+    description: 'Add another device’s records, or replace yours. Up to %{limit} MB',
     confirmTitle: 'Restore this backup?',
     createdOn: 'Exported on %{date}',
     counts: {
@@ -62,6 +94,10 @@ export const backup = {
       damaged: {
         title: 'This backup is damaged',
         message: 'Part of it is not valid. Export it again, or choose an earlier backup.',
+      },
+      storage: {
+        title: 'Not enough space',
+        message: 'Free up about twice the size of the backup, then try again.',
       },
       unreadable: {
         title: "Couldn't read this file",

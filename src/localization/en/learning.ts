@@ -89,6 +89,8 @@ export const atlas = {
 
 export const annotation = {
   memo: 'Memo',
+  displacedMemo: 'Earlier memo, kept by a merge: %{text}',
+  discardDisplaced: 'Delete the earlier memo',
   addMemo: 'Add a memo',
   editMemo: 'Edit memo',
   memoField: 'Your memo',

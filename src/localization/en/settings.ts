@@ -3,7 +3,8 @@ export const settings = {
   languages: { device: 'Device', ko: '한국어', en: 'English' },
   dataHeading: 'Your data',
   resetDescription: 'Delete all records and settings on this device',
-  resetFilesRemain: 'Your records were deleted, but some files were not. Reset again to retry.',
+  filesRemain:
+    'Your earlier records are no longer in use, but some of their files could not be deleted.',
   errorLog: {
     title: 'Share the error log',
     description: 'Recent technical errors, to send with a problem report',

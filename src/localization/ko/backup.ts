@@ -4,11 +4,14 @@ export const backup = {
     writing: '기록을 모으는 중',
     verifying: '백업을 확인하는 중',
     checking: '파일을 확인하는 중',
+    merging: '기록을 합치는 중',
     restoring: '기록을 복원하는 중',
   },
   export: {
     action: '백업 내보내기',
     description: '모든 기록과 설정을 파일 하나로 저장해요',
+    never: '아직 백업한 적이 없어요',
+    last: '마지막 백업: %{time}',
     failureTitle: '백업을 내보내지 못했어요',
     failures: {
       unsavedChanges:
@@ -24,9 +27,34 @@ export const backup = {
       '기록 중에 커스피드가 읽을 수 없는 값이 있어요(%{detail}). 기록의 사본으로 보관할 수는 있어요.',
     shareAnyway: '그래도 내보내기',
   },
+  merge: {
+    title: '이 백업을 합칠까요?',
+    explanation: '두 기기의 풀이 기록과 필기가 모두 남아요. 이 기기의 설정은 그대로예요.',
+    categories: {
+      attempts: '풀이 기록',
+      recalls: '암기 기록',
+      exams: '모의고사',
+      wrongItems: '오답',
+      bookmarks: '북마크',
+      cardStatuses: '읽은 개념',
+      savedCards: '저장한 개념',
+      memos: '메모',
+      errorMarks: '오류 표시',
+      notes: '필기 노트',
+    },
+    added: '%{formattedCount}개 추가',
+    changed: '%{formattedCount}개 변경',
+    removed: '%{formattedCount}개 삭제',
+    nothingNew: '백업에 있는 기록이 이 기기에 이미 모두 있어요.',
+    conflicts: '두 기기에서 모두 고친 노트 %{formattedCount}권은 양쪽 내용을 따로 보관해요.',
+    copySuffix: '(%{date} %{time} 사본)',
+    confirm: '이 기기와 합치기',
+    replaceInstead: '합치지 않고 바꾸기',
+    done: '백업을 합쳤어요',
+  },
   restore: {
-    action: '백업 복원',
-    description: '지금 데이터를 백업으로 바꿔요(최대 %{limit}MB)',
+    action: '백업 합치기 또는 복원',
+    description: '다른 기기의 기록을 합치거나 백업으로 바꿔요(최대 %{limit}MB)',
     confirmTitle: '이 백업을 복원할까요?',
     createdOn: '%{date}에 내보낸 백업',
     counts: {
@@ -63,6 +91,10 @@ export const backup = {
       damaged: {
         title: '손상된 백업이에요',
         message: '일부 내용이 올바르지 않아요. 다시 내보내거나 이전 백업을 골라 주세요.',
+      },
+      storage: {
+        title: '저장 공간이 부족해요',
+        message: '백업 파일 크기의 두 배쯤 공간을 비운 뒤 다시 시도해 주세요.',
       },
       unreadable: {
         title: '파일을 읽지 못했어요',

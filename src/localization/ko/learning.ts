@@ -86,6 +86,8 @@ export const atlas = {
 
 export const annotation = {
   memo: '메모',
+  displacedMemo: '합치면서 보관한 이전 메모: %{text}',
+  discardDisplaced: '이전 메모 삭제',
   addMemo: '메모 쓰기',
   editMemo: '메모 고치기',
   memoField: '메모 내용',

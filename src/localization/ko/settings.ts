@@ -3,7 +3,7 @@ export const settings = {
   languages: { device: '기기 설정', ko: '한국어', en: 'English' },
   dataHeading: '내 데이터',
   resetDescription: '이 기기의 기록과 설정을 모두 지워요',
-  resetFilesRemain: '기록은 지웠지만 일부 파일이 남았어요. 한 번 더 초기화해 주세요.',
+  filesRemain: '이전 기록은 더 이상 쓰지 않지만, 일부 파일을 지우지 못했어요.',
   errorLog: {
     title: '오류 기록 공유',
     description: '문의할 때 최근 오류 내역을 함께 보내요',

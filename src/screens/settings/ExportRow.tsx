@@ -3,6 +3,8 @@ import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Dialog } from '../../components/ui/Dialog';
 import { useActions, useAppStore } from '../../hooks/useRuntime';
+import { useToday } from '../../hooks/useToday';
+import { formatEditTime } from '../../localization/formatEditTime';
 import { t } from '../../localization/translate';
 import { SettingsRow } from './SettingsRow';
 import { StepProgress } from './StepProgress';
@@ -50,12 +52,18 @@ function ExportDialog() {
 
 export function ExportRow() {
   const { exportBackup } = useActions('export');
+  const lastBackupAt = useAppStore('preference', (state) => state.preferences.lastBackupAt);
+  const today = useToday();
+  const lastBackup =
+    lastBackupAt === null
+      ? t('backup.export.never')
+      : t('backup.export.last', { time: formatEditTime(lastBackupAt, today) });
   return (
     <>
       <SettingsRow
         icon="arrow-up-from-bracket"
         title={t('backup.export.action')}
-        description={t('backup.export.description')}
+        description={`${t('backup.export.description')}\n${lastBackup}`}
         onPress={exportBackup}
       />
       <ExportDialog />

@@ -11,8 +11,8 @@ export function ResetRow() {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   async function resetAndRestart() {
-    const result = await resetUserData();
-    await restartApp(result === 'done' ? 'reset.done' : 'settings.resetFilesRemain');
+    await resetUserData();
+    await restartApp('reset.done');
   }
 
   function closeDialog() {

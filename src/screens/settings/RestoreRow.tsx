@@ -2,20 +2,15 @@ import { MAX_BACKUP_MEGABYTES } from '../../backup/backupFormat';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Dialog } from '../../components/ui/Dialog';
-import { useActions, useAppStore, useRuntime } from '../../hooks/useRuntime';
+import { useActions, useAppStore } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
-import { BackupContents } from './BackupContents';
+import { RestoreConfirmation } from './RestoreConfirmation';
 import { SettingsRow } from './SettingsRow';
 import { StepProgress } from './StepProgress';
 
 function RestoreDialog() {
-  const { restartApp } = useRuntime();
   const task = useAppStore('restore', (state) => state.task);
-  const { chooseBackup, confirmRestore, closeRestore } = useActions('restore');
-
-  async function restoreAndRestart() {
-    if (await confirmRestore()) await restartApp('backup.restore.done');
-  }
+  const { chooseBackup, closeRestore } = useActions('restore');
 
   switch (task.status) {
     case 'idle':
@@ -28,22 +23,7 @@ function RestoreDialog() {
         </Dialog>
       );
     case 'confirming':
-      return (
-        <Dialog title={t('backup.restore.confirmTitle')} onClose={closeRestore}>
-          <BackupContents summary={task.summary} />
-          <AppText color="textSecondary">{t('backup.restore.warning')}</AppText>
-          {task.saveFailure && (
-            <AppText role="alert" variant="smallBold" color="onWrongContainer">
-              {t(`errors.save.${task.saveFailure}`)}
-            </AppText>
-          )}
-          <Button
-            variant="danger"
-            label={t(task.saveFailure ? 'common.retry' : 'backup.restore.confirm')}
-            onPress={restoreAndRestart}
-          />
-        </Dialog>
-      );
+      return <RestoreConfirmation confirmation={task} />;
     case 'failed':
       return (
         <Dialog

@@ -26,7 +26,7 @@ async function openSettings(createServices = createPopulatedServices, options = 
 
 function chooseFile(services, content) {
   services.backupFiles.selectFile(content);
-  return pressControl(/^Restore a backup/);
+  return pressControl(/^Merge or restore a backup/);
 }
 
 async function confirmReset() {
@@ -107,6 +107,7 @@ describe('restore', () => {
   test('shows what the file holds before it changes anything', async () => {
     const services = await openSettings(createTestServices, { deviceClass: 'tablet' });
     await chooseFile(services, BACKUP_V1_TEXT);
+    await pressControl('Replace instead');
     expect(screen.getByTestId('backup-count-attempts')).toHaveTextContent('Answers6');
     expect(within(screen.getByTestId('backup-count-notes')).getByText('2')).toBeOnTheScreen();
     expect(dumpTables(services).attempts).toEqual([]);
@@ -120,6 +121,7 @@ describe('restore', () => {
 
   test('restarts with the restored records and a notice', async () => {
     await chooseFile(await openSettings(createTestServices), BACKUP_V1_TEXT);
+    await pressControl('Replace instead');
     await pressControl('Replace my data');
     expect(screen.getByText('Backup restored')).toBeOnTheScreen();
     await openTab('Wrong Notes');
@@ -128,7 +130,7 @@ describe('restore', () => {
 
   test('a cancelled picker shows no dialog', async () => {
     await openSettings();
-    await pressControl(/^Restore a backup/);
+    await pressControl(/^Merge or restore a backup/);
     expect(screen.queryByRole('button', { name: /Cancel|Close/ })).toBeNull();
   });
 
@@ -148,7 +150,7 @@ describe('restore', () => {
   test('states the limit for an oversized file', async () => {
     const { backupFiles } = await openSettings();
     backupFiles.pickedFile = { byteCount: MAX_BACKUP_BYTE_COUNT + 1 };
-    await pressControl(/^Restore a backup/);
+    await pressControl(/^Merge or restore a backup/);
     expect(screen.getByText('Cuspid restores backups of up to 500 MB.')).toBeOnTheScreen();
   });
 
@@ -156,6 +158,7 @@ describe('restore', () => {
     const services = await openSettings(createTestServices);
     await chooseFile(services, BACKUP_V1_TEXT);
     services.databaseFile.fillDisk();
+    await pressControl('Replace instead');
     await pressControl('Replace my data');
     expect(screen.getByText(SAVE_ERROR)).toBeOnTheScreen();
     services.databaseFile.freeDisk();
@@ -164,7 +167,34 @@ describe('restore', () => {
   });
 });
 
+describe('merge', () => {
+  test('previews what will be added', async () => {
+    await chooseFile(await openSettings(createTestServices), BACKUP_V1_TEXT);
+    expect(screen.getByTestId('merge-changes-attempts')).toHaveTextContent('Answers6 added');
+  });
+
+  test('says when the backup has nothing new', async () => {
+    await chooseFile(await openSettings(), BACKUP_V1_TEXT);
+    expect(
+      screen.getByText('This device already has everything in this backup.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('restarts with the merged records', async () => {
+    await chooseFile(await openSettings(createTestServices), BACKUP_V1_TEXT);
+    await pressControl('Merge with this device');
+    await openTab('Wrong Notes');
+    expect(screen.getByText('2 left to resolve')).toBeOnTheScreen();
+  });
+});
+
 describe('export', () => {
+  test('shows when the last backup was made', async () => {
+    await openSettings();
+    await pressControl(/No backup yet$/);
+    expect(screen.getByText(/Last backup: Today, 12:00$/)).toBeOnTheScreen();
+  });
+
   function overrideExportFile({ backupFiles }, methods) {
     const { createExport } = backupFiles;
     backupFiles.createExport = (fileName) => ({ ...createExport(fileName), ...methods });

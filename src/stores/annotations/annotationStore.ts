@@ -1,5 +1,9 @@
 import { createStore } from 'zustand/vanilla';
-import { upsertErrorMark, upsertMemo } from '../../database/annotationRepository';
+import {
+  discardDisplacedMemos,
+  upsertErrorMark,
+  upsertMemo,
+} from '../../database/annotationRepository';
 import type { Annotation } from '../../domain/annotations';
 import type { StoreContext } from '../storeContext';
 import { updateCachedQuery } from '../updateCachedQuery';
@@ -9,6 +13,7 @@ import { buildAnnotationQuery, buildErrorMarksQuery } from './annotationQueries'
 interface AnnotationState {
   /** `memo` must satisfy `isMemoWithinLimit`. A blank one clears the memo. */
   setMemo(refId: string, memo: string): void;
+  discardDisplacedMemos(refId: string): void;
   setErrorMark(refId: string, isMarked: boolean): void;
 }
 
@@ -27,6 +32,11 @@ export function createAnnotationStore(context: StoreContext) {
       const row = { refId, text: memo.trim(), changedAt: services.getTime() };
       cacheAnnotation(refId, { memo: row.text });
       void saveChanges((sql) => upsertMemo(sql, row), ['annotations']);
+    },
+
+    discardDisplacedMemos(refId) {
+      cacheAnnotation(refId, { displacedMemos: [] });
+      void saveChanges((sql) => discardDisplacedMemos(sql, refId), ['annotations']);
     },
 
     setErrorMark(refId, isMarked) {

@@ -207,9 +207,9 @@ test('an autosave that follows the deletion of its note stores nothing', async (
 });
 
 test('an autosave that follows a restore leaves the restored notes unchanged', async () => {
-  const { services, stores, addLine } = await openNotebook();
+  const { services, stores, restartApp, addLine } = await openNotebook();
   addLine();
-  expect(await restoreBackup({ services, stores }, BACKUP_V1_TEXT)).toBe(true);
+  expect(await restoreBackup({ services, stores, restartApp }, BACKUP_V1_TEXT)).toBe(true);
   const restoredTables = dumpTables(services);
   await advanceTimers(AUTOSAVE_INTERVAL_MS);
   expect(dumpTables(services)).toEqual(restoredTables);

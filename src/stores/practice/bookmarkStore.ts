@@ -17,7 +17,8 @@ export function createBookmarkStore({ services, saveChanges }: StoreContext, sto
       set({
         questionIds: [...questionIds.slice(0, index), questionId, ...questionIds.slice(index)],
       });
-      void saveChanges((sql) => insertBookmark(sql, questionId, getCreatedAt()));
+      const changedAt = services.getTime();
+      void saveChanges((sql) => insertBookmark(sql, questionId, getCreatedAt(), changedAt));
     }
 
     return {
@@ -25,14 +26,15 @@ export function createBookmarkStore({ services, saveChanges }: StoreContext, sto
       toggleBookmark(questionId) {
         const { questionIds } = get();
         const index = questionIds.indexOf(questionId);
-        let createdAt = services.getTime();
+        const changedAt = services.getTime();
+        let createdAt = changedAt;
         if (index < 0) {
           addBookmark(questionId, 0, () => createdAt);
           return undefined;
         }
         set({ questionIds: questionIds.filter((id) => id !== questionId) });
         void saveChanges(async (sql) => {
-          createdAt = (await deleteBookmark(sql, questionId)) ?? createdAt;
+          createdAt = (await deleteBookmark(sql, questionId, changedAt)) ?? createdAt;
         });
         // Writes run in order, so the undo's write sees the `createdAt` of the deleted row.
         return () => addBookmark(questionId, index, () => createdAt);

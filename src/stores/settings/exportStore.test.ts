@@ -20,12 +20,16 @@ async function addCardRecords({ stores }) {
 test.each(USER_TABLES)('exports every row and column of %s', async (table) => {
   const runtime = await startPopulatedRuntime();
   await addCardRecords(runtime);
-  runtime.services.databaseFile.execute(`INSERT INTO tapes VALUES ('t', 'note-1', 1, 2, 3, 4, 0)`);
+  runtime.services.databaseFile.execute(`
+    INSERT INTO tapes VALUES ('t', 'note-1', 1, 2, 3, 4, 0);
+    INSERT INTO displacedMemos VALUES ('c-dm-0001', 1, 'Earlier');
+    INSERT INTO wrongItemDeletions VALUES ('2027-01-01', 'q-dm-0001', 1)`);
+  const backup = JSON.parse(await exportBackup(runtime));
   const expectedRows = dumpTables(runtime.services)[table].map(
     ({ thumbnailPath, metrics, miniaturePath, path, ...row }) => row,
   );
   expect(expectedRows).not.toEqual([]);
-  expect(JSON.parse(await exportBackup(runtime))[table]).toEqual(expectedRows);
+  expect(backup[table]).toEqual(expectedRows);
 });
 
 test('names the file after the local date', async () => {

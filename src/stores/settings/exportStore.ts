@@ -47,7 +47,7 @@ export function createExportStore(
       createdAt,
       appVersion: services.appVersion,
       contentVersion: content.meta.version,
-      preferences: preference.getState().preferences,
+      preferences: { ...preference.getState().preferences, lastBackupAt: createdAt },
     };
     // One task excludes every write, so the tables are consistent with each other.
     await runQuery((sql) =>
@@ -97,6 +97,7 @@ export function createExportStore(
         set({ task: { status: 'sharing' } });
         try {
           await file.share();
+          preference.getState().setPreference('lastBackupAt', services.getTime());
           set({ task: { status: 'idle' } });
         } catch {
           set({ task: { status: 'failed', failure: 'share' } });

@@ -11,6 +11,7 @@ const DEFAULTS = {
   sessionLength: 10,
   reviewLength: 10,
   folderFilter: 'all',
+  lastBackupAt: null,
   lastSeenContentVersion: null,
 };
 

@@ -18,6 +18,7 @@ export const preferencesSchema = z.object({
   sessionLength: z.literal(SESSION_LENGTHS).catch(10),
   reviewLength: z.literal(SESSION_LENGTHS).catch(10),
   folderFilter: z.enum(FOLDER_FILTERS).catch('all'),
+  lastBackupAt: z.int().min(0).max(Date.UTC(9000, 0)).nullable().catch(null),
   lastSeenContentVersion: z.string().nullable().catch(null),
 });
 
@@ -46,15 +47,15 @@ export async function readPreferences(storage: KeyValueStorage): Promise<Prefere
   return preferencesSchema.parse(Object.fromEntries(entries));
 }
 
-export async function writePreferences(storage: KeyValueStorage, preferences: Preferences) {
+/** Stores `values` as they are, and removes every other preference. Reading validates them. */
+export async function replacePreferences(
+  storage: KeyValueStorage,
+  values: Record<string, unknown>,
+) {
   for (const name of PREFERENCE_NAMES) {
-    await storage.setItem(name, JSON.stringify(preferences[name]));
+    if (name in values) await storage.setItem(name, JSON.stringify(values[name]));
+    else await storage.removeItem(name);
   }
-}
-
-export async function deletePreferences(storage: KeyValueStorage): Promise<void> {
-  // In sequence, so that no removal is still running when a failure is reported.
-  for (const name of PREFERENCE_NAMES) await storage.removeItem(name);
 }
 
 export function createPreferenceStore(

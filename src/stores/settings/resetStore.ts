@@ -1,43 +1,29 @@
 import { createStore } from 'zustand/vanilla';
 import { SCHEMA_VERSION } from '../../database/migrations/migrations';
-import { releaseUnusedSpace } from '../../database/userTables';
-import { deletePreferences } from './preferenceStore';
+import type { UserStorage } from '../../database/userStorage';
 import type { StoreContext } from '../storeContext';
-import type { ReplaceUserData } from './userDataReplacer';
 
 interface ResetState {
   isResetting: boolean;
-  /**
-   * Rejects, having changed nothing, when the records cannot be deleted. 'filesRemain' means that
-   * they were, but that some files or free pages were not. Restart the runtime after either result.
-   */
-  resetUserData(): Promise<'done' | 'filesRemain'>;
+  /** Rejects, having changed nothing, when it fails. On success, restart the runtime. */
+  resetUserData(): Promise<void>;
 }
 
-export function createResetStore(
-  { services, errorLog, runQuery }: StoreContext,
-  replaceUserData: ReplaceUserData,
-) {
+export function createResetStore({ errorLog, write }: StoreContext, storage: UserStorage) {
   return createStore<ResetState>()((set) => ({
     isResetting: false,
     async resetUserData() {
       set({ isResetting: true });
       try {
-        await replaceUserData(SCHEMA_VERSION, () => deletePreferences(services.preferenceStorage));
+        await write.getState().supersedeWrites(async () => {
+          await storage.stageDatabase(SCHEMA_VERSION, async () => {});
+          await storage.activateStagedDatabase({});
+        });
       } catch (error) {
+        errorLog.recordError('backup', error);
         set({ isResetting: false });
         throw error;
       }
-      // These cannot be rolled back, so they follow the commit.
-      const results = await Promise.allSettled([
-        services.thumbnailStorage.deleteAll(),
-        services.backupFiles.deleteExport(),
-        services.backupFiles.deleteImport(),
-        services.pdfFiles.deletePdf(),
-        errorLog.deleteEntries(),
-        runQuery(releaseUnusedSpace),
-      ]);
-      return results.every(({ status }) => status === 'fulfilled') ? 'done' : 'filesRemain';
     },
   }));
 }

@@ -1,62 +1,99 @@
+import difference from 'lodash/difference';
 import noop from 'lodash/noop';
 import { createStore } from 'zustand/vanilla';
 import { BackupError, type BackupErrorCode } from '../../backup/backupError';
-import { assertSupportedSize, readBackup, type BackupSummary } from '../../backup/readBackup';
-import { insertRows } from '../../database/bulkRepository';
-import { truncateWriteAheadLog } from '../../database/userTables';
+import { assertSupportedSize } from '../../backup/readBackup';
+import { stageBackup, type StagedBackup } from '../../backup/stageBackup';
+import { mergeBackup, previewMerge, type MergePreview } from '../../database/merge/mergeDatabase';
+import type { NameNoteCopy } from '../../database/merge/mergeNotes';
+import { listThumbnailPaths } from '../../database/notes/noteRepository';
+import type { UserStorage } from '../../database/userStorage';
 import { classifyWriteError, type WriteFailure } from '../../domain/errors';
-import type { ReadableFile, SqlConnection } from '../../services/services';
-import { preferencesSchema, writePreferences } from './preferenceStore';
+import { toLocalDate } from '../../domain/localDate';
+import { appendToTitle } from '../../domain/notes/noteTitle';
+import { formatDate, formatTime } from '../../localization/format';
+import { t } from '../../localization/translate';
 import { createProgressTracker, type ProgressTracker } from '../progressTracker';
 import type { StoreContext } from '../storeContext';
-import type { ReplaceUserData } from './userDataReplacer';
 
-export type RestoreStep = 'checking' | 'restoring';
+export type RestoreStep = 'checking' | 'merging' | 'restoring';
+type RestoreAction = 'merge' | 'replace';
+
+export interface Confirmation extends StagedBackup {
+  status: 'confirming';
+  preview: MergePreview;
+  lastFailure?: { action: RestoreAction; cause: WriteFailure };
+}
 
 type RestoreTask =
   | { status: 'idle' | 'picking' }
   | { status: 'running'; step: RestoreStep; percent: number }
-  | { status: 'failed'; failure: BackupErrorCode | 'unreadable'; detail?: string }
-  | {
-      status: 'confirming';
-      file: ReadableFile;
-      summary: BackupSummary;
-      saveFailure?: WriteFailure;
-    };
+  | { status: 'failed'; failure: BackupErrorCode | 'unreadable' | 'storage'; detail?: string }
+  | Confirmation;
 
 interface RestoreState {
   task: RestoreTask;
-  /** Opens the document picker and validates the chosen file. It changes no data. */
+  /** Opens the document picker, stages the chosen file and previews its merge. It changes no data. */
   chooseBackup(): Promise<void>;
-  /** Resolves to true once the data is replaced; the caller then restarts the runtime. */
-  confirmRestore(): Promise<boolean>;
+  /** Resolves to true once the data has changed; the caller then restarts the runtime. */
+  confirmRestore(action: RestoreAction): Promise<boolean>;
   /** Cancels a running step, or dismisses the confirmation or the failure. */
   closeRestore(): void;
 }
 
 function describeFailure(error: unknown): RestoreTask {
-  return error instanceof BackupError
-    ? { status: 'failed', failure: error.code, detail: error.message }
-    : { status: 'failed', failure: 'unreadable' };
+  if (error instanceof BackupError)
+    return { status: 'failed', failure: error.code, detail: error.message };
+  return {
+    status: 'failed',
+    failure: classifyWriteError(error) === 'storage' ? 'storage' : 'unreadable',
+  };
 }
 
+const nameNoteCopy: NameNoteCopy = ({ title, updatedAt }) =>
+  appendToTitle(
+    title,
+    t('backup.merge.copySuffix', {
+      date: formatDate(toLocalDate(updatedAt), 'dayAndMonth'),
+      time: formatTime(updatedAt),
+    }),
+  );
+
 export function createRestoreStore(
-  { services, runQuery }: StoreContext,
-  replaceUserData: ReplaceUserData,
+  { services, errorLog, write, runQuery }: StoreContext,
+  storage: UserStorage,
 ) {
-  const { backupFiles, preferenceStorage, thumbnailStorage } = services;
+  const { backupFiles, thumbnailStorage } = services;
   let tracker: ProgressTracker<RestoreStep> | undefined;
 
-  async function insertBackup(
-    sql: SqlConnection,
-    file: ReadableFile,
+  async function mergeStagedBackup(
+    { filePath }: StagedBackup,
     reportProgress: (fraction: number) => void,
   ) {
-    const { preferences } = await readBackup(file, {
-      reportProgress,
-      handleRows: (table, rows) => insertRows(sql, table, rows),
-    });
-    await writePreferences(preferenceStorage, preferencesSchema.parse(preferences));
+    // The restart after a merge would drop a change that is still unsaved.
+    await write.getState().retryWrites();
+    const { failure } = write.getState();
+    if (failure) throw new Error(`An earlier write has the failure "${failure}"`);
+    const thumbnailPaths = await runQuery(listThumbnailPaths);
+    await write
+      .getState()
+      .supersedeWrites(() =>
+        mergeBackup(storage.database, { filePath, nameNoteCopy }, reportProgress),
+      );
+    // No row references these files any more, so a failure only wastes space.
+    await runQuery(listThumbnailPaths)
+      .then((keptPaths) =>
+        Promise.all(
+          difference(thumbnailPaths, keptPaths).map((path) => thumbnailStorage.delete(path)),
+        ),
+      )
+      .catch(noop);
+  }
+
+  function replaceWithStagedBackup({ summary }: StagedBackup) {
+    return write
+      .getState()
+      .supersedeWrites(() => storage.activateStagedDatabase(summary.preferences));
   }
 
   return createStore<RestoreState>()((set, get) => {
@@ -66,9 +103,9 @@ export function createRestoreStore(
       );
     }
 
-    function discardFile(task: RestoreTask) {
-      // A failure only leaves a copy in the cache, which the next import or the system removes.
-      backupFiles.deleteImport().catch(noop);
+    function discardBackup(task: RestoreTask) {
+      // The next import or start-up deletes the file if this fails.
+      storage.deleteSpareFile().catch(noop);
       set({ task });
     }
 
@@ -81,46 +118,57 @@ export function createRestoreStore(
         tracker = createTracker();
         try {
           const pickedFile = await backupFiles.pickImport();
-          if (!pickedFile) {
-            set({ task: { status: 'idle' } });
-            return;
-          }
+          if (!pickedFile) return set({ task: { status: 'idle' } });
           assertSupportedSize(pickedFile.byteCount);
           const reportProgress = tracker.startStep('checking');
-          const file = await pickedFile.open();
-          const summary = await readBackup(file, { reportProgress });
-          set({ task: { status: 'confirming', file, summary } });
+          const backup = await stageBackup(storage, await pickedFile.open(), reportProgress);
+          const preview = await previewMerge(storage.database, {
+            filePath: backup.filePath,
+            nameNoteCopy,
+          });
+          reportProgress(1);
+          set({ task: { status: 'confirming', ...backup, preview } });
         } catch (error) {
-          discardFile(tracker.isCancelled() ? { status: 'idle' } : describeFailure(error));
+          if (!tracker.isCancelled()) errorLog.recordError('backup', error);
+          discardBackup(tracker.isCancelled() ? { status: 'idle' } : describeFailure(error));
+        } finally {
+          // A failure only leaves a copy in the cache, which the next import or the system removes.
+          await backupFiles.deleteImport().catch(noop);
         }
       },
 
-      async confirmRestore() {
+      async confirmRestore(action) {
         const { task } = get();
         if (task.status !== 'confirming') return false;
         tracker = createTracker();
-        const reportProgress = tracker.startStep('restoring');
+        const reportProgress = tracker.startStep(action === 'merge' ? 'merging' : 'restoring');
         try {
-          await replaceUserData(task.summary.formatVersion, (sql) =>
-            insertBackup(sql, task.file, reportProgress),
-          );
+          await (action === 'merge'
+            ? mergeStagedBackup(task, reportProgress)
+            : replaceWithStagedBackup(task));
+          return true;
         } catch (error) {
-          if (tracker.isCancelled()) discardFile({ status: 'idle' });
-          else set({ task: { ...task, saveFailure: classifyWriteError(error) } });
+          if (tracker.isCancelled()) {
+            discardBackup({ status: 'idle' });
+          } else {
+            errorLog.recordError('backup', error);
+            set({
+              task: {
+                ...task,
+                lastFailure: {
+                  action,
+                  cause: write.getState().failure ?? classifyWriteError(error),
+                },
+              },
+            });
+          }
           return false;
         }
-        // No row references these files any more, so a failure only wastes space.
-        await Promise.allSettled([
-          thumbnailStorage.deleteAll(),
-          backupFiles.deleteImport(),
-          runQuery(truncateWriteAheadLog),
-        ]);
-        return true;
       },
 
       closeRestore() {
         if (get().task.status === 'running') tracker?.cancel();
-        else discardFile({ status: 'idle' });
+        else discardBackup({ status: 'idle' });
       },
     };
   });

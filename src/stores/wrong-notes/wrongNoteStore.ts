@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import type { DatabaseTask } from '../../database/connection';
 import {
   deleteWrongFolder,
   deleteWrongItem,
@@ -7,6 +6,7 @@ import {
 } from '../../database/wrong-notes/wrongNoteRepository';
 import type { WrongItem } from '../../domain/studyModels';
 import { isUnresolved } from '../../domain/wrong-notes/wrongNotes';
+import type { SqlConnection } from '../../services/services';
 import { buildQueryKey } from '../queryKeys';
 import type { StoreContext } from '../storeContext';
 import {
@@ -28,7 +28,7 @@ export function createWrongNoteStore(context: StoreContext) {
   function changeItems(
     folderId: string,
     transform: (items: WrongItem[]) => WrongItem[],
-    task: DatabaseTask<void>,
+    task: (sql: SqlConnection, changedAt: number) => Promise<void>,
   ) {
     void queryClient.cancelQueries({ queryKey: buildQueryKey('wrongNotes') });
     const { queryKey } = buildFolderItemsQuery(context, folderId);
@@ -45,8 +45,9 @@ export function createWrongNoteStore(context: StoreContext) {
             .filter((folder) => folder.itemCount > 0),
         },
     );
+    const changedAt = services.getTime();
     // Resume depends on whether a folder still exists.
-    void saveChanges(task, ['wrongNotes', 'study']);
+    void saveChanges((sql) => task(sql, changedAt), ['wrongNotes', 'study']);
   }
 
   return createStore<WrongNoteState>()(() => ({
@@ -66,14 +67,14 @@ export function createWrongNoteStore(context: StoreContext) {
       changeItems(
         item.folderId,
         (items) => items.filter((other) => other.id !== item.id),
-        (sql) => deleteWrongItem(sql, item),
+        (sql, deletedAt) => deleteWrongItem(sql, item, deletedAt),
       ),
 
     deleteFolder: (folderId) =>
       changeItems(
         folderId,
         () => [],
-        (sql) => deleteWrongFolder(sql, folderId),
+        (sql, deletedAt) => deleteWrongFolder(sql, folderId, deletedAt),
       ),
   }));
 }
