@@ -82,7 +82,9 @@ export async function prepareDatabase(connection: SqlConnection): Promise<Databa
   const database = serializeAccess(connection);
   try {
     const storedVersion = await readSchemaVersion(connection);
-    await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+    await connection.execAsync(
+      'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY',
+    );
     if (storedVersion < SCHEMA_VERSION) await database.runSchemaChange(migrateSchema);
     return database;
   } catch (error) {

@@ -64,7 +64,9 @@ export async function openUserStorage(file: DatabaseFile): Promise<UserStorage> 
     async stageDatabase(schemaVersion, fill) {
       await file.delete(spareSlot);
       return accessSlot(file, spareSlot, async ({ runQuery, runSchemaChange }) => {
-        await runQuery((sql) => sql.execAsync(`PRAGMA cache_size = -${STAGING_CACHE_SIZE}`));
+        await runQuery((sql) =>
+          sql.execAsync(`PRAGMA cache_size = -${STAGING_CACHE_SIZE}; PRAGMA temp_store = MEMORY`),
+        );
         const result = await runSchemaChange(async (sql) => {
           await migrateSchema(sql, schemaVersion);
           const fillResult = await fill(sql);

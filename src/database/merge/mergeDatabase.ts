@@ -41,9 +41,11 @@ function runWithBackup<T>(
   return database.runQuery(async (sql) => {
     await sql.runAsync('ATTACH ? AS incoming', [filePath]);
     try {
-      await sql.execAsync(
-        `PRAGMA main.cache_size = -${MERGE_CACHE_SIZE}; PRAGMA incoming.cache_size = -${MERGE_CACHE_SIZE}`,
-      );
+      // The staged file is never used again after a kill, so it needs no journal on disk.
+      await sql.execAsync(`
+        PRAGMA main.cache_size = -${MERGE_CACHE_SIZE};
+        PRAGMA incoming.cache_size = -${MERGE_CACHE_SIZE};
+        PRAGMA incoming.journal_mode = MEMORY`);
       return await runTransaction(
         sql,
         async () => {

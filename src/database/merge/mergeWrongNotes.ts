@@ -2,21 +2,20 @@ import { repeatForSides } from './sides';
 
 /** The folders of one date take the lesser ID on both sides, and so become one. */
 const JOIN_FOLDERS = `
-  CREATE TABLE incoming.joinedFolders AS
-  SELECT date, min(own.id, other.id) AS id, min(own.createdAt, other.createdAt) AS createdAt
-  FROM main.wrongFolders AS own JOIN incoming.wrongFolders AS other USING (date);
-  ${repeatForSides((side) => {
-    const renameReferences = (table: string) => `
-      UPDATE ${side}.${table} SET folderId = joined.id
-      FROM ${side}.wrongFolders AS folder JOIN joinedFolders AS joined USING (date)
-      WHERE folderId = folder.id AND folder.id != joined.id;`;
-    return `
-      ${renameReferences('wrongItems')}
-      ${renameReferences('sessions')}
-      UPDATE ${side}.wrongFolders SET id = joined.id, createdAt = joined.createdAt
-      FROM joinedFolders AS joined WHERE joined.date = wrongFolders.date;`;
-  })}
-  INSERT OR IGNORE INTO main.wrongFolders SELECT * FROM incoming.wrongFolders;`;
+  CREATE TABLE incoming.renamedFolders (oldId TEXT PRIMARY KEY, newId TEXT);
+  INSERT INTO renamedFolders SELECT max(own.id, other.id), min(own.id, other.id)
+  FROM main.wrongFolders AS own JOIN incoming.wrongFolders AS other USING (date) WHERE own.id != other.id;
+  ${repeatForSides((side) =>
+    Object.entries({ wrongFolders: 'id', wrongItems: 'folderId', sessions: 'folderId' })
+      .map(
+        ([table, column]) => `
+          UPDATE ${side}.${table} SET ${column} = (SELECT newId FROM renamedFolders WHERE oldId = ${column})
+          WHERE ${column} IN (SELECT oldId FROM renamedFolders);`,
+      )
+      .join(''),
+  )}
+  INSERT INTO main.wrongFolders SELECT * FROM incoming.wrongFolders WHERE TRUE
+  ON CONFLICT DO UPDATE SET createdAt = excluded.createdAt WHERE excluded.createdAt < createdAt;`;
 
 /** A deletion on the other side removes an item, unless it was missed again afterwards. */
 const APPLY_DELETIONS = repeatForSides(
@@ -47,19 +46,22 @@ const JOIN_ITEMS = `
 
 /** Each side has counted only its own misses, and some misses are on both. */
 const RECOUNT_MISSES = `
-  UPDATE main.wrongItems SET wrongCount = misses.missCount FROM (
-    SELECT folder.id AS folderId, questionId, count(*) AS missCount
+  CREATE TABLE incoming.missCounts (itemId TEXT PRIMARY KEY, missCount INTEGER);
+  INSERT INTO missCounts SELECT item.id, missCount FROM (
+    SELECT date, questionId, count(DISTINCT id) AS missCount
     FROM (${repeatForSides(
       (side) =>
         `SELECT id, localDate AS date, questionId, answeredAt FROM ${side}.attempts WHERE NOT correct`,
-      ' UNION ',
+      ' UNION ALL ',
     )})
-    JOIN main.wrongFolders AS folder USING (date)
     LEFT JOIN main.wrongItemDeletions USING (date, questionId)
-    WHERE answeredAt > coalesce(deletedAt, -1) GROUP BY folder.id, questionId HAVING count(*) > 1
+    WHERE answeredAt > coalesce(deletedAt, -1) GROUP BY date, questionId HAVING missCount > 1
   ) AS misses
-  WHERE (misses.folderId, misses.questionId) = (wrongItems.folderId, wrongItems.questionId)
-    AND missCount > wrongCount;`;
+  CROSS JOIN main.wrongFolders AS folder USING (date)
+  CROSS JOIN main.wrongItems AS item ON folderId = folder.id AND item.questionId = misses.questionId
+  WHERE missCount > wrongCount;
+  UPDATE main.wrongItems SET wrongCount = (SELECT missCount FROM missCounts WHERE itemId = id)
+  WHERE id IN (SELECT itemId FROM missCounts);`;
 
 export const MERGE_WRONG_NOTES = [JOIN_FOLDERS, APPLY_DELETIONS, JOIN_ITEMS, RECOUNT_MISSES].join(
   '',
