@@ -49,14 +49,14 @@ export async function updateAttemptGuess(
   ]);
 }
 
-/** Returns the attempts at a question, oldest first, with a guess counted as a miss. */
+/** Returns the attempts at a question, in a merge's replay order, with a guess counted as a miss. */
 export async function listReviewOutcomes(
   sql: SqlConnection,
   questionId: string,
 ): Promise<ReviewOutcome[]> {
   const rows = await sql.getAllAsync<Omit<ReviewOutcome, 'correct'> & { isKnown: number }>(
     `SELECT correct AND NOT isGuessed AS isKnown, answeredAt, localDate FROM attempts
-     WHERE questionId = ? ORDER BY answeredAt, rowid`,
+     WHERE questionId = ? ORDER BY answeredAt, id`,
     [questionId],
   );
   return rows.map(({ isKnown, ...timing }) => ({ ...timing, correct: isKnown === 1 }));

@@ -126,6 +126,10 @@ export async function listWrongFolders(
   return rows.map((row) => ({ ...row, subjectIds: JSON.parse(row.subjectIds) }));
 }
 
+export async function hasWrongFolders(sql: SqlConnection): Promise<boolean> {
+  return (await sql.getAllAsync('SELECT 1 FROM wrongFolders LIMIT 1', [])).length > 0;
+}
+
 /** Returns the number of unresolved items in all folders, or null when there is no folder. */
 export async function countUnresolvedItems(sql: SqlConnection): Promise<number | null> {
   const [row] = await sql.getAllAsync<{ unresolvedCount: number }>(

@@ -9,10 +9,17 @@ export interface ResumableSession {
   answeredCount: number;
 }
 
-function hasPurpose(session: Session, remainingIds: readonly string[], reviewQueue: ReviewQueue) {
+/** The current records that decide whether a session still has a purpose. */
+export interface ResumeContext {
+  reviewQueue: ReviewQueue;
+  hasWrongFolders: boolean;
+}
+
+function hasPurpose(session: Session, remainingIds: readonly string[], context: ResumeContext) {
   if (session.mode === 'folder') return session.folderId !== null;
+  if (session.mode === 'allFolders') return context.hasWrongFolders;
   if (session.mode !== 'review') return true;
-  const dueIds = new Set(reviewQueue.dueQuestionIds);
+  const dueIds = new Set(context.reviewQueue.dueQuestionIds);
   return remainingIds.every((questionId) => dueIds.has(questionId));
 }
 
@@ -21,7 +28,7 @@ export function describeResumable(
   session: Session,
   questions: readonly QuestionOutline[],
   answers: Answers,
-  reviewQueue: ReviewQueue,
+  context: ResumeContext,
 ): ResumableSession | null {
   // The plan continues its own sessions, and drops those of earlier days.
   if (isPlanMode(session.mode)) return null;
@@ -29,7 +36,7 @@ export function describeResumable(
   // A content update can remove every unanswered question, or every question.
   const isOffered =
     session.finishedAt === null
-      ? remainingIds.length > 0 && hasPurpose(session, remainingIds, reviewQueue)
+      ? remainingIds.length > 0 && hasPurpose(session, remainingIds, context)
       : questions.length > 0;
   if (!isOffered) return null;
   const questionCount = questions.length;

@@ -21,7 +21,7 @@ async function runHistory(steps, isGuessAnsweredCorrectly) {
   const runtime = await startRuntime(await createTestServices());
   const guessedSessionIds = [];
   for (const { outcome, dayCount } of steps) {
-    jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+    jest.setSystemTime(Date.now() + dayCount * DAY_MS + 1000);
     const isCorrect = outcome === 'guess' ? isGuessAnsweredCorrectly : outcome === 'known';
     const sessionId = await completeSession(runtime, { [QUESTION_ID]: isCorrect });
     if (outcome === 'guess') guessedSessionIds.push(sessionId);

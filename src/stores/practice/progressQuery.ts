@@ -12,6 +12,7 @@ import {
   getSubjectTotals,
 } from '../../database/stats/statsRepository';
 import type { SubjectId } from '../../domain/contentModels';
+import { hasWrongFolders } from '../../database/wrong-notes/wrongNoteRepository';
 import type { ExamResult } from '../../domain/exam/examScoring';
 import type { LocalDate } from '../../domain/localDate';
 import type { StartedStep } from '../../domain/plan/planProgress';
@@ -40,12 +41,13 @@ export interface Progress {
 }
 
 async function findResumable(sql: SqlConnection, content: ContentIndex, reviewQueue: ReviewQueue) {
+  const context = { reviewQueue, hasWrongFolders: await hasWrongFolders(sql) };
   for (const session of await listResumeCandidates(sql)) {
     const resumable = describeResumable(
       session,
       content.listAvailableQuestions(session.questionIds),
       await getSessionAnswers(sql, session.id),
-      reviewQueue,
+      context,
     );
     if (resumable) return resumable;
   }

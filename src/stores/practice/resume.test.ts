@@ -77,6 +77,16 @@ test('the re-solve of a deleted folder is not offered', async () => {
   expect(await findOfferedId(runtime)).toBeUndefined();
 });
 
+test('a re-solve across folders is not offered once every folder is deleted', async () => {
+  const runtime = await startTestRuntime();
+  await finishSession(runtime, ALL_MISSED);
+  const [{ id: folderId }] = runtime.services.databaseFile.queryRows('SELECT id FROM wrongFolders');
+  const sessionId = await leaveSession(runtime, 1, { mode: 'allFolders' });
+  expect(await findOfferedId(runtime)).toBe(sessionId);
+  runtime.stores.wrongNote.getState().deleteFolder(folderId);
+  expect(await findOfferedId(runtime)).toBeUndefined();
+});
+
 test('a session opens after a restart at the question where it was left', async () => {
   const runtime = await startTestRuntime();
   const sessionId = await leaveSession(runtime, 1);
