@@ -12,6 +12,10 @@ interface SegmentedControlProps<Value> {
   values: readonly Value[];
   selectedValue: Value;
   getLabel(value: Value): string;
+  /** A second line. Unlike a changing label, a changing short caption does not rewrap the rows. */
+  getCaption?(value: Value): string;
+  /** The most segments in one row; defaults to all of them. */
+  columnCount?: number;
   onSelect(value: NoInfer<Value>): void;
 }
 
@@ -20,21 +24,24 @@ export function SegmentedControl<Value extends string | number>({
   values,
   selectedValue,
   getLabel,
+  getCaption,
+  columnCount = values.length,
   onSelect,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   // Segments share the row equally, less their gaps, unless a label needs more.
-  const minWidth = `${100 / values.length - GAP_PERCENT}%` as const;
+  const minWidth = `${100 / columnCount - GAP_PERCENT}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {values.map((value) => {
         const isSelected = value === selectedValue;
+        const caption = getCaption?.(value);
         return (
           <SpringPressable
             key={value}
             role="radio"
             aria-checked={isSelected}
-            label={getLabel(value)}
+            label={caption ? `${getLabel(value)} ${caption}` : getLabel(value)}
             onPress={() => onSelect(value)}
             style={[styles.segment, { minWidth }, isSelected && styles.selected]}
           >
@@ -44,6 +51,15 @@ export function SegmentedControl<Value extends string | number>({
             >
               {getLabel(value)}
             </AppText>
+            {caption && (
+              <AppText
+                variant="captionBold"
+                color={isSelected ? 'onEmphasis' : 'textSecondary'}
+                style={styles.caption}
+              >
+                {caption}
+              </AppText>
+            )}
           </SpringPressable>
         );
       })}
@@ -62,5 +78,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceMuted,
   },
+  caption: { marginTop: -2 },
   selected: { backgroundColor: colors.activeFilter },
 }));

@@ -9,7 +9,7 @@ export const builder = {
   },
   formatTitle: 'Format',
   formats: { all: 'Both', mcq: 'Five-choice', ox: 'O/X' },
-  scopeTitle: 'Subjects and topics',
+  scopeTitle: 'Topics',
   everySubject: 'All subjects',
   clearScope: { one: 'Clear 1 topic', other: 'Clear %{formattedCount} topics' },
   showTopics: 'Topics of %{name}',

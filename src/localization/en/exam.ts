@@ -75,7 +75,7 @@ export const exam = {
     },
   },
   total: 'Total',
-  reason: '%{name}: %{correctCount} of %{questionCount}, %{margin}.',
+  reason: '%{name}: %{correctCount} of %{questionCount} correct, %{margin}.',
   margin: {
     below: '%{formattedCount} short of the %{passMark} needed',
     above: {

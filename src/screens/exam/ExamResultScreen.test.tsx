@@ -34,10 +34,10 @@ test('the verdict is labelled as an estimate', async () => {
 test.each([
   [
     [true, true, true, false],
-    'Medical law paper: 0 of 1, 1 short of the 1 needed.',
+    'Medical law paper: 0 of 1 correct, 1 short of the 1 needed.',
     'wrongContainer',
   ],
-  [[true, true, false, true], 'Total: 3 of 4, exactly the 3 needed.', 'correctContainer'],
+  [[true, true, false, true], 'Total: 3 of 4 correct, exactly the 3 needed.', 'correctContainer'],
 ])('the answers %j lead with "%s" on %s', async (results, reason, colorName) => {
   await renderFullResult(results);
   expect(screen.getByText(reason)).toBeOnTheScreen();

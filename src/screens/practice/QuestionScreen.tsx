@@ -3,7 +3,7 @@ import { BookmarkButton } from '../../components/question/BookmarkButton';
 import { SendToNoteButton } from '../../components/notes/SendToNoteButton';
 import { AppText } from '../../components/ui/AppText';
 import { Button, BUTTON_HEIGHT } from '../../components/ui/Button';
-import { Column, Row } from '../../components/ui/Stack';
+import { Row } from '../../components/ui/Stack';
 import type { OpenSession } from '../../domain/practice/openSession';
 import { useIsWide } from '../../hooks/useDeviceLayout';
 import { useActions } from '../../hooks/useRuntime';
@@ -54,21 +54,21 @@ function CurrentQuestion({ openSession }: { openSession: OpenSession }) {
       >
         {/* The prompt holds the button's space, so the choices do not move on an answer. */}
         {answer ? (
-          <Row>
+          <Row shouldSpread>
             {answer.correct && (
               <GuessToggle
                 isGuessed={answer.isGuessed}
                 onToggle={() => toggleGuessed(session.id, question.id)}
               />
             )}
-            <Column shouldFill>
-              <Button
-                variant="action"
-                trailingIcon="arrow-right"
-                label={t(isLastQuestion ? 'question.seeResults' : 'question.next')}
-                onPress={showNextStep}
-              />
-            </Column>
+
+            <Button
+              variant="action"
+              trailingIcon="arrow-right"
+              label={t(isLastQuestion ? 'question.seeResults' : 'question.next')}
+              onPress={showNextStep}
+              style={styles.next}
+            />
           </Row>
         ) : (
           <View style={styles.prompt}>
@@ -92,5 +92,6 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>) {
 }
 
 const styles = StyleSheet.create({
+  next: { flexGrow: 1 },
   prompt: { minHeight: BUTTON_HEIGHT, justifyContent: 'center' },
 });

@@ -9,7 +9,7 @@ import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useContent } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
 import { buildMostMissedQuery } from '../../stores/wrong-notes/wrongNoteQueries';
-import { ResolveFooter } from './ResolveFooter';
+import { ResolveAction } from './ResolveAction';
 
 function MostMissedList({ missCounts }: { missCounts: readonly MissCount[] }) {
   const content = useContent();
@@ -36,7 +36,7 @@ function MostMissedList({ missCounts }: { missCounts: readonly MissCount[] }) {
           />
         )}
       />
-      <ResolveFooter
+      <ResolveAction
         label={t('wrongNotes.mostMissed.resolve', { count: rows.length })}
         questionIds={rows.map(({ questionId }) => questionId)}
       />

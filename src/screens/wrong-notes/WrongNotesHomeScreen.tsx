@@ -7,11 +7,12 @@ import { Screen, screenStyles } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { FOLDER_FILTERS } from '../../domain/wrong-notes/wrongNotes';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useIsShort, useIsWide } from '../../hooks/useDeviceLayout';
 import { buildFolderListingQuery } from '../../stores/wrong-notes/wrongNoteQueries';
 import { useActions, useAppStore } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
 import { FolderList } from './FolderList';
-import { ResolveFooter } from './ResolveFooter';
+import { ResolveAction } from './ResolveAction';
 
 const FOLDERS_PER_PAGE = 30;
 
@@ -22,6 +23,17 @@ export function WrongNotesHomeScreen() {
   const query = useDatabaseQuery(buildFolderListingQuery, filter, limit);
   const listing = query.data;
   const unresolvedCount = listing?.unresolvedCount ?? null;
+
+  // On a phone in landscape, a footer would leave no room for the folders.
+  const isWide = useIsWide();
+  const isActionInHeader = useIsShort() && !isWide;
+  const resolveAction = listing && (
+    <ResolveAction
+      label={t('wrongNotes.resolveAll')}
+      questionIds={listing.unresolvedQuestionIds}
+      isInHeader={isActionInHeader}
+    />
+  );
 
   function loadNextPage() {
     if (listing?.folders.length === limit) setLimit(limit + FOLDERS_PER_PAGE);
@@ -49,10 +61,7 @@ export function WrongNotesHomeScreen() {
           />
         </View>
         <FolderList key={listing.filter} listing={listing} onEndReached={loadNextPage} />
-        <ResolveFooter
-          label={t('wrongNotes.resolveAll')}
-          questionIds={listing.unresolvedQuestionIds}
-        />
+        {!isActionInHeader && resolveAction}
       </>
     );
   }
@@ -67,7 +76,9 @@ export function WrongNotesHomeScreen() {
             ? undefined
             : t('wrongNotes.remaining', { count: unresolvedCount })
         }
-      />
+      >
+        {isActionInHeader && resolveAction}
+      </ScreenHeader>
       {renderContent()}
     </Screen>
   );

@@ -43,7 +43,9 @@ function BuilderForm({ pooledQuestions }: { pooledQuestions: readonly PooledQues
             label={t('builder.poolTitle')}
             values={QUESTION_POOLS}
             selectedValue={selection.pool}
-            getLabel={(pool) => `${t(`builder.pools.${pool}`)} ${formatInteger(poolCounts[pool])}`}
+            columnCount={3}
+            getLabel={(pool) => t(`builder.pools.${pool}`)}
+            getCaption={(pool) => formatInteger(poolCounts[pool])}
             onSelect={(pool) => setSelection({ ...selection, pool })}
           />
         </Section>
