@@ -117,7 +117,7 @@ test.describe('on a phone', () => {
     const expectedOffset = await getScrollOffset(card);
     await openTableViewer(page);
     await pressControl(page, 'Close table');
-    await expect(page.getByTestId('tab-bar')).toBeVisible();
+    await expect(page.getByRole('switch', { name: 'Recall mode' })).toBeVisible();
     await expect.poll(() => getScrollOffset(card)).toBeCloseTo(expectedOffset, -0.5);
   });
 });
