@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { renderExam } from '../../../test/examSteps';
 import { answerQuestion, startSubjectSession } from '../../../test/practiceSteps';
 import { advanceTime, pressControl, renderApp } from '../../../test/renderApp';
 import { buildQuestion } from '../../../test/testContent';
@@ -24,6 +25,14 @@ test('the answer shows the caption and the legend', async () => {
   await answerQuestion(true);
   expect(screen.getByText('Stress and strain')).toBeOnTheScreen();
   expect(within(screen.getByTestId('figure-legend')).getByText('Yield point')).toBeOnTheScreen();
+});
+
+test('a running exam keeps the caption and the legend hidden after a choice', async () => {
+  const questions = [buildQuestion(1, { imageAsset: 'dm-curve', imageAlt: 'A curve' })];
+  await renderExam({ content: { questions } });
+  await answerQuestion(true);
+  expect(screen.getByRole('button', { name: 'Enlarge figure: A curve' })).toBeOnTheScreen();
+  expect(screen.queryByText(/Stress and strain|Yield point/)).toBeNull();
 });
 
 test('the time in the viewer counts as time in the session', async () => {
