@@ -160,7 +160,7 @@ export const STUDY_FLOWS = {
     await queryRows(page, `INSERT INTO wrongFolders VALUES ('folder', 'invalid date', 0)`);
     await queryRows(
       page,
-      `INSERT INTO wrongItems VALUES ('item', 'folder', 'q', 'resolved', 1, 0, 0)`,
+      `INSERT INTO wrongItems VALUES ('item', 'folder', 'q', 'resolved', 1, 0, 0, 0)`,
     );
     await pressControl(page, t('common.retry'));
     await getText(page, t('errors.renderTitle')).waitFor();

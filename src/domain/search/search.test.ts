@@ -162,6 +162,14 @@ describe('ranking', () => {
     expect(searchTitles(cards, '주조링')).toEqual(['Ring', 'Liner']);
   });
 
+  test('lists a title with the words together before one with them apart', () => {
+    const cards = [
+      { title: 'Apart', ko: { title: '링을 주조' } },
+      { title: 'Together', ko: { title: '주조링의 크기' } },
+    ];
+    expect(searchTitles(cards, '주조 링')).toEqual(['Together', 'Apart']);
+  });
+
   test('lists an exact match before a variant', () => {
     const cards = [
       { title: 'Variant', ko: { example: '얼굴신경' } },

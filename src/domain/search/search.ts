@@ -51,18 +51,23 @@ function findMatches<Item>(
     const getMatchLevel = matchTerm(term, shouldCompleteInBody);
     candidates = candidates.filter((entry) => {
       const level = getMatchLevel(entry);
-      if (level !== undefined) ranks.set(entry, (ranks.get(entry) ?? 1) + level);
+      if (level !== undefined) ranks.set(entry, (ranks.get(entry) ?? 0) + level);
       return level !== undefined;
     });
   }
 
-  // Rank 0 is a title that equals the query.
-  const wholeTitle = `\n${removeSeparators(terms.map(({ word }) => word).join(''))}\n`;
+  const phrase = removeSeparators(terms.map(({ word }) => word).join(''));
+  const wholeTitle = `\n${phrase}\n`;
+
+  /** A title that equals the query is first, and then one that has its words together. */
+  function getRank(entry: IndexEntry<Item>): number {
+    if (entry.compactTitle.includes(wholeTitle)) return 0;
+    if (terms.length > 1 && entry.compactTitle.includes(phrase)) return 1;
+    return 2 + (ranks.get(entry) ?? 0);
+  }
+
   const recordsByRank: Item[][] = [];
-  candidates.forEach((entry) => {
-    const rank = entry.compactTitle.includes(wholeTitle) ? 0 : (ranks.get(entry) ?? 1);
-    (recordsByRank[rank] ??= []).push(entry.record);
-  });
+  candidates.forEach((entry) => (recordsByRank[getRank(entry)] ??= []).push(entry.record));
   return recordsByRank.flat();
 }
 
