@@ -22,7 +22,7 @@ test('shows the four stages in order, then the tables', async () => {
   const titles = screen.getAllByText(
     /^(Definition|Characteristics|Example|Simply put|Expansion by type)$/,
   );
-  expect(titles.map((title) => title.props.children)).toEqual([
+  expect(titles.flatMap((title) => title.props.children)).toEqual([
     'Definition',
     'Characteristics',
     'Example',
