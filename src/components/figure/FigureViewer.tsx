@@ -69,6 +69,7 @@ export function FigureViewer(props: FigureViewerProps) {
           onDismiss={props.onClose}
           dismissable={false}
           dismissableBackButton
+          overlayAccessibilityLabel={t('common.closeDialog')}
           style={styles.modal}
         >
           <ViewerFrame {...props} />

@@ -38,7 +38,7 @@ function NoteRow({ note, onPress }: { note: Note; onPress(): void }) {
         style={styles.thumbnail}
       />
       <Column shouldFill>
-        <AppText variant="bodyBold" numberOfLines={2}>
+        <AppText variant="bodyBold" isUserText numberOfLines={2}>
           {note.title}
         </AppText>
         <AppText variant="caption" color="textSecondary">

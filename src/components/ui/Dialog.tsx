@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button as PaperButton, Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { Button as PaperButton, Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../constants/layout';
 import { FONT_FAMILIES, getLibraryTextStyle } from '../../constants/typography';
@@ -15,6 +15,8 @@ const MAX_WIDTH = 460;
 
 interface DialogProps {
   title: string;
+  /** Whether the user typed `title`. */
+  isUserTitle?: boolean;
   onClose(): void;
   /** The label of the button that calls `onClose`. */
   closeLabel?: string;
@@ -46,14 +48,17 @@ function DialogFrame({ title, onClose, isDismissable, children }: DialogFramePro
       style={styles.viewport}
       onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
     >
-      <PaperDialog
+      {/* Paper's Dialog wraps this Modal, and fixes the backdrop's label in English. */}
+      <Modal
         visible
         onDismiss={onClose}
         dismissable={isDismissable}
-        style={[styles.dialog, size]}
+        dismissableBackButton={isDismissable}
+        overlayAccessibilityLabel={t('common.closeDialog')}
+        contentContainerStyle={[styles.dialog, size]}
       >
         {children}
-      </PaperDialog>
+      </Modal>
     </View>
   );
 }
@@ -65,6 +70,7 @@ function DialogFrame({ title, onClose, isDismissable, children }: DialogFramePro
  */
 export function Dialog({
   title,
+  isUserTitle,
   onClose,
   closeLabel = t('common.cancel'),
   isDismissable = true,
@@ -78,7 +84,7 @@ export function Dialog({
   useDialogRegistration();
   const body = (
     <>
-      <AppText role="heading" variant="title" style={styles.title}>
+      <AppText role="heading" variant="title" isUserText={isUserTitle} style={styles.title}>
         {title}
       </AppText>
       {children}
@@ -118,13 +124,11 @@ const useStyles = createThemedStyles((colors) => ({
   viewport: { flex: 1 },
   dialog: {
     alignSelf: 'center',
-    marginHorizontal: 0,
-    marginVertical: 0,
+    justifyContent: 'flex-start',
     borderRadius: RADIUS.questionCard,
     backgroundColor: colors.surface,
   },
-  // Paper gives a dialog's first child a top margin, which would not scroll with the content.
-  frame: { marginTop: 0, flexShrink: 1 },
+  frame: { flexShrink: 1 },
   body: { padding: SPACING.xl, paddingBottom: SPACING.md, gap: SPACING.md },
   title: { flexShrink: 0 },
   closeButton: { borderRadius: RADIUS.control },

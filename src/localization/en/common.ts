@@ -5,6 +5,7 @@ export const common = {
   undo: 'Undo',
   cancel: 'Cancel',
   close: 'Close',
+  closeDialog: 'Close dialog',
   delete: 'Delete',
   retry: 'Retry',
   save: 'Save',

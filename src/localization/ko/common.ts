@@ -4,6 +4,7 @@ export const common = {
   back: '뒤로',
   cancel: '취소',
   close: '닫기',
+  closeDialog: '창 닫기',
   delete: '삭제',
   retry: '다시 시도',
   save: '저장',

@@ -96,6 +96,7 @@ export function EditorHeader({
             {...SINGLE_LINE_PROPS}
             role="heading"
             variant={isSingleRow ? 'heading' : 'title'}
+            isUserText
           >
             {note.title}
           </AppText>

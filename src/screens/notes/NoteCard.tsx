@@ -34,7 +34,7 @@ export const NoteCard = memo(function NoteCard({
       >
         <NoteThumbnail note={note} />
         <View style={styles.caption}>
-          <AppText variant="heading" numberOfLines={2}>
+          <AppText variant="heading" isUserText numberOfLines={2}>
             {note.title}
           </AppText>
           <AppText variant="caption" color="textSecondary">

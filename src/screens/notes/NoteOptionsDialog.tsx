@@ -39,7 +39,7 @@ export function NoteOptionsDialog({ note, onClose }: { note: Note; onClose(): vo
     );
   }
   return (
-    <Dialog title={note.title} onClose={onClose}>
+    <Dialog title={note.title} isUserTitle onClose={onClose}>
       <Button
         icon="pen"
         variant="secondary"

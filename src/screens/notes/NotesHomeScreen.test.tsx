@@ -26,6 +26,11 @@ async function renameStoredNote(title) {
   await pressControl('Save');
 }
 
+test("a note's title is drawn in the font for users' text", async () => {
+  await openStoredNotes();
+  expect(screen.getByText('Stored')).toHaveStyle({ fontFamily: 'Pretendard-Bold' });
+});
+
 test('a phone shows nothing of Notes although the database holds one', async () => {
   const services = await renderApp();
   seedNote(services.databaseFile);

@@ -79,6 +79,13 @@ test('an answered question is shown in the other language with one tap', async (
   expect(screen.getByText('옳은 것은?')).toBeOnTheScreen();
 });
 
+test("a dialog's backdrop has a Korean label", async () => {
+  await renderApp(KOREAN_DEVICE);
+  await pressControl('전 과목 랜덤');
+  await pressControl('창 닫기');
+  expect(screen.queryByText('몇 문제를 풀까요?')).toBeNull();
+});
+
 test('the Korean reset is confirmed with a Korean word, in any normalization form', async () => {
   await renderApp(KOREAN_DEVICE);
   await pressControl('설정');
