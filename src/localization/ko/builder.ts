@@ -13,7 +13,7 @@ export const builder = {
   everySubject: '전 과목',
   clearScope: '단원 %{formattedCount}개 선택 해제',
   showTopics: '%{name} 단원',
-  start: '%{matchCount}문제 중 %{questionCount}문제 시작',
+  start: '%{matchCount}문제 중 %{questionCount}문제\u00a0시작',
   noMatch: '조건에 맞는 문제가 없어요. 범위를 넓혀 보세요.',
   skim: '훑어보기',
   allChoices: '보기 전체',

@@ -5,7 +5,7 @@ export const practice = {
   },
   streakLabel: '연속 학습 %{streak}',
   randomAll: '전 과목 랜덤',
-  subjects: '과목별 문제',
+  subjects: '과목',
   subjectLabel: '%{name}, %{coverage}, 정답률 %{accuracy}',
   coverage: '%{formattedCount}문제 중 %{answeredCount}문제 풂',
   subjectAccuracy: '정답률 %{accuracy}',

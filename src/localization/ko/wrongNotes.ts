@@ -21,11 +21,11 @@ export const wrongNotes = {
   wrongCount: '%{formattedCount}회 틀림',
   resolveFolder: '오답 다시 풀기',
   resolveAll: '미해결 모두 다시 풀기',
-  subjects: { zero: '%{names}', other: '%{names} 외 %{formattedCount}과목' },
+  subjects: { zero: '%{names}', other: '%{names} 외\u00a0%{formattedCount}과목' },
   mostMissed: {
     title: '자주 틀린 문제',
     subtitle: '두 번 이상 틀린 문제를 많이 틀린 순서로 모았어요',
-    caption: '%{attemptCount}번 중 %{missCount}번 틀림',
+    caption: '%{attemptCount}회 중 %{missCount}회 틀림',
     resolve: '%{formattedCount}문제 다시 풀기',
     emptyTitle: '두 번 틀린 문제는 없어요',
     emptyMessage: '같은 문제를 두 번 이상 틀리면 여기에 나와요.',

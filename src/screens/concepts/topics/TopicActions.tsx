@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { SendToNoteButton } from '../../../components/notes/SendToNoteButton';
 import { Button } from '../../../components/ui/Button';
+import { Row } from '../../../components/ui/Stack';
 import { RADIUS, SPACING } from '../../../constants/layout';
 import { listUnreadCards, type CardStates } from '../../../domain/concepts/cardStates';
 import type { TopicSection } from '../../../domain/concepts/topicRows';
@@ -50,21 +51,24 @@ export function TopicActions({ section, states, onOpenCard }: TopicActionsProps)
           style={styles.button}
         />
       )}
-      {questions.length > 0 && (
-        <Button
-          isCompact
-          variant="secondary"
-          icon="play"
-          label={t('topics.quiz', { count: questions.length })}
-          onPress={() => startSession({ mode: 'topic', subjectId: topic.subjectId, questions })}
-          style={styles.button}
+      {/* These wrap together, so that the round button is never alone on a line. */}
+      <Row style={styles.group}>
+        {questions.length > 0 && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon="play"
+            label={t('topics.quiz', { count: questions.length })}
+            onPress={() => startSession({ mode: 'topic', subjectId: topic.subjectId, questions })}
+            style={styles.button}
+          />
+        )}
+        <SendToNoteButton
+          references={listedCards.map(({ id }) => ({ kind: 'concept', refId: id }))}
+          label={t('notes.sendTopic')}
+          iconVariant="muted"
         />
-      )}
-      <SendToNoteButton
-        references={listedCards.map(({ id }) => ({ kind: 'concept', refId: id }))}
-        label={t('notes.sendTopic')}
-        iconVariant="muted"
-      />
+      </Row>
     </View>
   );
 }
@@ -81,5 +85,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomRightRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
-  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.md },
+  group: { flexGrow: 1, maxWidth: '100%' },
+  button: { flexShrink: 1, flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.md },
 }));
