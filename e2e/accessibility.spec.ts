@@ -21,3 +21,18 @@ test.describe('axe finds no violation on a light phone in Korean', () => {
 test.describe('axe finds no violation on a dark tablet in English', () => {
   defineFlowTests({ ...TABLET_LANDSCAPE, colorScheme: 'dark' }, 'en', expectNoViolations);
 });
+
+// With these flows, the states that only one kind of device has are scanned in both languages.
+test.describe('axe finds no violation on a light tablet in Korean', () => {
+  const device = { ...TABLET_LANDSCAPE, colorScheme: 'light' };
+  defineFlowTests(device, 'ko', expectNoViolations, [
+    'first note',
+    'notes',
+    'notebook',
+    'a failed paper',
+  ]);
+});
+
+test.describe('axe finds no violation on a dark phone in English', () => {
+  defineFlowTests({ ...PHONE, colorScheme: 'dark' }, 'en', expectNoViolations, ['a failed paper']);
+});

@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import { classifyDevice } from '../../src/domain/deviceClass';
 import { expect, test } from '../support/fixtures';
 import { LOCALES, t } from '../support/language';
@@ -16,9 +17,9 @@ const SETTLE_DELAY_MS = 900;
 /**
  * Defines one test per flow of `device`, whose system language is `language`. Together the flows
  * reach every screen and state, and call `inspectState(page, stateName)` on each. A flow takes its
- * labels from `support/language`.
+ * labels from `support/language`. `flowNames` limits the tests to those flows.
  */
-export function defineFlowTests(device, language, inspectState) {
+export function defineFlowTests(device, language, inspectState, flowNames = undefined) {
   const isTablet = classifyDevice(device.viewport) === 'tablet';
   const flows = {
     ...STUDY_FLOWS,
@@ -30,7 +31,7 @@ export function defineFlowTests(device, language, inspectState) {
     ...(isTablet && { ...NOTE_FLOWS, ...NOTEBOOK_FLOWS }),
   };
   test.use({ ...device, locale: LOCALES[language] });
-  for (const [flowName, runFlow] of Object.entries(flows)) {
+  for (const [flowName, runFlow] of Object.entries(flowNames ? pick(flows, flowNames) : flows)) {
     test(flowName, async ({ page, pageProblems }) => {
       test.slow();
       async function visitState(stateName) {
