@@ -10,6 +10,7 @@ import {
   openTableViewer,
   searchConcepts,
 } from './support/concepts';
+import { CONTENT } from './support/content';
 import { expect, PHONE, SMALL_PHONE, TABLET_LANDSCAPE, test } from './support/fixtures';
 import { dragFinger } from './support/touch';
 
@@ -74,7 +75,9 @@ test.describe('on a phone', () => {
 
   for (const form of ['NFC', 'NFD']) {
     test(`scenario 16: 석고 in ${form} finds every card that contains it`, async ({ page }) => {
-      const expectedCount = CARDS.filter((card) => JSON.stringify(card).includes('석고')).length;
+      const expectedCount = CARDS.map(CONTENT.editions.ko.getCard).filter((card) =>
+        JSON.stringify(card).includes('석고'),
+      ).length;
       await openTab(page, 'Concepts');
       await searchConcepts(page, '석고'.normalize(form));
       await expect(getText(page, `${expectedCount} results`)).toBeVisible();

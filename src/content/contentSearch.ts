@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { CardOutline, QuestionOutline } from '../domain/contentModels';
 import { getOtherLanguage, type Language } from '../domain/language';
-import { createSearchIndex, type SearchFields } from '../domain/search/search';
+import { createSearchIndex, type SearchFields, type SearchIndex } from '../domain/search/search';
 import { getCardSearchFields, getQuestionSearchFields } from '../domain/search/searchFields';
 import { createSnippet, splitAtMatches } from '../domain/search/searchHighlights';
 import { createQueryParser, type ParseQuery } from '../domain/search/searchTerms';
@@ -11,9 +11,7 @@ import type { ContentIndex } from './contentIndex';
 const VARIANTS_PATH = 'search-variants';
 const variantGroupsSchema = z.array(z.array(z.string()));
 
-export interface RecordSearch<Item> {
-  /** Indexes the next slice of records. Returns true while records remain. */
-  indexNextSlice(): boolean;
+export interface RecordSearch<Item> extends Omit<SearchIndex<Item>, 'search'> {
   search(query: string): readonly Item[];
   /**
    * Returns the text around the match, unless the title in `language` shows it already. It is in
@@ -29,7 +27,7 @@ function createRecordSearch<Item>(
 ): RecordSearch<Item> {
   const index = createSearchIndex(records, getFields);
   return {
-    indexNextSlice: index.indexNextSlice,
+    ...index,
     search: (query) => index.search(parseQuery(query)),
     findSnippet(record, query, language) {
       const { titles, passages } = getFields(record, language);

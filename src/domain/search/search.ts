@@ -19,6 +19,7 @@ export interface SearchFields {
 export interface SearchIndex<Item> {
   /** Indexes the next slice of records. Returns true while records remain. */
   indexNextSlice(): boolean;
+  isComplete(): boolean;
   /**
    * Returns the records that match every term in either language: title matches first, then exact
    * ones, and otherwise in their original order. No terms match every record.
@@ -94,6 +95,7 @@ export function createSearchIndex<Item>(
       indexRecords(SLICE_RECORD_COUNT);
       return entries.length < records.length;
     },
+    isComplete: () => entries.length === records.length,
     search(terms) {
       if (terms.length === 0) return records;
       indexRecords(records.length - entries.length);

@@ -6,7 +6,7 @@ import { useEdition } from '../../hooks/useLanguage';
 import { useContent } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
-import { ConceptList } from './ConceptList';
+import { SearchResults } from '../search/SearchResults';
 import { ConceptSearchField } from './ConceptSearchField';
 import { TopicBrowser } from './topics/TopicBrowser';
 import { isInScope, useListedCards } from './useListedCards';
@@ -49,7 +49,7 @@ export function ConceptListScreen({ route, navigation }: ScreenProps<'ConceptLis
           onSelectCategory={(value) => navigation.setParams({ category: value })}
         />
       ) : (
-        <ConceptList key={`${topicId}/${query}`} cards={cards} query={query} />
+        <SearchResults key={topicId} cards={cards} query={query} subjectId={subjectId} />
       )}
     </Screen>
   );

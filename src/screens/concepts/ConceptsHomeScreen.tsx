@@ -7,7 +7,7 @@ import type { Subject } from '../../domain/contentModels';
 import { useIsTablet } from '../../hooks/useDeviceLayout';
 import { useEdition } from '../../hooks/useLanguage';
 import { useContent } from '../../hooks/useRuntime';
-import { useSearchIndex } from '../../hooks/useSearchIndex';
+import { useIsIndexed } from '../../hooks/useSearchIndex';
 import { t } from '../../localization/translate';
 import type { ScreenProps } from '../../navigation/routes';
 import { SearchResults } from '../search/SearchResults';
@@ -19,7 +19,7 @@ export function ConceptsHomeScreen({ route, navigation }: ScreenProps<'ConceptsH
   const edition = useEdition();
   const isTablet = useIsTablet();
   // Starts indexing ahead of the first search.
-  useSearchIndex('questions');
+  useIsIndexed('questions');
   const query = route.params?.query ?? '';
   const matches = useListedCards({ query });
 

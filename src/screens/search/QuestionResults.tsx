@@ -5,7 +5,6 @@ import { screenStyles } from '../../components/ui/Screen';
 import type { QuestionOutline } from '../../domain/contentModels';
 import { useEdition } from '../../hooks/useLanguage';
 import { useAppStore } from '../../hooks/useRuntime';
-import { useSearchIndex } from '../../hooks/useSearchIndex';
 import { useStartSession } from '../../hooks/useStartSession';
 import { t } from '../../localization/translate';
 
@@ -16,7 +15,7 @@ interface QuestionResultsProps {
 
 export function QuestionResults({ questions, query }: QuestionResultsProps) {
   const edition = useEdition();
-  const { findSnippet } = useSearchIndex('questions');
+  const { findSnippet } = useAppStore('search', (search) => search.questions);
   const startSession = useStartSession();
   const sessionLength = useAppStore('preference', (state) => state.preferences.sessionLength);
   return (

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { screenStyles } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import type { CardOutline, SubjectId } from '../../domain/contentModels';
-import { useSearchIndex } from '../../hooks/useSearchIndex';
+import { useAppStore } from '../../hooks/useRuntime';
+import { useIsIndexed } from '../../hooks/useSearchIndex';
 import { t } from '../../localization/translate';
 import { ConceptList } from '../concepts/ConceptList';
 import { QuestionResults } from './QuestionResults';
@@ -20,14 +21,16 @@ interface SearchResultsProps {
 
 /** The matching cards, with a switch to the matching questions when there are any. */
 export function SearchResults({ query, cards, subjectId }: SearchResultsProps) {
-  const questionSearch = useSearchIndex('questions');
+  const questionSearch = useAppStore('search', (search) => search.questions);
+  // The cards do not wait for the larger index of the questions.
+  const isIndexed = useIsIndexed('questions');
   const [chosenKind, setChosenKind] = useState<(typeof RESULT_KINDS)[number]>('cards');
   const questions = useMemo(
     () =>
-      questionSearch
-        .search(query)
-        .filter((question) => !subjectId || question.subjectId === subjectId),
-    [questionSearch, query, subjectId],
+      (isIndexed ? questionSearch.search(query) : []).filter(
+        (question) => !subjectId || question.subjectId === subjectId,
+      ),
+    [isIndexed, questionSearch, query, subjectId],
   );
   const counts = { cards: cards.length, questions: questions.length };
   const hasQuestions = questions.length > 0;
