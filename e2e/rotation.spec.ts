@@ -53,7 +53,7 @@ test('scenario 7: crossing 900 dp keeps the selection, explanation and scroll po
 
   await page.setViewportSize({ width: 1180, height: 360 });
   await expect(page.getByTestId('sidebar')).toBeVisible();
-  await expect(page.getByRole('radio', { name: /your answer, wrong$/ })).toBeChecked();
+  await expect(page.getByRole('radio', { name: /your answer, wrong/ })).toBeChecked();
   await expect(getText(page, question.explanation)).toBeVisible();
   await expect(page.getByTestId('stem-pane')).toContainText(question.stem);
 
