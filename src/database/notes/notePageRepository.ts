@@ -4,8 +4,9 @@ import type { InsertedBlock, Stroke, Tape } from '../../domain/notes/noteModels'
 import { createStroke } from '../../domain/notes/strokes';
 import type { SqlConnection } from '../../services/services';
 
-// Bounds the work between two frames, which is greatest when the paths have to be calculated.
-const ROWS_PER_QUERY = 250;
+// These bound the work between two frames. Calculating a path costs far more than reading one.
+const CALCULATED_ROWS_PER_QUERY = 250;
+const STORED_ROWS_PER_QUERY = 1600;
 
 /** `drawing` is null in a block of schema version 1 that has not been upgraded. */
 export type StoredBlock = Omit<InsertedBlock, 'drawing'> & { drawing: BlockDrawing | null };
@@ -44,20 +45,23 @@ export async function listStrokes(sql: SqlConnection, pageId: string) {
   const strokes: Stroke[] = [];
   const derivedStrokes: Stroke[] = [];
   let rows: StrokeRow[] = [];
+  let rowLimit = 0;
   do {
+    const arePathsStored = strokes.length > 0 && derivedStrokes.length === 0;
+    rowLimit = arePathsStored ? STORED_ROWS_PER_QUERY : CALCULATED_ROWS_PER_QUERY;
     const previousRow = rows.at(-1);
     rows = await sql.getAllAsync<StrokeRow>(
       `SELECT rowid, id, tool, color, width, z, metrics, miniaturePath, path, points AS pointsJson
        FROM strokes WHERE pageId = ? AND (z, rowid) > (?, ?)
-       ORDER BY z, rowid LIMIT ${ROWS_PER_QUERY}`,
-      [pageId, previousRow?.z ?? Number.MIN_SAFE_INTEGER, previousRow?.rowid ?? 0],
+       ORDER BY z, rowid LIMIT ?`,
+      [pageId, previousRow?.z ?? Number.MIN_SAFE_INTEGER, previousRow?.rowid ?? 0, rowLimit],
     );
     for (const row of rows) {
       const stroke = parseStroke(row);
       strokes.push(stroke);
       if (row.metrics === null) derivedStrokes.push(stroke);
     }
-  } while (rows.length === ROWS_PER_QUERY);
+  } while (rows.length === rowLimit);
   return { strokes, derivedStrokes };
 }
 

@@ -14,7 +14,8 @@ export interface InkPath extends StrokeStyle {
 
 /** In page units. A thinner line would fade in a miniature. */
 const MIN_MINIATURE_WIDTH = 5;
-const INK_TRANSFORM = `scale(${1 / PATH_UNITS_PER_PAGE_UNIT})`;
+/** For the group around ink. A transform on each path would make each a separate paint operation. */
+export const INK_TRANSFORM = `scale(${1 / PATH_UNITS_PER_PAGE_UNIT})`;
 
 /** Joins neighbours of the same style, so that the order of the colours is kept. */
 export function mergeStrokePaths(strokes: readonly Stroke[], detail: PageDetail): InkPath[] {
@@ -33,13 +34,14 @@ export function toInkPath({ points, ...style }: StrokeShape): InkPath {
   return { ...style, path: buildStrokePath(style, decodePoints(points)) };
 }
 
+/** The node is in path units, so it belongs in a group with INK_TRANSFORM. */
 export function describeInk(ink: InkPath, palette: PagePalette, detail: PageDetail): SvgNode {
   const color = getDisplayColor(ink, palette);
-  const shape = { d: ink.path, transform: INK_TRANSFORM };
-  if (detail === 'full' && ink.tool === 'pen') return createNode('path', { ...shape, fill: color });
+  if (detail === 'full' && ink.tool === 'pen')
+    return createNode('path', { d: ink.path, fill: color });
   const width = detail === 'full' ? ink.width : Math.max(ink.width, MIN_MINIATURE_WIDTH);
   return createNode('path', {
-    ...shape,
+    d: ink.path,
     fill: 'none',
     stroke: color,
     'stroke-width': width * PATH_UNITS_PER_PAGE_UNIT,

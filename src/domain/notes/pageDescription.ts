@@ -1,5 +1,11 @@
 import { describeBlockBackground, describeBlockForegrounds } from './blockDescription';
-import { describeInk, mergeStrokePaths, type InkPath, type PageDetail } from './inkDescription';
+import {
+  describeInk,
+  INK_TRANSFORM,
+  mergeStrokePaths,
+  type InkPath,
+  type PageDetail,
+} from './inkDescription';
 import {
   PAGE_HEIGHT,
   PAGE_WIDTH,
@@ -71,12 +77,16 @@ export function describeScene(
   palette: PagePalette,
 ) {
   const describeTool = (tool: StrokeTool) =>
-    inkPaths.filter((ink) => ink.tool === tool).map((ink) => describeInk(ink, palette, detail));
+    createNode(
+      'g',
+      { transform: INK_TRANSFORM },
+      inkPaths.filter((ink) => ink.tool === tool).map((ink) => describeInk(ink, palette, detail)),
+    );
   return [
     ...blocks.map((block) => describeBlockBackground(block, palette)),
-    ...describeTool('highlighter'),
+    describeTool('highlighter'),
     ...describeBlockForegrounds(blocks, palette, detail),
-    ...describeTool('pen'),
+    describeTool('pen'),
     ...tapes.map((tape) => describeTape(tape, palette)),
   ];
 }

@@ -11,6 +11,9 @@ export const PATH_UNITS_PER_PAGE_UNIT = 20;
 /** In page units; about 1 dp in a miniature. */
 const MINIATURE_POINT_DISTANCE = 7;
 
+/** In stroke widths. The library draws each cap and corner with up to 29 points. */
+const OUTLINE_POINT_DISTANCE = 0.3;
+
 // A low `streamline` keeps the corners of small letters; the library's default rounds them off.
 const OUTLINE_OPTIONS = {
   thinning: 0.6,
@@ -31,6 +34,18 @@ function toPathPoint({ x, y }: Point): Point {
 /** A minus sign separates two numbers by itself. */
 function formatNumbers(values: readonly number[]): string {
   return values.join(' ').replaceAll(' -', '-');
+}
+
+/** Returns the first and last of `points`, and between them those `minDistance` or more apart. */
+function thinPoints(points: readonly Point[], minDistance: number): Point[] {
+  const keptPoints: Point[] = [];
+  points.forEach((point, index) => {
+    const previous = keptPoints.at(-1);
+    const isLast = index === points.length - 1;
+    if (!previous || isLast || measureDistance(previous, point) >= minDistance)
+      keptPoints.push(point);
+  });
+  return keptPoints;
 }
 
 /** Returns quadratic curves through the midpoints of `pagePoints`, from the first to the last. */
@@ -67,22 +82,19 @@ export function buildStrokePath({ tool, width }: StrokeStyle, points: StrokePoin
   // perfect-freehand would draw a single point as a short diagonal line.
   if (points.length === 1) return buildDotPath(first, width);
   const outline = getStroke(points, { ...OUTLINE_OPTIONS, size: width });
-  return `${buildSmoothPath(outline.map(([x, y]) => ({ x, y })))}z`;
+  const outlinePoints = outline.map(([x, y]) => ({ x, y }));
+  return `${buildSmoothPath(thinPoints(outlinePoints, OUTLINE_POINT_DISTANCE * width))}z`;
 }
 
-export function buildMiniaturePath(points: readonly Point[]): string {
+export function buildMiniaturePath(pagePoints: readonly Point[]): string {
+  const points = thinPoints(pagePoints, MINIATURE_POINT_DISTANCE).map(toPathPoint);
   const [first] = points;
   if (!first) return '';
-  const offsets: number[] = [];
-  let position = first;
-  for (const point of points) {
-    if (point !== points.at(-1) && measureDistance(position, point) < MINIATURE_POINT_DISTANCE)
-      continue;
-    offsets.push(toPathUnits(point.x - position.x), toPathUnits(point.y - position.y));
-    position = point;
-  }
-  const { x, y } = toPathPoint(first);
-  return `M${x} ${y}l${formatNumbers(offsets)}h1`;
+  const offsets = points.flatMap(({ x, y }, index) => {
+    const previous = points[index - 1];
+    return previous ? [x - previous.x, y - previous.y] : [];
+  });
+  return `M${first.x} ${first.y}l${formatNumbers([...offsets, 1, 0])}`;
 }
 
 /** Moves a path of this module by `offset`, in page units. Only its first point is absolute. */

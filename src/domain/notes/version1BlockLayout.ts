@@ -28,12 +28,19 @@ interface FontMetrics {
 
 export type Version1Fonts = Record<(typeof FONTS)[keyof typeof FONTS], FontMetrics>;
 
-/** In em. A character that the font lacks came from a system font, and counts as one em. */
+/** A character that the font lacks came from a system font. These are the widths in Android's. */
+function getFallbackWidth(character: string): number {
+  return character === '·' ? 260 : 920;
+}
+
+/** In em. */
 function measureText(text: string, { widths, kerning }: FontMetrics): number {
   let width = 0;
   for (let index = 0; index < text.length; index += 1) {
+    const character = text.charAt(index);
     width +=
-      (widths[text.charAt(index)] ?? UNITS_PER_EM) + (kerning[text.slice(index, index + 2)] ?? 0);
+      (widths[character] ?? getFallbackWidth(character)) +
+      (kerning[text.slice(index, index + 2)] ?? 0);
   }
   return width / UNITS_PER_EM;
 }

@@ -1,12 +1,19 @@
 import { memo } from 'react';
+import { G } from 'react-native-svg';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { SvgNodes } from '../../components/notes/SvgNodes';
-import { describeInk, mergeStrokePaths, toInkPath } from '../../domain/notes/inkDescription';
+import {
+  describeInk,
+  INK_TRANSFORM,
+  mergeStrokePaths,
+  toInkPath,
+} from '../../domain/notes/inkDescription';
 import type { StrokeShape, StrokeTool } from '../../domain/notes/noteModels';
 import type { PagePalette } from '../../domain/notes/noteStyles';
 import type { StrokeBatch } from '../../domain/notes/pageElements';
 import type { NoteCanvasStore } from '../../stores/notes/noteCanvasStore';
-import { cropFrame, PageSvg, type PageSvgFrame } from './PageSvg';
+import { cropFrame, getSubframe, PageSvg, type PageSvgFrame } from './PageSvg';
 
 interface LayerProps {
   tool: StrokeTool;
@@ -24,21 +31,30 @@ const SegmentPath = memo(function SegmentPath({
   return <SvgNodes nodes={[describeInk(toInkPath(segment), palette, 'full')]} />;
 });
 
-/**
- * The only component that renders for each sample of a stroke. It is cropped to the stroke, because
- * Android allocates a new bitmap of the `<Svg>`'s size for each change.
- */
+/** The only component that renders for each sample of a stroke. */
+function ActiveSegments({ canvas, palette }: { canvas: NoteCanvasStore; palette: PagePalette }) {
+  const segments = useStore(canvas, (state) => state.activeStroke?.segments);
+  return segments?.map((segment, index) => (
+    <SegmentPath key={index} segment={segment} palette={palette} />
+  ));
+}
+
+/** Cropped to the stroke, because Android allocates a bitmap of the `<Svg>`'s size for each change. */
 function ActiveLayer({ tool, frame, palette, canvas }: LayerProps & { canvas: NoteCanvasStore }) {
-  const stroke = useStore(canvas, ({ activeStroke }) =>
-    activeStroke?.segments[0]?.tool === tool ? activeStroke : null,
+  const region = useStore(
+    canvas,
+    useShallow(({ activeStroke }) =>
+      activeStroke?.segments[0]?.tool === tool
+        ? cropFrame(frame, activeStroke.bounds)?.region
+        : undefined,
+    ),
   );
-  const strokeFrame = stroke && cropFrame(frame, stroke.bounds);
-  if (!strokeFrame) return null;
+  if (!region) return null;
   return (
-    <PageSvg frame={strokeFrame} testID="active-stroke">
-      {stroke.segments.map((segment, index) => (
-        <SegmentPath key={index} segment={segment} palette={palette} />
-      ))}
+    <PageSvg frame={getSubframe(frame, region)} testID="active-stroke">
+      <G transform={INK_TRANSFORM}>
+        <ActiveSegments canvas={canvas} palette={palette} />
+      </G>
     </PageSvg>
   );
 }
@@ -62,9 +78,11 @@ function FinishedLayer({ tool, frame, palette, batches }: FinishedLayerProps) {
   if (!batches.some((batch) => batch.strokes.some((stroke) => stroke.tool === tool))) return null;
   return (
     <PageSvg frame={frame} testID={`${tool}-strokes`}>
-      {batches.map((batch) => (
-        <BatchPaths key={batch.key} batch={batch} tool={tool} palette={palette} />
-      ))}
+      <G transform={INK_TRANSFORM}>
+        {batches.map((batch) => (
+          <BatchPaths key={batch.key} batch={batch} tool={tool} palette={palette} />
+        ))}
+      </G>
     </PageSvg>
   );
 }

@@ -14,14 +14,18 @@ export interface PageSvgFrame {
 // In dp. A whole number of pixels at the usual screen densities, so that cropping shifts no ink.
 const TILE_SIZE = 64;
 
-/** Returns the part of `frame` that displays `bounds`, or null when they are outside it. */
-export function cropFrame(frame: PageSvgFrame, bounds: Bounds): PageSvgFrame | null {
+/** Returns the part of `frame` that displays `region`. */
+export function getSubframe(frame: PageSvgFrame, region: PageRegion): PageSvgFrame {
   const { scale } = frame;
-  const region = cropRegion(frame.region, bounds, TILE_SIZE / scale);
-  if (!region) return null;
   const left = frame.left + (region.x - frame.region.x) * scale;
   const top = frame.top + (region.y - frame.region.y) * scale;
   return { region, left, top, scale };
+}
+
+/** Returns the tiles of `frame` that display `bounds`, or null when they are outside it. */
+export function cropFrame(frame: PageSvgFrame, bounds: Bounds): PageSvgFrame | null {
+  const region = cropRegion(frame.region, bounds, TILE_SIZE / frame.scale);
+  return region && getSubframe(frame, region);
 }
 
 interface PageSvgProps {
