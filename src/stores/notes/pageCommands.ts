@@ -66,7 +66,9 @@ export function createPageCommands(notebook: NotebookStore, createId: () => stri
     async appendBlocks(sources: readonly BlockSource[]) {
       const releaseNote = notebook.getState().retainNote();
       try {
-        await notebook.getState().loadCurrentPage(true);
+        // The user may turn to another page while this one loads.
+        do await notebook.getState().loadCurrentPage(true);
+        while (!getCurrentPage());
         insertBlocks(sources);
       } finally {
         releaseNote();
