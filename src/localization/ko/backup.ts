@@ -39,7 +39,7 @@ export const backup = {
       cardStatuses: '읽은 개념',
       savedCards: '저장한 개념',
       memos: '메모',
-      errorMarks: '오류 표시',
+      errorMarks: '이상하다고 표시한 내용',
       notes: '필기 노트',
     },
     added: '%{formattedCount}개 추가',

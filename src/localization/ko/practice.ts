@@ -104,5 +104,5 @@ export const bookmarks = {
   removed: '북마크를 해제했어요',
   practise: '북마크한 문제 풀기',
   emptyTitle: '북마크한 문제가 없어요',
-  emptyMessage: '다시 보고 싶은 문제에서 북마크를 누르면 여기에 모여요.',
+  emptyMessage: '문제에서 북마크를 누르면 여기에 모여요.',
 };

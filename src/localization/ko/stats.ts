@@ -1,6 +1,6 @@
 export const stats = {
   emptyTitle: '아직 통계가 없어요',
-  emptyMessage: '문제를 몇 개 풀면 여기에서 실력 변화를 볼 수 있어요.',
+  emptyMessage: '문제를 풀면 실력 변화를 보여 드려요.',
   attempts: '푼 문제',
   correct: '정답',
   accuracy: '정답률',

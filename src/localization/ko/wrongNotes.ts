@@ -3,7 +3,7 @@ export const wrongNotes = {
   filterLabel: '폴더 골라 보기',
   filters: { all: '전체', unresolved: '미해결', resolved: '해결' },
   emptyTitle: '아직 틀린 문제가 없어요',
-  emptyMessage: '문제를 풀다가 틀리면 날짜별로 여기에 모아 드려요.',
+  emptyMessage: '틀린 문제는 날짜별로 여기에 모아 드려요.',
   noMatch: {
     unresolved: {
       title: '남은 오답이 없어요',
