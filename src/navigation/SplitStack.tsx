@@ -1,5 +1,7 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import {
   createNavigatorFactory,
+  NavigationContext,
   StackActions,
   StackRouter,
   useNavigationBuilder,
@@ -11,7 +13,7 @@ import {
   type StackRouterOptions,
   type TypedNavigator,
 } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useContext, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../hooks/useDeviceLayout';
 import { assignPanes } from './routeLayouts';
@@ -49,6 +51,17 @@ function SplitStackNavigator(props: SplitStackProps) {
   const firstVisibleIndex = panes[state.index] === 'detail' ? state.index - 1 : state.index;
   const isMounted = (index: number) => index === 0 || index > state.index - MAX_MOUNTED_ROUTE_COUNT;
   const popRoute = useCallback(() => navigation.dispatch(StackActions.pop()), [navigation]);
+  const tabNavigation = useContext(NavigationContext) as
+    BottomTabNavigationProp<ParamListBase> | undefined;
+  const isAtRoot = state.index === 0;
+
+  // The tab cannot address this stack by its key, which a restored navigation state lacks.
+  useEffect(() => {
+    if (isAtRoot) return;
+    return tabNavigation?.addListener('tabPress', () =>
+      navigation.dispatch(StackActions.popToTop()),
+    );
+  }, [isAtRoot, navigation, tabNavigation]);
 
   return render(
     <View style={styles.stack}>

@@ -75,6 +75,15 @@ test('pressing the selected tab returns to its first screen', async () => {
   expect(screen.getByText('Today')).toBeOnTheScreen();
 });
 
+test('pressing the selected tab returns to its first screen after a change of language', async () => {
+  await openFolder(TABLET_LANDSCAPE_WINDOW);
+  await openTab('Settings');
+  await pressControl('한국어', 'radio');
+  await openTab('오답노트');
+  await openTab('오답노트');
+  expect(screen.getByText('폴더를 고르면 틀린 문제가 보여요')).toBeOnTheScreen();
+});
+
 test('a long edge swipe goes back', async () => {
   await openFolder(TABLET_PORTRAIT_WINDOW);
   await swipeFromEdge(300);

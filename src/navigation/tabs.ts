@@ -1,5 +1,4 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StackActions } from '@react-navigation/native';
 import type { SpringPressableProps } from '../components/ui/SpringPressable';
 import type { ColorName } from '../constants/colors';
 import { t } from '../localization/translate';
@@ -31,8 +30,8 @@ export function listTabItems({ state, navigation }: BottomTabBarProps): TabItem[
     function selectTab() {
       if (!isSelected) {
         navigation.navigate(name);
-      } else if (route.state?.index) {
-        navigation.dispatch({ ...StackActions.popToTop(), target: route.state.key });
+      } else {
+        navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
       }
     }
 
