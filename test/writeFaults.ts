@@ -27,6 +27,29 @@ async function runWithFailure(runtime, operation, failingIndex) {
 }
 
 /**
+ * Fails `firstOperation`, for a reason other than storage, until `secondOperation` has been queued.
+ * Expects that a retry stores the same rows as a run without a failure.
+ */
+export async function expectOrderedRetry(prepareRuntime, firstOperation, secondOperation) {
+  async function runOperations(failureCount) {
+    const runtime = await prepareRuntime();
+    const { databaseFile } = runtime.services;
+    let commitCount = 0;
+    databaseFile.beforeStatement = async (sql) => {
+      if (sql === 'COMMIT' && commitCount++ < failureCount) throw new Error('database is locked');
+    };
+    for (const operation of [firstOperation, secondOperation]) {
+      operation(runtime);
+      await flushPromises();
+    }
+    await runtime.stores.write.getState().retryWrites();
+    return dumpDatabase(databaseFile);
+  }
+  // The second failure is the automatic retry that precedes `secondOperation`.
+  expect(await runOperations(2)).toBe(await runOperations(0));
+}
+
+/**
  * Fails each statement of `operation` in turn, on a new runtime from `prepareRuntime`. Expects that
  * nothing is stored until a retry, which stores the same rows as a run without a failure.
  */

@@ -20,9 +20,13 @@ export interface StoreContext {
   /**
    * Queues `task` as one transaction; see `WriteState.enqueueWrite`. The queries of `staleScopes`
    * are read again once the queue has drained, so a change made to their cached data stays on
-   * screen for as long as it is unsaved.
+   * screen for as long as it is unsaved. Pass `recordId` when `task` overwrites a stored value.
    */
-  saveChanges(task: DatabaseTask<unknown>, staleScopes?: readonly QueryScope[]): Promise<void>;
+  saveChanges(
+    task: DatabaseTask<unknown>,
+    staleScopes?: readonly QueryScope[],
+    recordId?: string,
+  ): Promise<void>;
 }
 
 function createQueryClient(errorLog: ErrorLog) {
@@ -58,13 +62,13 @@ export function createStoreContext(
     queryClient,
     write,
     runQuery: database.runQuery,
-    saveChanges(task, staleScopes = []) {
+    saveChanges(task, staleScopes = [], recordId) {
       for (const scope of staleScopes) pendingScopes.add(scope);
       return write.getState().enqueueWrite(async () => {
         await database.runInTransaction(task);
         // A retry can succeed after the drain that first invalidated these scopes.
         for (const scope of staleScopes) pendingScopes.add(scope);
-      });
+      }, recordId);
     },
   };
 }

@@ -79,3 +79,29 @@ test('a failure is logged once, however often it is retried', async () => {
     expect.stringContaining('write: constraint failed'),
   ]);
 });
+
+describe('behind a failed write of a record', () => {
+  async function enqueueBehindFailure(recordId) {
+    const queue = await startQueue();
+    const laterWrite = jest.fn(async () => {});
+    queue.enqueueWrite(createFailingWrite('constraint failed'), 'note-1');
+    queue.enqueueWrite(laterWrite, recordId);
+    await flushPromises();
+    return { ...queue, laterWrite };
+  }
+
+  test.each([
+    ['note-1', 0],
+    ['note-2', 1],
+  ])('a write of %s runs %i times', async (recordId, expectedCallCount) => {
+    const { laterWrite } = await enqueueBehindFailure(recordId);
+    expect(laterWrite).toHaveBeenCalledTimes(expectedCallCount);
+  });
+
+  test('a write of that record runs once the failed write is discarded', async () => {
+    const { laterWrite, discardFailedWrites } = await enqueueBehindFailure('note-1');
+    discardFailedWrites();
+    await flushPromises();
+    expect(laterWrite).toHaveBeenCalledTimes(1);
+  });
+});

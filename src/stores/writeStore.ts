@@ -9,6 +9,7 @@ type Write = () => Promise<unknown>;
 
 interface QueueEntry {
   write: Write;
+  recordId: string | undefined;
   resolve(): void;
   unexpectedFailureCount: number;
 }
@@ -19,9 +20,10 @@ export interface WriteState {
   /**
    * Runs `write` after all earlier writes. A failed write stays queued, and runs again on
    * `retryWrites` or the next `enqueueWrite`. A storage failure holds back the later writes; any
-   * other failure does not. The promise never rejects: it resolves once `write` has succeeded.
+   * other failure holds back only those with its `recordId`, which its retry would overwrite. The
+   * promise never rejects: it resolves once `write` has succeeded.
    */
-  enqueueWrite(write: Write): Promise<void>;
+  enqueueWrite(write: Write, recordId?: string): Promise<void>;
   /** Resolves once every queued write has been tried; `failure` tells the outcome. */
   retryWrites(): Promise<void>;
   /** Drops the writes that failed for a reason other than storage. */
@@ -59,12 +61,20 @@ export function createWriteStore(errorLog: ErrorLog, onDrained: () => void) {
       }
     }
 
+    function isHeldBack(entry: QueueEntry): boolean {
+      const { recordId } = entry;
+      return recordId !== undefined && queue.find((other) => other.recordId === recordId) !== entry;
+    }
+
     async function drainQueue(maxAttemptCount: number) {
       isRunning = true;
       const triedEntries = new Set<QueueEntry>();
       const findNextEntry = () =>
         queue.find(
-          (entry) => !triedEntries.has(entry) && entry.unexpectedFailureCount < maxAttemptCount,
+          (entry) =>
+            !triedEntries.has(entry) &&
+            entry.unexpectedFailureCount < maxAttemptCount &&
+            !isHeldBack(entry),
         );
       let failure: WriteFailure | null = null;
       for (let entry = findNextEntry(); entry && !isPaused; entry = findNextEntry()) {
@@ -88,10 +98,10 @@ export function createWriteStore(errorLog: ErrorLog, onDrained: () => void) {
 
     return {
       failure: null,
-      enqueueWrite: (write) =>
+      enqueueWrite: (write, recordId) =>
         new Promise((resolve) => {
           if (isClosed) return;
-          queue.push({ write, resolve, unexpectedFailureCount: 0 });
+          queue.push({ write, recordId, resolve, unexpectedFailureCount: 0 });
           void runQueue();
         }),
       retryWrites: () => runQueue(Infinity),

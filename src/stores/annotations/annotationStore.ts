@@ -31,12 +31,12 @@ export function createAnnotationStore(context: StoreContext) {
     setMemo(refId, memo) {
       const row = { refId, text: memo.trim(), changedAt: services.getTime() };
       cacheAnnotation(refId, { memo: row.text });
-      void saveChanges((sql) => upsertMemo(sql, row), ['annotations']);
+      void saveChanges((sql) => upsertMemo(sql, row), ['annotations'], refId);
     },
 
     discardDisplacedMemos(refId) {
       cacheAnnotation(refId, { displacedMemos: [] });
-      void saveChanges((sql) => discardDisplacedMemos(sql, refId), ['annotations']);
+      void saveChanges((sql) => discardDisplacedMemos(sql, refId), ['annotations'], refId);
     },
 
     setErrorMark(refId, isMarked) {
@@ -47,7 +47,7 @@ export function createAnnotationStore(context: StoreContext) {
           marks.filter((mark) => mark.refId !== refId),
         );
       }
-      void saveChanges((sql) => upsertErrorMark(sql, row), ['annotations']);
+      void saveChanges((sql) => upsertErrorMark(sql, row), ['annotations'], refId);
     },
   }));
 }

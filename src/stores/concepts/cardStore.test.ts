@@ -1,7 +1,7 @@
 import { dumpTables, exportBackup, restoreBackup } from '../../../test/backupSteps';
 import { completeSession, flushPromises, startRuntime } from '../../../test/startRuntime';
 import { createTestServices } from '../../../test/testServices';
-import { expectAtomicWrite } from '../../../test/writeFaults';
+import { expectAtomicWrite, expectOrderedRetry } from '../../../test/writeFaults';
 import { buildCardStatesQuery, buildDueCardsQuery } from './cardQueries';
 
 const CARD_ID = 'c-dm-0001';
@@ -28,6 +28,32 @@ const WRITE_OPERATIONS = {
 
 test.each(Object.entries(WRITE_OPERATIONS))('%s is atomic', (_name, operation) =>
   expectAtomicWrite(prepareRuntime, operation),
+);
+
+test('discarding displaced memos is atomic', () =>
+  expectAtomicWrite(
+    async () => {
+      const runtime = await prepareRuntime();
+      runtime.services.databaseFile.execute(
+        `INSERT INTO displacedMemos VALUES ('${CARD_ID}', 1, 'Memo')`,
+      );
+      return runtime;
+    },
+    ({ discardDisplacedMemos }) => discardDisplacedMemos(CARD_ID),
+  ));
+
+test.each([
+  ['setMemo', 'First', 'Second'],
+  ['setErrorMark', true, false],
+  ['setCardStatus', 'known', 'unread'],
+  ['setCardSaved', true, false],
+  ['gradeRecall', true, false],
+])('a retry of %s does not overwrite a later value', (action, firstValue, secondValue) =>
+  expectOrderedRetry(
+    prepareRuntime,
+    (runtime) => runtime[action](CARD_ID, firstValue),
+    (runtime) => runtime[action](CARD_ID, secondValue),
+  ),
 );
 
 test('a backup restores every card state and annotation', async () => {

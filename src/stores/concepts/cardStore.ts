@@ -41,13 +41,13 @@ export function createCardStore(context: StoreContext) {
       if (states && getCardStatus(states, conceptId) !== 'unread') return;
       const changedAt = services.getTime();
       cacheStatus(conceptId, 'read');
-      void saveChanges((sql) => upsertReadStatus(sql, conceptId, changedAt), ['cards']);
+      void saveChanges((sql) => upsertReadStatus(sql, conceptId, changedAt), ['cards'], conceptId);
     },
 
     setCardStatus(conceptId, status) {
       const row = { conceptId, status, changedAt: services.getTime() };
       cacheStatus(conceptId, status);
-      void saveChanges((sql) => upsertCardStatus(sql, row), ['cards']);
+      void saveChanges((sql) => upsertCardStatus(sql, row), ['cards'], conceptId);
     },
 
     setCardSaved(conceptId, isSaved) {
@@ -56,7 +56,7 @@ export function createCardStore(context: StoreContext) {
         ...states,
         savedFlags: { ...states.savedFlags, [conceptId]: isSaved },
       }));
-      void saveChanges((sql) => upsertSavedFlag(sql, row), ['cards']);
+      void saveChanges((sql) => upsertSavedFlag(sql, row), ['cards'], conceptId);
     },
 
     gradeRecall(conceptId, correct) {
@@ -64,7 +64,7 @@ export function createCardStore(context: StoreContext) {
       const localDate = toLocalDate(answeredAt);
       const recall = { id: services.createId(), conceptId, correct, answeredAt, localDate };
       cacheStatus(conceptId, getStatusAfterRecall(correct));
-      void saveChanges((sql) => recordRecall(sql, recall), ['cards']);
+      void saveChanges((sql) => recordRecall(sql, recall), ['cards'], conceptId);
     },
   }));
 }

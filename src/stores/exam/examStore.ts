@@ -132,7 +132,11 @@ export function createExamStore(
         const timing = changes.chosen === undefined ? {} : getCurrentTiming();
         const draft = { ...getDraft(exam.drafts, questionId), ...changes, ...timing };
         putExam({ ...exam, drafts: { ...exam.drafts, [questionId]: draft } });
-        void saveChanges((sql) => upsertExamDraft(sql, sessionId, questionId, draft));
+        void saveChanges(
+          (sql) => upsertExamDraft(sql, sessionId, questionId, draft),
+          [],
+          `${sessionId}/${questionId}`,
+        );
       },
 
       runExamTimer(sessionId) {

@@ -1,6 +1,7 @@
 import isMatch from 'lodash/isMatch';
 import noop from 'lodash/noop';
 import { createStore } from 'zustand/vanilla';
+import type { DatabaseTask } from '../../database/connection';
 import { writeNoteChanges } from '../../database/notes/noteChangeRepository';
 import { deleteNote, insertNote, upsertNote } from '../../database/notes/noteRepository';
 import type { Language } from '../../domain/language';
@@ -41,6 +42,7 @@ export function createNoteStore(context: StoreContext, notice: NoticeStore) {
   const { queryKey } = buildNotesQuery(context);
   const getNotes = () => queryClient.getQueryData(queryKey) ?? [];
   const setNotes = (notes: Note[]) => queryClient.setQueryData(queryKey, notes);
+  const saveNote = (noteId: string, task: DatabaseTask<void>) => saveChanges(task, [], noteId);
   const notebooks = new Map<string, NotebookStore>();
 
   function deleteThumbnailFile(thumbnailPath: string | null) {
@@ -69,7 +71,7 @@ export function createNoteStore(context: StoreContext, notice: NoticeStore) {
       const note = findNote(noteId);
       if (!note) return;
       const editedNote = markEdited(note);
-      await saveChanges(async (sql) => {
+      await saveNote(noteId, async (sql) => {
         await upsertNote(sql, editedNote);
         await writeNoteChanges(sql, noteId, changes);
       });
@@ -87,7 +89,7 @@ export function createNoteStore(context: StoreContext, notice: NoticeStore) {
           thumbnailPath: null,
         };
         setNotes([note, ...listOtherNotes(note.id)]);
-        void saveChanges((sql) => insertNote(sql, note));
+        void saveNote(note.id, (sql) => insertNote(sql, note));
         return note.id;
       },
 
@@ -97,14 +99,14 @@ export function createNoteStore(context: StoreContext, notice: NoticeStore) {
         const title = normalizeTitle(settings.title ?? note.title);
         if (isMatch(note, { ...settings, title })) return;
         const editedNote = markEdited({ ...note, ...settings, title });
-        void saveChanges((sql) => upsertNote(sql, editedNote));
+        void saveNote(noteId, (sql) => upsertNote(sql, editedNote));
       },
 
       deleteNote(noteId) {
         const thumbnailPath = findNote(noteId)?.thumbnailPath ?? null;
         setNotes(listOtherNotes(noteId));
         notebooks.delete(noteId);
-        void saveChanges((sql) => deleteNote(sql, noteId));
+        void saveNote(noteId, (sql) => deleteNote(sql, noteId));
         deleteThumbnailFile(thumbnailPath);
       },
 
@@ -135,7 +137,7 @@ export function createNoteStore(context: StoreContext, notice: NoticeStore) {
         deleteThumbnailFile(note ? note.thumbnailPath : thumbnailPath);
         if (!note) return;
         replaceNote({ ...note, thumbnailPath });
-        void saveChanges((sql) => upsertNote(sql, { ...note, thumbnailPath }));
+        void saveNote(note.id, (sql) => upsertNote(sql, { ...note, thumbnailPath }));
       },
 
       discardThumbnail(noteId, thumbnailPath) {

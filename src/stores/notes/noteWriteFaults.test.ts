@@ -1,6 +1,6 @@
 import { openNotebook } from '../../../test/notebookSteps';
 import { buildTape, listStrokes, NOTE_SETTINGS } from '../../../test/noteFixtures';
-import { expectAtomicWrite } from '../../../test/writeFaults';
+import { expectAtomicWrite, expectOrderedRetry } from '../../../test/writeFaults';
 
 /** Opens a stored note of three pages, whose first has two strokes, two blocks and a tape. */
 async function prepareEditor() {
@@ -63,4 +63,19 @@ test('a failure at any statement of undoing a page deletion loses nothing', () =
       undo();
       flushEdits();
     },
+  ));
+
+function appendAndSavePage({ appendPage, flushEdits }) {
+  appendPage();
+  flushEdits();
+}
+
+test('a retry of adding a page does not delete a later page', () =>
+  expectOrderedRetry(prepareEditor, appendAndSavePage, appendAndSavePage));
+
+test('a retry of an edit does not restore a deleted note', () =>
+  expectOrderedRetry(
+    prepareEditor,
+    NOTE_OPERATIONS['changing the settings of a note'],
+    NOTE_OPERATIONS['deleting a note'],
   ));

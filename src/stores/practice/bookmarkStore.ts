@@ -18,7 +18,11 @@ export function createBookmarkStore({ services, saveChanges }: StoreContext, sto
         questionIds: [...questionIds.slice(0, index), questionId, ...questionIds.slice(index)],
       });
       const changedAt = services.getTime();
-      void saveChanges((sql) => insertBookmark(sql, questionId, getCreatedAt(), changedAt));
+      void saveChanges(
+        (sql) => insertBookmark(sql, questionId, getCreatedAt(), changedAt),
+        [],
+        questionId,
+      );
     }
 
     return {
@@ -33,9 +37,13 @@ export function createBookmarkStore({ services, saveChanges }: StoreContext, sto
           return undefined;
         }
         set({ questionIds: questionIds.filter((id) => id !== questionId) });
-        void saveChanges(async (sql) => {
-          createdAt = (await deleteBookmark(sql, questionId, changedAt)) ?? createdAt;
-        });
+        void saveChanges(
+          async (sql) => {
+            createdAt = (await deleteBookmark(sql, questionId, changedAt)) ?? createdAt;
+          },
+          [],
+          questionId,
+        );
         // Writes run in order, so the undo's write sees the `createdAt` of the deleted row.
         return () => addBookmark(questionId, index, () => createdAt);
       },

@@ -191,6 +191,7 @@ export function createSessionStore({
         void saveChanges(
           (sql) => recordGuess(sql, { sessionId, questionId, isGuessed }),
           ['study'],
+          `${sessionId}/${questionId}`,
         );
       },
 

@@ -1,6 +1,6 @@
 import { completeSession, flushPromises, startRuntime } from '../../../test/startRuntime';
 import { createTestServices } from '../../../test/testServices';
-import { expectAtomicWrite } from '../../../test/writeFaults';
+import { expectAtomicWrite, expectOrderedRetry } from '../../../test/writeFaults';
 
 /** Creates a folder with one item, a bookmark, an open re-solve session and an open exam. */
 async function prepareRuntime() {
@@ -72,6 +72,21 @@ const WRITE_OPERATIONS = {
 test.each(Object.entries(WRITE_OPERATIONS))(
   'scenario 19: after a failure at any statement of %s, nothing is stored until Retry stores it once',
   (_name, operation) => expectAtomicWrite(prepareRuntime, operation),
+);
+
+const LATER_OPERATIONS = {
+  'marking a guess': WRITE_OPERATIONS['marking a guess'],
+  'adding a bookmark': WRITE_OPERATIONS['adding a bookmark'],
+  'toggling an item': ({ wrongNote, item }) =>
+    wrongNote.toggleItem({ ...item, status: 'resolved' }),
+  'changing an exam answer': ({ exam, examId }) =>
+    exam.updateDraft(examId, 'q-dm-0001', { chosen: 2 }),
+};
+
+test.each(Object.entries(LATER_OPERATIONS))(
+  'a retry of %s does not overwrite a later value',
+  (name, laterOperation) =>
+    expectOrderedRetry(prepareRuntime, WRITE_OPERATIONS[name], laterOperation),
 );
 
 test('writes that queue up behind a failed one are all stored by one Retry', async () => {

@@ -67,7 +67,9 @@ export function createPreferenceStore(
     preferences: initialPreferences,
     setPreference(name, value) {
       set({ preferences: { ...get().preferences, [name]: value } });
-      void writeStore.getState().enqueueWrite(() => storage.setItem(name, JSON.stringify(value)));
+      void writeStore
+        .getState()
+        .enqueueWrite(() => storage.setItem(name, JSON.stringify(value)), name);
     },
   }));
 }

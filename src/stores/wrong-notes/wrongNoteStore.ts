@@ -47,7 +47,7 @@ export function createWrongNoteStore(context: StoreContext) {
     );
     const changedAt = services.getTime();
     // Resume depends on whether a folder still exists.
-    void saveChanges((sql) => task(sql, changedAt), ['wrongNotes', 'study']);
+    void saveChanges((sql) => task(sql, changedAt), ['wrongNotes', 'study'], folderId);
   }
 
   return createStore<WrongNoteState>()(() => ({
