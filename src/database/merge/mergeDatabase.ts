@@ -41,11 +41,10 @@ function runWithBackup<T>(
   return database.runQuery(async (sql) => {
     await sql.runAsync('ATTACH ? AS incoming', [filePath]);
     try {
-      // The staged file is never used again after a kill, so it needs no journal on disk.
+      // The staged file keeps its journal on disk, because start-up reads it even after a kill.
       await sql.execAsync(`
         PRAGMA main.cache_size = -${MERGE_CACHE_SIZE};
-        PRAGMA incoming.cache_size = -${MERGE_CACHE_SIZE};
-        PRAGMA incoming.journal_mode = MEMORY`);
+        PRAGMA incoming.cache_size = -${MERGE_CACHE_SIZE}`);
       return await runTransaction(
         sql,
         async () => {

@@ -180,3 +180,14 @@ describe.each(['reset', 'replace'])('%s', (name) => {
     expect(listBookmarkIds(runtime)).toEqual(['q-dm-0003', 'q-dm-0001', 'q-dm-0002']);
   });
 });
+
+test('a merge commits the staged file with a journal, so that a kill leaves it readable', async () => {
+  const runtime = await prepareRuntime();
+  const { databaseFile } = runtime.services;
+  let journalModes;
+  databaseFile.beforeStatement = async (sql) => {
+    if (sql === 'COMMIT') journalModes = databaseFile.queryRows('PRAGMA incoming.journal_mode');
+  };
+  await OPERATIONS.merge(runtime);
+  expect(journalModes).toEqual([{ journal_mode: 'delete' }]);
+});
