@@ -36,7 +36,6 @@ export function isPlanMode(mode: SessionMode): mode is PlanMode {
 }
 
 export const SESSION_LENGTHS = [10, 20, 50, 'all'] as const;
-export type SessionLength = (typeof SESSION_LENGTHS)[number];
 
 export interface Session {
   id: string;

@@ -36,7 +36,7 @@ function defineJson(isValid: (value: unknown) => boolean) {
   });
 }
 
-export function defineJsonArray(isValid: (elements: unknown[]) => boolean) {
+function defineJsonArray(isValid: (elements: unknown[]) => boolean) {
   return defineJson((value) => Array.isArray(value) && value.length > 0 && isValid(value));
 }
 

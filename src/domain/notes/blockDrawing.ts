@@ -1,13 +1,7 @@
 import { z } from 'zod';
 
 /** The `version1…` fonts are those of the blocks that release 1.0 inserted. */
-export const BLOCK_FONTS = [
-  'medium',
-  'bold',
-  'version1Medium',
-  'version1Bold',
-  'version1Title',
-] as const;
+const BLOCK_FONTS = ['medium', 'bold', 'version1Medium', 'version1Bold', 'version1Title'] as const;
 export type BlockFont = (typeof BLOCK_FONTS)[number];
 
 // Each is far above what a block of one page can hold.

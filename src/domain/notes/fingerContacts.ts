@@ -3,7 +3,7 @@ import { measureDistance, type Point } from '../geometry';
 // Distances are in dp.
 
 /** A resting palm drifts less than this, so it neither moves the page nor counts as writing. */
-export const PALM_DRIFT_DISTANCE = 12;
+const PALM_DRIFT_DISTANCE = 12;
 /** Two fingertips that touch each other are further apart than this; two parts of a palm need not be. */
 const MIN_FINGER_DISTANCE = 56;
 /** A palm rolls less than this as the hand settles. */

@@ -1,4 +1,4 @@
-export const SVG_TAGS = [
+const SVG_TAGS = [
   'g',
   'path',
   'rect',

@@ -5,7 +5,7 @@ import chunk from 'lodash/chunk';
 import times from 'lodash/times';
 import { addCalendarDays, parseLocalDate, toLocalDate, type LocalDate } from '../localDate';
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 /** Enough for any month. A constant count keeps the month buttons in position. */
 const WEEK_COUNT = 6;
 

@@ -4,7 +4,7 @@ import { countDaysBetween, type LocalDate } from '../localDate';
 export const DAILY_GOALS = [20, 40, 60, 100] as const;
 export type DailyGoal = (typeof DAILY_GOALS)[number];
 
-export const FINAL_WEEK_DAY_COUNT = 7;
+const FINAL_WEEK_DAY_COUNT = 7;
 const REVIEW_SHARE = 0.4;
 const WEAK_TOPIC_SHARE = 1 / 6;
 

@@ -123,5 +123,3 @@ export function createPdfExportStore(
     },
   }));
 }
-
-export type PdfExportStore = ReturnType<typeof createPdfExportStore>;

@@ -20,7 +20,7 @@ import { interceptTap } from './drawingDrags';
 
 // In dp.
 export const SELECTION_PADDING = 8;
-export const BLOCK_GRIP_SIZE = { width: 88, height: 44 };
+const BLOCK_GRIP_SIZE = { width: 88, height: 44 };
 const RESIZE_HANDLE_RADIUS = 22;
 const MIN_LASSO_POINT_DISTANCE = 4;
 const TAP_RADIUS = 10;

@@ -8,7 +8,7 @@ import type { KeyValueStorage } from '../../services/services';
 import type { WriteStore } from '../writeStore';
 
 /** Each field is stored as JSON under its own name. A missing or invalid one takes its default. */
-export const preferencesSchema = z.object({
+const preferencesSchema = z.object({
   language: z.enum(LANGUAGE_SETTINGS).catch('device'),
   /** Null until start-up has told a new installation from an upgrade. */
   onboarding: z.enum(['pending', 'done']).nullable().catch(null),
