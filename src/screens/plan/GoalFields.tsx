@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { Badge, ColoredBadge } from '../../components/ui/Badge';
-import { Card } from '../../components/ui/Card';
+import { FieldCard } from '../../components/ui/FieldCard';
 import { Icon } from '../../components/ui/Icon';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { SpringPressable } from '../../components/ui/SpringPressable';
@@ -16,17 +16,6 @@ import { t } from '../../localization/translate';
 import { describePace } from './describePace';
 import { ExamDateDialog } from './ExamDateDialog';
 import { usePace } from './usePace';
-
-export function FieldCard({ title, children }: { title: string; children: ReactNode }) {
-  return (
-    <Card>
-      <AppText role="heading" variant="bodyBold">
-        {title}
-      </AppText>
-      {children}
-    </Card>
-  );
-}
 
 export function ExamDateField() {
   const styles = useStyles();

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { AppScrollView } from '../../components/ui/AppScrollView';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
+import { FieldCard } from '../../components/ui/FieldCard';
 import { Mascot } from '../../components/ui/Mascot';
 import { Screen, ScreenFooter, screenStyles } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
@@ -12,7 +13,7 @@ import { LANGUAGES } from '../../domain/language';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useActions } from '../../hooks/useRuntime';
 import { t } from '../../localization/translate';
-import { DailyGoalField, ExamDateField, FieldCard } from './GoalFields';
+import { DailyGoalField, ExamDateField } from './GoalFields';
 
 /** Each choice is stored at once, because a change of language mounts the screen again. */
 export function OnboardingScreen() {

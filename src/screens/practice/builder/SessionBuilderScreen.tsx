@@ -1,9 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { LoadingState } from '../../../components/LoadingState';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { AppScrollView } from '../../../components/ui/AppScrollView';
-import { AppText } from '../../../components/ui/AppText';
-import { Card } from '../../../components/ui/Card';
+import { FieldCard } from '../../../components/ui/FieldCard';
 import { Screen, screenStyles } from '../../../components/ui/Screen';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import {
@@ -21,24 +20,13 @@ import { usePooledQuestions } from './usePooledQuestions';
 
 const INITIAL_SELECTION: QuestionSelection = { pool: 'all', format: 'all', topicIds: [] };
 
-function Section({ title, children }: { title: string; children: ReactNode }) {
-  return (
-    <Card>
-      <AppText role="heading" variant="bodyBold">
-        {title}
-      </AppText>
-      {children}
-    </Card>
-  );
-}
-
 function BuilderForm({ pooledQuestions }: { pooledQuestions: readonly PooledQuestion[] }) {
   const [selection, setSelection] = useState(INITIAL_SELECTION);
   const { questions, poolCounts, topicCounts } = applySelection(pooledQuestions, selection);
   return (
     <>
       <AppScrollView contentContainerStyle={screenStyles.content}>
-        <Section title={t('builder.poolTitle')}>
+        <FieldCard title={t('builder.poolTitle')}>
           <SegmentedControl
             label={t('builder.poolTitle')}
             values={QUESTION_POOLS}
@@ -48,8 +36,8 @@ function BuilderForm({ pooledQuestions }: { pooledQuestions: readonly PooledQues
             getCaption={(pool) => formatInteger(poolCounts[pool])}
             onSelect={(pool) => setSelection({ ...selection, pool })}
           />
-        </Section>
-        <Section title={t('builder.formatTitle')}>
+        </FieldCard>
+        <FieldCard title={t('builder.formatTitle')}>
           <SegmentedControl
             label={t('builder.formatTitle')}
             values={QUESTION_FORMATS}
@@ -57,10 +45,10 @@ function BuilderForm({ pooledQuestions }: { pooledQuestions: readonly PooledQues
             getLabel={(format) => t(`builder.formats.${format}`)}
             onSelect={(format) => setSelection({ ...selection, format })}
           />
-        </Section>
-        <Section title={t('practice.lengthPrompt')}>
+        </FieldCard>
+        <FieldCard title={t('practice.lengthPrompt')}>
           <SessionLengthControl preferenceName="sessionLength" />
-        </Section>
+        </FieldCard>
         <ScopeCard
           topicIds={selection.topicIds}
           topicCounts={topicCounts}
