@@ -1,5 +1,6 @@
-import { openNotebook } from '../../../test/notebookSteps';
+import { openNotebook, seedNotebook } from '../../../test/notebookSteps';
 import { buildTape, listStrokes, NOTE_SETTINGS } from '../../../test/noteFixtures';
+import { flushPromises } from '../../../test/startRuntime';
 import { expectAtomicWrite, expectOrderedRetry } from '../../../test/writeFaults';
 
 /** Opens a stored note of three pages, whose first has two strokes, two blocks and a tape. */
@@ -63,6 +64,20 @@ test('a failure at any statement of undoing a page deletion loses nothing', () =
       undo();
       flushEdits();
     },
+  ));
+
+test('storing the paths that the first read of a page derives is atomic', () =>
+  expectAtomicWrite(
+    async () => {
+      const editor = await seedNotebook({ strokeCount: 2 });
+      editor.databaseFile.fillDisk();
+      await editor.loadCurrentPage();
+      await flushPromises();
+      editor.databaseFile.freeDisk();
+      return editor;
+    },
+    // The read has queued the write, so only the write's statements fail.
+    ({ write }) => write.getState().retryWrites(),
   ));
 
 function appendAndSavePage({ appendPage, flushEdits }) {
