@@ -37,7 +37,7 @@ function formatNumbers(values: readonly number[]): string {
 }
 
 /** Returns the first and last of `points`, and between them those `minDistance` or more apart. */
-function thinPoints(points: readonly Point[], minDistance: number): Point[] {
+function decimatePoints(points: readonly Point[], minDistance: number): Point[] {
   const keptPoints: Point[] = [];
   points.forEach((point, index) => {
     const previous = keptPoints.at(-1);
@@ -83,11 +83,11 @@ export function buildStrokePath({ tool, width }: StrokeStyle, points: StrokePoin
   if (points.length === 1) return buildDotPath(first, width);
   const outline = getStroke(points, { ...OUTLINE_OPTIONS, size: width });
   const outlinePoints = outline.map(([x, y]) => ({ x, y }));
-  return `${buildSmoothPath(thinPoints(outlinePoints, OUTLINE_POINT_DISTANCE * width))}z`;
+  return `${buildSmoothPath(decimatePoints(outlinePoints, OUTLINE_POINT_DISTANCE * width))}z`;
 }
 
 export function buildMiniaturePath(pagePoints: readonly Point[]): string {
-  const points = thinPoints(pagePoints, MINIATURE_POINT_DISTANCE).map(toPathPoint);
+  const points = decimatePoints(pagePoints, MINIATURE_POINT_DISTANCE).map(toPathPoint);
   const [first] = points;
   if (!first) return '';
   const offsets = points.flatMap(({ x, y }, index) => {

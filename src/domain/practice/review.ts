@@ -102,7 +102,7 @@ const LATEST_REVIEW_SHARE = 0.8;
  * Moves a review that would miss the exam to a day before it. The stored schedule is not changed,
  * so it does not depend on the exam date.
  */
-function bringForward([, dueAt, lastReviewedAt]: DueTime, examStartTime: number): number {
+function capDueTime([, dueAt, lastReviewedAt]: DueTime, examStartTime: number): number {
   const remainingMs = examStartTime - lastReviewedAt;
   if (dueAt < examStartTime || remainingMs <= MS_PER_DAY) return dueAt;
   return lastReviewedAt + Math.max(MS_PER_DAY, remainingMs * LATEST_REVIEW_SHARE);
@@ -118,7 +118,7 @@ export function buildReviewQueue(
   const examStartTime =
     examDate !== null && examDate >= today ? parseLocalDate(examDate).getTime() : Infinity;
   const reviews = dueTimes
-    .map((dueTime) => ({ id: dueTime[0], dueAt: bringForward(dueTime, examStartTime) }))
+    .map((dueTime) => ({ id: dueTime[0], dueAt: capDueTime(dueTime, examStartTime) }))
     .sort((first, second) => first.dueAt - second.dueAt);
   const dueQuestionIds = reviews.filter(({ dueAt }) => dueAt <= endOfToday).map(({ id }) => id);
   const nextDueAt = reviews[dueQuestionIds.length]?.dueAt;

@@ -59,7 +59,7 @@ export function ConceptPage({
     AccessibilityInfo.announceForAccessibility(edition.getCard(sibling).title);
   }
 
-  function advance() {
+  function showNextStep() {
     if (paging.hasNext) return showSibling(1);
     if (nextSessionId) return navigation.replace('Question', { sessionId: nextSessionId });
     showNotice(t('recall.finished'));
@@ -68,13 +68,15 @@ export function ConceptPage({
 
   function gradeAndAdvance(correct: boolean) {
     gradeRecall(card.id, correct);
-    advance();
+    showNextStep();
   }
 
   function renderFooter() {
     if (isRecall) return <RecallFooter onGrade={gradeAndAdvance} />;
     if (!nextSessionId) return <ReadingFooter card={card} {...paging} onStep={showSibling} />;
-    return <SequenceFooter {...paging} onPrevious={() => showSibling(-1)} onAdvance={advance} />;
+    return (
+      <SequenceFooter {...paging} onPrevious={() => showSibling(-1)} onAdvance={showNextStep} />
+    );
   }
 
   return (
