@@ -66,12 +66,12 @@ export function sumScores(scores: readonly Score[]): Score {
 }
 
 /** Returns the lowest `correctCount` that reaches `percent`. */
-export function calculatePassMark({ questionCount }: Score, percent: number): number {
+export function calculatePassMark(questionCount: number, percent: number): number {
   return Math.ceil((questionCount * percent) / 100);
 }
 
 function reachesPercent(score: Score, percent: number): boolean {
-  return score.correctCount >= calculatePassMark(score, percent);
+  return score.correctCount >= calculatePassMark(score.questionCount, percent);
 }
 
 function decideVerdict(scope: ExamScope, papers: readonly PaperGrade[]): ExamVerdict {

@@ -3,7 +3,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import { EXAM_PAPERS, type CardOutline, type ExamPaper, type Topic } from '../contentModels';
-import { OVERALL_PASS_PERCENT, PAPER_PASS_PERCENT } from '../exam/examScoring';
+import { calculatePassMark, OVERALL_PASS_PERCENT, PAPER_PASS_PERCENT } from '../exam/examScoring';
 import { fitKnowledgeModel, type Observation } from './knowledgeModel';
 import { buildCardWeights, type StudyHistory, type Syllabus } from './studyHistory';
 
@@ -80,7 +80,7 @@ function estimateScore(
   const roundMarks = (marks: number) => clamp(Math.round(marks), 0, maxMarks);
   return {
     maxMarks,
-    passMarks: Math.ceil((maxMarks * passPercent) / 100),
+    passMarks: calculatePassMark(maxMarks, passPercent),
     expectedMarks: roundMarks(mean),
     lowMarks: roundMarks(mean - margin),
     highMarks: roundMarks(mean + margin),

@@ -18,7 +18,7 @@ import { t } from '../../localization/translate';
 const PASS_PERCENTS = { paperPercent: PAPER_PASS_PERCENT, overallPercent: OVERALL_PASS_PERCENT };
 
 function describeMargin(name: string, score: Score, percent: number): string {
-  const passMark = calculatePassMark(score, percent);
+  const passMark = calculatePassMark(score.questionCount, percent);
   const { correctCount, questionCount } = score;
   const margin =
     correctCount < passMark
