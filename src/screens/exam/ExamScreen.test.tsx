@@ -196,7 +196,7 @@ describe('two unfinished exams', () => {
     await pressControl(/^Mock exam/);
   });
 
-  const listTitles = () => screen.getAllByText(/^Paused: /).map((title) => title.props.children);
+  const listTitles = () => screen.getAllByText(/^Paused: /).flatMap((title) => title.props.children);
 
   test('are both listed, newest first', () => {
     expect(listTitles()).toEqual(['Paused: Foundations paper', 'Paused: Full exam']);
