@@ -17,14 +17,20 @@ export function addCardStates({ tables, content, size, now, random, createId }: 
   );
   for (const { id: conceptId } of cards) {
     const changedAt = now - Math.floor(random() * size.dayCount) * MS_PER_DAY;
-    if (random() < SAVED_FRACTION) tables.savedCards.push({ conceptId, isSaved: 1, changedAt });
+    if (random() < SAVED_FRACTION)
+      tables.savedCards.push({ conceptId, isSaved: 1, changedAt, firstReadAt: changedAt });
     if (random() >= RECALLED_FRACTION) {
-      tables.cardStatuses.push({ conceptId, status: 'read', changedAt });
+      tables.cardStatuses.push({ conceptId, status: 'read', changedAt, firstReadAt: changedAt });
       continue;
     }
     const correct = random() < CORRECT_FRACTION;
     const outcome = { correct, answeredAt: changedAt, localDate: toLocalDate(changedAt) };
-    tables.cardStatuses.push({ conceptId, status: getStatusAfterRecall(correct), changedAt });
+    tables.cardStatuses.push({
+      conceptId,
+      status: getStatusAfterRecall(correct),
+      changedAt,
+      firstReadAt: changedAt,
+    });
     tables.recalls.push({ id: createId(), conceptId, ...outcome, correct: Number(correct) });
     tables.recallSchedules.push({ conceptId, ...scheduleReview(undefined, outcome) });
   }

@@ -26,9 +26,13 @@ export interface UserStorage {
 }
 
 /** The generation is kept in `application_id`, which is 0 in a file of any schema version. */
-async function readGeneration(sql: SqlConnection): Promise<number> {
+export async function readGeneration(sql: SqlConnection): Promise<number> {
   const [row] = await sql.getAllAsync<{ application_id: number }>('PRAGMA application_id', []);
   return row?.application_id ?? 0;
+}
+
+export function writeGeneration(sql: SqlConnection, generation: number): Promise<void> {
+  return sql.execAsync(`PRAGMA application_id = ${generation}`);
 }
 
 async function readFilePath(sql: SqlConnection): Promise<string> {
@@ -83,7 +87,7 @@ export async function openUserStorage(file: DatabaseFile): Promise<UserStorage> 
           await sql.runAsync('INSERT INTO pendingPreferences VALUES (?)', [
             JSON.stringify(preferences),
           ]);
-          await sql.execAsync(`PRAGMA application_id = ${nextGeneration}`);
+          await writeGeneration(sql, nextGeneration);
         }),
       ),
 

@@ -64,7 +64,12 @@ export const FORMAT_VERSION_2 = {
     uniqueKeys: [['recordId', 'version']],
   },
   cardStatuses: {
-    rowSchema: z.object({ conceptId: id, status: z.enum(CARD_STATUSES), changedAt: timestamp }),
+    rowSchema: z.object({
+      conceptId: id,
+      status: z.enum(CARD_STATUSES),
+      changedAt: timestamp,
+      firstReadAt: timestamp.nullable(),
+    }),
     uniqueKeys: [['conceptId']],
   },
   savedCards: {

@@ -16,11 +16,20 @@ export async function getCardStates(sql: SqlConnection): Promise<CardStates> {
   };
 }
 
-export function upsertCardStatus(
+function recordFirstRead(sql: SqlConnection, conceptId: string) {
+  return sql.runAsync(
+    `UPDATE cardStatuses SET firstReadAt = changedAt
+     WHERE conceptId = ? AND firstReadAt IS NULL AND status != 'unread'`,
+    [conceptId],
+  );
+}
+
+export async function upsertCardStatus(
   sql: SqlConnection,
   row: { conceptId: string; status: CardStatus; changedAt: number },
 ): Promise<void> {
-  return upsertChange(sql, 'cardStatuses', row);
+  await upsertChange(sql, 'cardStatuses', row);
+  await recordFirstRead(sql, row.conceptId);
 }
 
 /** Changes nothing unless the card is unread. */
@@ -31,6 +40,7 @@ export async function upsertReadStatus(sql: SqlConnection, conceptId: string, ch
      WHERE status = 'unread'`,
     [conceptId, changedAt],
   );
+  await recordFirstRead(sql, conceptId);
 }
 
 export function upsertSavedFlag(

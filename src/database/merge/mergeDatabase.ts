@@ -1,6 +1,7 @@
 import noop from 'lodash/noop';
 import type { SqlConnection } from '../../services/services';
 import { runTransaction, type Database, type DatabaseTask } from '../connection';
+import { readGeneration, writeGeneration } from '../userStorage';
 import { copyNotePages, mergeNotes, type NameNoteCopy } from './mergeNotes';
 import { countChanges, type ChangeCounts } from './mergePreview';
 import { adoptSchedules, replaySchedules, SCHEDULE_SOURCES } from './mergeSchedules';
@@ -108,26 +109,41 @@ export function previewMerge(database: Database, source: MergeSource): Promise<M
   });
 }
 
+async function runMergeSteps(
+  sql: SqlConnection,
+  source: MergeSource,
+  reportProgress: ReportProgress,
+) {
+  const steps: ((reportStepProgress: ReportProgress) => Promise<unknown>)[] = [
+    () => mergeRecords(sql, source),
+    () => sql.execAsync(SCHEDULE_SOURCES.map(adoptSchedules).join('')),
+    (reportStepProgress) => copyAnswers(sql, reportStepProgress),
+    ...SCHEDULE_SOURCES.map(
+      (scheduleSource) => (reportStepProgress: ReportProgress) =>
+        replaySchedules(sql, scheduleSource, reportStepProgress),
+    ),
+    (reportStepProgress) => copyNotePages(sql, reportStepProgress),
+  ];
+  for (const [index, runStep] of steps.entries()) {
+    await runStep((fraction) => reportProgress((index + fraction) / steps.length));
+    reportProgress((index + 1) / steps.length);
+  }
+}
+
 /** Merges in one transaction. `reportProgress` may throw to cancel it. */
-export function mergeBackup(
+export async function mergeBackup(
   database: Database,
   source: MergeSource,
   reportProgress: ReportProgress,
 ): Promise<void> {
-  return runWithBackup(database, source, 'COMMIT', async (sql) => {
-    const steps: ((reportStepProgress: ReportProgress) => Promise<unknown>)[] = [
-      () => mergeRecords(sql, source),
-      () => sql.execAsync(SCHEDULE_SOURCES.map(adoptSchedules).join('')),
-      (reportStepProgress) => copyAnswers(sql, reportStepProgress),
-      ...SCHEDULE_SOURCES.map(
-        (scheduleSource) => (reportStepProgress: ReportProgress) =>
-          replaySchedules(sql, scheduleSource, reportStepProgress),
-      ),
-      (reportStepProgress) => copyNotePages(sql, reportStepProgress),
-    ];
-    for (const [index, runStep] of steps.entries()) {
-      await runStep((fraction) => reportProgress((index + fraction) / steps.length));
-      reportProgress((index + 1) / steps.length);
-    }
-  });
+  const generation = await database.runQuery(readGeneration);
+  try {
+    await runWithBackup(database, source, 'COMMIT', async (sql) => {
+      await runMergeSteps(sql, source, reportProgress);
+      await writeGeneration(sql, generation + 1);
+    });
+  } catch (error) {
+    // SQLite commits the two files in turn, so the merge is stored if only the staged file failed.
+    if ((await database.runQuery(readGeneration)) === generation) throw error;
+  }
 }

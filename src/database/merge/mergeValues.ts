@@ -31,10 +31,17 @@ const MERGE_BOOKMARKS = `
   DELETE FROM main.bookmarks
   WHERE questionId IN (SELECT questionId FROM main.bookmarkChanges WHERE NOT isBookmarked);`;
 
+const MERGE_CARD_STATUSES = `
+  ${keepLatest('cardStatuses', 'conceptId', 'status')}
+  UPDATE main.cardStatuses AS own SET firstReadAt = other.firstReadAt
+  FROM incoming.cardStatuses AS other
+  WHERE other.conceptId = own.conceptId
+    AND (own.firstReadAt IS NULL OR other.firstReadAt < own.firstReadAt);`;
+
 /** Bookmarks, card states, memos and error marks. */
 export const MERGE_VALUES = [
   MERGE_BOOKMARKS,
-  keepLatest('cardStatuses', 'conceptId', 'status'),
+  MERGE_CARD_STATUSES,
   keepLatest('savedCards', 'conceptId', 'isSaved'),
   keepLatest('errorMarks', 'refId', 'isMarked'),
   KEEP_DISPLACED_MEMOS,

@@ -71,7 +71,8 @@ const CARD_STATES = `
 CREATE TABLE cardStatuses (
   conceptId TEXT PRIMARY KEY,
   status TEXT NOT NULL CHECK (status IN ('unread', 'read', 'known')),
-  changedAt INTEGER NOT NULL
+  changedAt INTEGER NOT NULL,
+  firstReadAt INTEGER -- null until the card has been read or known
 ) STRICT;
 
 CREATE TABLE savedCards (

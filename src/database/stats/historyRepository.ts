@@ -47,8 +47,8 @@ export async function getStudyHistory(
   }
   const cardReadTimes = await selectJson<StudyHistory['cardReadTimes']>(
     sql,
-    `SELECT json_group_object(conceptId, changedAt) AS json FROM cardStatuses
-     WHERE status != 'unread'`,
+    `SELECT json_group_object(conceptId, firstReadAt) AS json FROM cardStatuses
+     WHERE firstReadAt IS NOT NULL`,
   );
   return { questions, cardReadTimes };
 }

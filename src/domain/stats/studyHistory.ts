@@ -28,7 +28,7 @@ export interface QuestionHistory extends AttemptTotals {
 export interface StudyHistory {
   /** By question ID, in the order of the first attempts. It omits unanswered questions. */
   questions: ReadonlyMap<string, QuestionHistory>;
-  /** When the status of each card that is not unread last changed, by concept ID. */
+  /** When each card was first read, by concept ID. */
   cardReadTimes: Readonly<Partial<Record<string, number>>>;
 }
 

@@ -140,3 +140,15 @@ test.each([
   await restoreBackup(runtime, text);
   expect([...runtime.services.backupFiles.cachedCopies]).toEqual([]);
 });
+
+test('a merge that is stored although its commit reports a failure counts as done', async () => {
+  const runtime = await startPopulatedRuntime();
+  const { databaseFile } = runtime.services;
+  await chooseBackup(runtime, LARGE_BACKUP);
+  databaseFile.beforeStatement = async (sql) => {
+    if (sql !== 'COMMIT') return;
+    databaseFile.execute(sql);
+    throw new Error('database or disk is full');
+  };
+  expect(await runtime.stores.restore.getState().confirmRestore('merge')).toBe(true);
+});
