@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import {
   BACKUP_V1_TEXT,
   createPopulatedServices,
@@ -47,4 +48,37 @@ test('a version 1 backup and a version 1 database upgrade to the same rows', asy
   await restoreBackup(restored, BACKUP_V1_TEXT);
   upgraded.services.databaseFile.execute('UPDATE notes SET thumbnailPath = NULL');
   expect(dumpTables(restored.services)).toEqual(dumpTables(upgraded.services));
+});
+
+describe('version 2', () => {
+  const backupText = readFileSync(`${__dirname}/fixtures/backup-v2.json`, 'utf8');
+  const backup = JSON.parse(backupText);
+  const tables = Object.fromEntries(
+    Object.entries(backup).filter(([, value]) => Array.isArray(value)),
+  );
+
+  async function openFixture() {
+    const services = await createTestServices();
+    services.databaseFile.execute(readFileSync(`${__dirname}/fixtures/schema-v2.sql`, 'utf8'));
+    await startRuntime(services);
+    return services;
+  }
+
+  test('a database opens with every row', async () => {
+    expect(dumpTables(await openFixture())).toMatchObject(tables);
+  });
+
+  test('a database ends up with the schema of a new installation', async () => {
+    const installed = await startRuntime(await createTestServices());
+    expect(listSchemaObjects(await openFixture())).toEqual(listSchemaObjects(installed.services));
+  });
+
+  test('a backup restores every row and preference', async () => {
+    const runtime = await startRuntime(await createTestServices());
+    await restoreBackup(runtime, backupText);
+    expect(await dumpUserData(runtime.services)).toMatchObject({
+      tables,
+      preferences: backup.preferences,
+    });
+  });
 });
