@@ -17,8 +17,7 @@ export function addCardStates({ tables, content, size, now, random, createId }: 
   );
   for (const { id: conceptId } of cards) {
     const changedAt = now - Math.floor(random() * size.dayCount) * MS_PER_DAY;
-    if (random() < SAVED_FRACTION)
-      tables.savedCards.push({ conceptId, isSaved: 1, changedAt, firstReadAt: changedAt });
+    if (random() < SAVED_FRACTION) tables.savedCards.push({ conceptId, isSaved: 1, changedAt });
     if (random() >= RECALLED_FRACTION) {
       tables.cardStatuses.push({ conceptId, status: 'read', changedAt, firstReadAt: changedAt });
       continue;

@@ -97,7 +97,7 @@ export const backup = {
       },
       storage: {
         title: 'Not enough space',
-        message: 'Free up about twice the size of the backup, then try again.',
+        message: 'Free up about four times the size of the backup, then try again.',
       },
       unreadable: {
         title: "Couldn't read this file",

@@ -94,7 +94,7 @@ export const backup = {
       },
       storage: {
         title: '저장 공간이 부족해요',
-        message: '백업 파일 크기의 두 배쯤 공간을 비운 뒤 다시 시도해 주세요.',
+        message: '백업 파일 크기의 네 배쯤 공간을 비운 뒤 다시 시도해 주세요.',
       },
       unreadable: {
         title: '파일을 읽지 못했어요',
