@@ -42,21 +42,29 @@ export function findFormOffset(text: string, compactText: string, forms: readonl
 }
 
 /** Returns a function that gives the best level at which `term` matches an entry, if it does. */
-export function matchTerm(term: SearchTerm, shouldCompleteInBody: boolean) {
-  const { word, completions } = term;
+export function matchTerm(
+  term: SearchTerm,
+  entries: readonly IndexEntry<unknown>[],
+  shouldCompleteInBody: boolean,
+) {
+  const { word } = term;
+  const [lineStart, wordStart] = [`\n${word}`, ` ${word}`];
+  const startsTitleWord = ({ title }: IndexEntry<unknown>) =>
+    title.includes(wordStart) || title.includes(lineStart);
+  // A word that starts a word of some title is finished: 석고 is not on the way to 치석과.
+  const completions =
+    term.completions.length > 0 && entries.some(startsTitleWord) ? [] : term.completions;
   const equivalents = SHORT_LATIN_WORD.test(word) ? [] : term.equivalents;
   // A completion without a prefix would run its pattern over all of the content.
   const bodyCompletions = completions.filter(({ prefix }) => shouldCompleteInBody && prefix !== '');
   const initials = toInitialConsonants(removeSeparators(word));
-  const [lineStart, wordStart] = [`\n${word}`, ` ${word}`];
 
   return function getMatchLevel(entry: IndexEntry<unknown>): number | undefined {
     const { title, compactTitle, text, compactText } = entry;
     const isExact = text.includes(word);
     if (isExact && title.includes(word)) {
       // For "ring", "Casting ring" is a better result than "Soldering".
-      const isWordStart = title.includes(wordStart) || title.includes(lineStart);
-      return isWordStart ? MATCH_LEVELS.titleWordStart : MATCH_LEVELS.title;
+      return startsTitleWord(entry) ? MATCH_LEVELS.titleWordStart : MATCH_LEVELS.title;
     }
     const isEquivalent = isExact || findFormOffset(text, compactText, equivalents) >= 0;
     if (isEquivalent && findFormOffset(title, compactTitle, equivalents) >= 0)

@@ -133,6 +133,14 @@ describe('matching', () => {
     expect(isMatch({ definition, ko: { definition } }, query)).toBe(false);
   });
 
+  test('does not complete a word that starts a title', () => {
+    const cards = [
+      { title: 'Calculus', ko: { title: '치석과 치태' } },
+      { title: 'Gypsum', ko: { title: '석고' } },
+    ];
+    expect(searchTitles(cards, '석고')).toEqual(['Gypsum']);
+  });
+
   test('does not complete a word in a body once anything else matches', () => {
     const cards = [
       { title: 'Dentistry', ko: { definition: '치과는' } },

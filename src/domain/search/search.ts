@@ -47,12 +47,15 @@ function findMatches<Item>(
   // The longest word rejects the most records.
   const orderedTerms = sortBy(uniqBy(terms, 'word'), ({ word }) => -word.length);
   let candidates = entries;
-  const ranks = new Map<IndexEntry<Item>, number>();
+  /** The sum of the match levels of each candidate, at the same index. */
+  let levelSums: number[] = [];
   for (const term of orderedTerms) {
-    const getMatchLevel = matchTerm(term, shouldCompleteInBody);
-    candidates = candidates.filter((entry) => {
+    const getMatchLevel = matchTerm(term, entries, shouldCompleteInBody);
+    const previousSums = levelSums;
+    levelSums = [];
+    candidates = candidates.filter((entry, index) => {
       const level = getMatchLevel(entry);
-      if (level !== undefined) ranks.set(entry, (ranks.get(entry) ?? 0) + level);
+      if (level !== undefined) levelSums.push((previousSums[index] ?? 0) + level);
       return level !== undefined;
     });
   }
@@ -61,14 +64,16 @@ function findMatches<Item>(
   const wholeTitle = `\n${phrase}\n`;
 
   /** A title that equals the query is first, and then one that has its words together. */
-  function getRank(entry: IndexEntry<Item>): number {
+  function getRank(entry: IndexEntry<Item>, index: number): number {
     if (entry.compactTitle.includes(wholeTitle)) return 0;
     if (terms.length > 1 && entry.compactTitle.includes(phrase)) return 1;
-    return 2 + (ranks.get(entry) ?? 0);
+    return 2 + (levelSums[index] ?? 0);
   }
 
   const recordsByRank: Item[][] = [];
-  candidates.forEach((entry) => (recordsByRank[getRank(entry)] ??= []).push(entry.record));
+  candidates.forEach((entry, index) =>
+    (recordsByRank[getRank(entry, index)] ??= []).push(entry.record),
+  );
   return recordsByRank.flat();
 }
 
