@@ -196,7 +196,8 @@ describe('two unfinished exams', () => {
     await pressControl(/^Mock exam/);
   });
 
-  const listTitles = () => screen.getAllByText(/^Paused: /).flatMap((title) => title.props.children);
+  const listTitles = () =>
+    screen.getAllByText(/^Paused: /).flatMap((title) => title.props.children);
 
   test('are both listed, newest first', () => {
     expect(listTitles()).toEqual(['Paused: Foundations paper', 'Paused: Full exam']);
