@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 import { toInitialConsonants } from './koreanForms';
 import type { Form, SearchTerm } from './searchTerms';
 import { removeSeparators } from './searchText';
@@ -9,6 +11,8 @@ import { removeSeparators } from './searchText';
 export interface IndexEntry<Item> {
   record: Item;
   title: string;
+  /** `title` on one line, so that a space precedes every word. */
+  titleWords: string;
   compactTitle: string;
   /** `compactTitle` as initial consonants, which every completion of a word shares. */
   titleInitials: string;
@@ -41,6 +45,18 @@ export function findFormOffset(text: string, compactText: string, forms: readonl
   return -1;
 }
 
+/** Returns the entries that contain the prefix of a form of `term`. No other entry can match it. */
+export function filterByPrefixes<Item>(
+  entries: readonly IndexEntry<Item>[],
+  { equivalents, completions }: SearchTerm,
+): readonly IndexEntry<Item>[] {
+  const prefixes = uniq([...equivalents, ...completions].map(({ prefix }) => prefix));
+  const [shortestPrefix = ''] = sortBy(prefixes, 'length');
+  // A single substring test is enough only when every prefix contains the shortest one.
+  if (!prefixes.every((prefix) => prefix.includes(shortestPrefix))) return entries;
+  return entries.filter(({ compactText }) => compactText.includes(shortestPrefix));
+}
+
 /** Returns a function that gives the best level at which `term` matches an entry, if it does. */
 export function matchTerm(
   term: SearchTerm,
@@ -48,9 +64,8 @@ export function matchTerm(
   shouldCompleteInBody: boolean,
 ) {
   const { word } = term;
-  const [lineStart, wordStart] = [`\n${word}`, ` ${word}`];
-  const startsTitleWord = ({ title }: IndexEntry<unknown>) =>
-    title.includes(wordStart) || title.includes(lineStart);
+  const wordStart = ` ${word}`;
+  const startsTitleWord = ({ titleWords }: IndexEntry<unknown>) => titleWords.includes(wordStart);
   // A word that starts a word of some title is finished: 석고 is not on the way to 치석과.
   const completions =
     term.completions.length > 0 && entries.some(startsTitleWord) ? [] : term.completions;
@@ -60,12 +75,12 @@ export function matchTerm(
   const initials = toInitialConsonants(removeSeparators(word));
 
   return function getMatchLevel(entry: IndexEntry<unknown>): number | undefined {
+    // For "ring", "Casting ring" is a better result than "Soldering".
+    if (entry.titleWords.includes(wordStart)) return MATCH_LEVELS.titleWordStart;
+    if (entry.title.includes(word)) return MATCH_LEVELS.title;
     const { title, compactTitle, text, compactText } = entry;
     const isExact = text.includes(word);
-    if (isExact && title.includes(word)) {
-      // For "ring", "Casting ring" is a better result than "Soldering".
-      return startsTitleWord(entry) ? MATCH_LEVELS.titleWordStart : MATCH_LEVELS.title;
-    }
+    if (isExact && equivalents.length === 0) return MATCH_LEVELS.body;
     const isEquivalent = isExact || findFormOffset(text, compactText, equivalents) >= 0;
     if (isEquivalent && findFormOffset(title, compactTitle, equivalents) >= 0)
       return MATCH_LEVELS.titleEquivalent;

@@ -1,8 +1,9 @@
+import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { LANGUAGES, type Language } from '../language';
 import { toInitialConsonants } from './koreanForms';
-import { matchTerm, type IndexEntry } from './matchTerm';
+import { filterByPrefixes, matchTerm, type IndexEntry } from './matchTerm';
 import type { SearchTerm } from './searchTerms';
 import { normalizeText, removeSeparators } from './searchText';
 
@@ -36,17 +37,27 @@ function createEntry<Item>(record: Item, fields: readonly SearchFields[]): Index
   const text = title + joinLines(fields.flatMap(({ passages }) => passages));
   const compactTitle = removeSeparators(title);
   const titleInitials = toInitialConsonants(compactTitle);
-  return { record, title, compactTitle, titleInitials, text, compactText: removeSeparators(text) };
+  const titleWords = title.replaceAll('\n', ' ');
+  return {
+    record,
+    title,
+    titleWords,
+    compactTitle,
+    titleInitials,
+    text,
+    compactText: removeSeparators(text),
+  };
 }
 
 function findMatches<Item>(
   entries: readonly IndexEntry<Item>[],
+  initialCandidates: readonly IndexEntry<Item>[],
   terms: readonly SearchTerm[],
   shouldCompleteInBody: boolean,
 ): Item[] {
   // The longest word rejects the most records.
   const orderedTerms = sortBy(uniqBy(terms, 'word'), ({ word }) => -word.length);
-  let candidates = entries;
+  let candidates = initialCandidates;
   /** The sum of the match levels of each candidate, at the same index. */
   let levelSums: number[] = [];
   for (const term of orderedTerms) {
@@ -102,12 +113,16 @@ export function createSearchIndex<Item>(
     },
     isComplete: () => entries.length === records.length,
     search(terms) {
-      if (terms.length === 0) return records;
+      const longestTerm = maxBy(terms, ({ word }) => word.length);
+      if (!longestTerm) return records;
       indexRecords(records.length - entries.length);
+      const candidates = filterByPrefixes(entries, longestTerm);
       // A finished word often completes to another (치관 to 치과는), so in a body that is a last resort.
-      const matches = findMatches(entries, terms, false);
+      const matches = findMatches(entries, candidates, terms, false);
       const canComplete = terms.some(({ completions }) => completions[0]?.prefix);
-      return matches.length === 0 && canComplete ? findMatches(entries, terms, true) : matches;
+      return matches.length === 0 && canComplete
+        ? findMatches(entries, candidates, terms, true)
+        : matches;
     },
   };
 }
